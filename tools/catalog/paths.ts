@@ -1,0 +1,10 @@
+import path from 'node:path';
+
+const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+
+export const CATEGORY_DIRECTORY = path.join(__dirname, 'categories');
+export const SPRITE_DIRECTORY = path.join(__dirname, 'sprites');
+export const RESPELLINGS_PATH = path.join(__dirname, 'respellings.yaml');
+export const MANIFEST_PATH = path.join(__dirname, 'manifest.json');
+export const MEDIA_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets/catalog');
+export const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'src/catalog');

@@ -1,0 +1,6 @@
+# Words that flite mispronounces, with a spelling that it reads correctly.
+# Check a word with: flite -voice rms -ps -t "Read the label." -o none
+Read: Reed
+read: reed
+ID: I D
+PE: P E

@@ -1,0 +1,57 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { parse } from 'yaml';
+import { z } from 'zod';
+import { parseLayer } from './layers';
+import { CATEGORY_DIRECTORY } from './paths';
+
+const pictureSchema = z.array(z.string().transform(parseLayer)).min(1).max(4);
+
+const taskSchema = z.strictObject({
+  key: z.string().regex(/^[a-z][a-z0-9]*(-[a-z0-9]+)*$/),
+  title: z.string().min(1).max(60),
+  spoken_text: z.string().min(1).max(200),
+  age: z.array(z.enum(['child', 'teen', 'adult', 'older_adult'])).min(1),
+  setting: z.enum(['home', 'work', 'school']),
+  synonyms: z.array(z.string()).min(1),
+  picture: pictureSchema,
+  steps: z
+    .array(
+      z.strictObject({
+        text: z.string().min(1).max(200),
+        picture: pictureSchema,
+      }),
+    )
+    .min(3)
+    .max(8),
+});
+
+const categorySchema = z.strictObject({
+  name: z.string(),
+  position: z.int(),
+  tile: z.enum(['blue', 'pink', 'yellow', 'green', 'purple', 'orange']),
+  tasks: z.array(taskSchema),
+});
+
+export type TaskSource = z.infer<typeof taskSchema>;
+export type CategorySource = z.infer<typeof categorySchema> & { key: string };
+
+export function readCategory(key: string): CategorySource {
+  const filePath = path.join(CATEGORY_DIRECTORY, `${key}.yaml`);
+  const result = categorySchema.safeParse(
+    parse(readFileSync(filePath, 'utf8')),
+  );
+  if (!result.success) {
+    throw new Error(
+      `${filePath} is invalid:\n${z.prettifyError(result.error)}`,
+    );
+  }
+  return { key, ...result.data };
+}
+
+export function readCategories(): CategorySource[] {
+  return readdirSync(CATEGORY_DIRECTORY)
+    .filter(fileName => fileName.endsWith('.yaml'))
+    .map(fileName => readCategory(path.basename(fileName, '.yaml')))
+    .sort((first, second) => first.position - second.position);
+}
