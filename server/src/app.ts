@@ -1,0 +1,33 @@
+import compression from 'compression';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { pinoHttp } from 'pino-http';
+import { handleError, handleUnknownRoute } from './http/errorHandlers.js';
+import { mountRoute } from './http/route.js';
+import { ROUTES } from './routes.js';
+import type { Services } from './services.js';
+
+// The query string is omitted because it can hold a link token.
+function serializeRequest(request: { method: string; url: string }): object {
+  return { method: request.method, path: request.url.split('?')[0] };
+}
+
+export function createApp(services: Services): Express {
+  const app = express();
+  app.set('trust proxy', services.config.TRUST_PROXY);
+  app.set('etag', false);
+  app.use(
+    pinoHttp({
+      logger: services.logger,
+      serializers: { req: serializeRequest },
+    }),
+  );
+  app.use(helmet());
+  app.use(compression());
+  for (const route of ROUTES) {
+    mountRoute(app, route, services);
+  }
+  app.use(handleUnknownRoute);
+  app.use(handleError);
+  return app;
+}

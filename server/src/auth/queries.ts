@@ -1,0 +1,147 @@
+import type { Database } from '../database/pool.js';
+import { getSingleRow } from '../database/results.js';
+import type { Profile } from './schemas.js';
+
+export interface SignInLink {
+  token_hash: string;
+  email: string;
+  expires_at: string;
+  used_at: string | null;
+}
+
+export async function insertSignInLink(
+  database: Database,
+  link: { tokenHash: string; codeHash: string; email: string; expiresAt: Date },
+): Promise<void> {
+  await database.query(
+    'INSERT INTO sign_in_links (token_hash, code_hash, email, expires_at) VALUES ($1, $2, $3, $4)',
+    [link.tokenHash, link.codeHash, link.email, link.expiresAt],
+  );
+}
+
+export async function lockLinkByToken(
+  database: Database,
+  tokenHash: string,
+): Promise<SignInLink | undefined> {
+  const { rows } = await database.query<SignInLink>(
+    'SELECT * FROM sign_in_links WHERE token_hash = $1 FOR UPDATE',
+    [tokenHash],
+  );
+  return rows[0];
+}
+
+export async function lockLinkByCode(
+  database: Database,
+  email: string,
+  codeHash: string,
+): Promise<SignInLink | undefined> {
+  const { rows } = await database.query<SignInLink>(
+    'SELECT * FROM sign_in_links WHERE email = $1 AND code_hash = $2 FOR UPDATE',
+    [email, codeHash],
+  );
+  return rows[0];
+}
+
+export async function markLinkUsed(
+  database: Database,
+  tokenHash: string,
+  now: Date,
+): Promise<void> {
+  await database.query(
+    'UPDATE sign_in_links SET used_at = $2 WHERE token_hash = $1',
+    [tokenHash, now],
+  );
+}
+
+export async function findOrCreateProfile(
+  database: Database,
+  email: string,
+  now: Date,
+): Promise<Profile> {
+  return getSingleRow(
+    await database.query<Profile>(
+      `INSERT INTO profiles (email, display_name, created_at)
+       VALUES ($1, left(split_part($1, '@', 1), 60), $2)
+       ON CONFLICT (email) DO UPDATE SET email = excluded.email
+       RETURNING id, email, display_name`,
+      [email, now],
+    ),
+  );
+}
+
+export async function isCaregiverOfConsumer(
+  database: Database,
+  email: string,
+  consumerId: string,
+): Promise<boolean> {
+  const { rows } = await database.query(
+    `SELECT FROM profiles
+     JOIN memberships ON memberships.profile_id = profiles.id
+     JOIN consumers ON consumers.team_id = memberships.team_id
+     WHERE profiles.email = $1 AND consumers.id = $2
+       AND memberships.deleted_at IS NULL AND memberships.role <> 'viewer'`,
+    [email, consumerId],
+  );
+  return rows.length > 0;
+}
+
+export async function insertSession(
+  database: Database,
+  session: { tokenHash: string; profileId: string; expiresAt: Date },
+): Promise<void> {
+  await database.query(
+    'INSERT INTO sessions (token_hash, profile_id, expires_at) VALUES ($1, $2, $3)',
+    [session.tokenHash, session.profileId, session.expiresAt],
+  );
+}
+
+export async function findSession(
+  database: Database,
+  tokenHash: string,
+  now: Date,
+): Promise<{ profile_id: string; expires_at: string } | undefined> {
+  const { rows } = await database.query(
+    'SELECT profile_id, expires_at FROM sessions WHERE token_hash = $1 AND expires_at > $2',
+    [tokenHash, now],
+  );
+  return rows[0];
+}
+
+export async function updateSessionExpiry(
+  database: Database,
+  tokenHash: string,
+  expiresAt: Date,
+): Promise<void> {
+  await database.query(
+    'UPDATE sessions SET expires_at = $2 WHERE token_hash = $1',
+    [tokenHash, expiresAt],
+  );
+}
+
+export async function deleteSession(
+  database: Database,
+  tokenHash: string,
+): Promise<void> {
+  await database.query('DELETE FROM sessions WHERE token_hash = $1', [
+    tokenHash,
+  ]);
+}
+
+export async function findPairedDevice(
+  database: Database,
+  tokenHash: string,
+): Promise<
+  | {
+      id: string;
+      team_id: string;
+      consumer_id: string;
+      deleted_at: string | null;
+    }
+  | undefined
+> {
+  const { rows } = await database.query(
+    'SELECT id, team_id, consumer_id, deleted_at FROM devices WHERE token_hash = $1',
+    [tokenHash],
+  );
+  return rows[0];
+}

@@ -1,0 +1,29 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+/** A pool, or the client of an open transaction. */
+export type Database = Pick<pg.Pool, 'query'>;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+// Column values are read in their API formats.
+const { builtins } = pg.types;
+pg.types.setTypeParser(builtins.INT8, Number);
+pg.types.setTypeParser(builtins.DATE, value => value);
+pg.types.setTypeParser(builtins.TIME, value => value.slice(0, 'HH:mm'.length));
+pg.types.setTypeParser(builtins.TIMESTAMPTZ, value =>
+  new Date(value).toISOString(),
+);
+
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // An `error` event without a listener would end the process when PostgreSQL restarts.
+  const logConnectionError = (error: Error): void =>
+    logger.warn({ reason: error.message }, 'database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', client => client.on('error', logConnectionError));
+  return pool;
+}

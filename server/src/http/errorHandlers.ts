@@ -1,0 +1,46 @@
+import type { NextFunction, Request, Response } from 'express';
+import { ApiError } from './errors.js';
+
+// Express and its body parser throw errors with a numeric `status`.
+function convertToApiError(error: Error & { status?: number }): ApiError {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  if (error.status === 413) {
+    return new ApiError('payload_too_large', error.message);
+  }
+  if (error.status && error.status < 500) {
+    return new ApiError('invalid_request', error.message);
+  }
+  return new ApiError('internal_error', 'internal server error');
+}
+
+export function handleUnknownRoute(request: Request): never {
+  throw new ApiError(
+    'not_found',
+    `no route for ${request.method} ${request.path}`,
+  );
+}
+
+export function handleError(
+  error: Error,
+  request: Request,
+  response: Response,
+  next: NextFunction,
+): void {
+  if (response.headersSent) {
+    next(error);
+    return;
+  }
+  const { status, code, message, retryAfterSeconds } = convertToApiError(error);
+  if (code === 'internal_error') {
+    // Only the stack is logged: the other properties of a database error hold row values.
+    request.log.error({ stack: error.stack }, 'request failed');
+  }
+  if (retryAfterSeconds) {
+    response.set('Retry-After', String(retryAfterSeconds));
+  }
+  response
+    .status(status)
+    .json({ error: { code, message, retry_after_seconds: retryAfterSeconds } });
+}

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+/** Every error code of the API, with its HTTP status. */
+const ERROR_STATUSES = {
+  invalid_request: 400,
+  invalid_email: 400,
+  link_invalid: 400,
+  link_expired: 410,
+  link_used: 410,
+  code_invalid: 400,
+  code_expired: 410,
+  code_used: 410,
+  unauthenticated: 401,
+  forbidden: 403,
+  access_revoked: 403,
+  not_found: 404,
+  too_many_items: 409,
+  too_many_teams: 409,
+  payload_too_large: 413,
+  rate_limited: 429,
+  internal_error: 500,
+  mail_unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+export const errorCodeSchema = z
+  .enum(Object.keys(ERROR_STATUSES) as ErrorCode[])
+  .meta({ id: 'ErrorCode' });
+
+export const errorResponseSchema = z
+  .object({
+    error: z.object({
+      code: errorCodeSchema,
+      message: z.string(),
+      retry_after_seconds: z.int().optional(),
+    }),
+  })
+  .meta({ id: 'ErrorResponse' });
+
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly retryAfterSeconds?: number,
+  ) {
+    super(message);
+  }
+
+  get status(): number {
+    return ERROR_STATUSES[this.code];
+  }
+}

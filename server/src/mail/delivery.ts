@@ -1,0 +1,25 @@
+import { ApiError } from '../http/errors.js';
+import type { Services } from '../services.js';
+import { renderHtml, renderText, type TemplateContent } from './template.js';
+
+/** Sends `content` with its heading as the subject. */
+export async function deliverMail(
+  { mailer, logger }: Services,
+  to: string,
+  content: TemplateContent,
+): Promise<void> {
+  try {
+    await mailer.sendMail({
+      to,
+      subject: content.heading,
+      text: renderText(content),
+      html: renderHtml(content),
+    });
+  } catch (error) {
+    logger.error({ reason: String(error) }, 'mail delivery failed');
+    throw new ApiError(
+      'mail_unavailable',
+      'the SMTP server did not accept the message',
+    );
+  }
+}

@@ -1,0 +1,29 @@
+import { once } from 'node:events';
+import { pino } from 'pino';
+import { createApp } from './app.js';
+import { parseConfig } from './config.js';
+import { createPool } from './database/pool.js';
+import { createSmtpMailer } from './mail/mailer.js';
+import { ChangeListener } from './sync/changeListener.js';
+
+const config = parseConfig(process.env);
+const logger = pino({ level: config.LOG_LEVEL });
+const pool = createPool(config.DATABASE_URL, logger);
+const changeListener = new ChangeListener(config.DATABASE_URL, logger);
+await changeListener.connect();
+
+const server = createApp({
+  config,
+  pool,
+  logger,
+  changeListener,
+  mailer: createSmtpMailer(config),
+  clock: { getTime: () => new Date() },
+}).listen(config.PORT);
+await once(server, 'listening');
+logger.info({ port: config.PORT }, 'server listening');
+
+await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+server.close();
+await Promise.all([once(server, 'close'), changeListener.close()]);
+await pool.end();

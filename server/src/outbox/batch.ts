@@ -1,0 +1,94 @@
+import type { Caller } from '../auth/callers.js';
+import type { Database } from '../database/pool.js';
+import { beginTeamWrite } from '../sync/teamWrites.js';
+import { EDITOR_ROLES } from '../teams/access.js';
+import { findRole } from '../teams/queries.js';
+import { applyEntries } from './entries.js';
+import type { OutboxWrite } from './outboxWrite.js';
+import {
+  insertReceipts,
+  selectReceipts,
+  updateListVersions,
+} from './queries.js';
+import type {
+  EntryResult,
+  OutboxBatch,
+  OutboxEntry,
+  OutboxResponse,
+} from './schemas.js';
+
+async function canWriteTeam(
+  database: Database,
+  caller: Caller,
+  teamId: string,
+): Promise<boolean> {
+  if (caller.kind === 'device') {
+    return caller.teamId === teamId;
+  }
+  const role = await findRole(database, teamId, caller.profileId);
+  return role !== undefined && EDITOR_ROLES.includes(role);
+}
+
+async function applyTeamEntries(
+  write: OutboxWrite,
+  entries: OutboxEntry[],
+): Promise<EntryResult[]> {
+  const replayResults = await selectReceipts(
+    write,
+    entries.map(entry => entry.id),
+  );
+  const replayedIds = new Set(replayResults.map(result => result.entry_id));
+  const results = await applyEntries(
+    write,
+    entries.filter(entry => !replayedIds.has(entry.id)),
+  );
+  await insertReceipts(write, results);
+  if (write.changedConsumerIds.size > 0) {
+    await updateListVersions(write, [...write.changedConsumerIds]);
+  }
+  return [...replayResults, ...results];
+}
+
+export async function applyBatch(
+  database: Database,
+  caller: Caller,
+  batch: OutboxBatch,
+  now: Date,
+): Promise<OutboxResponse> {
+  const validEntries = batch.entries.filter(entry => 'table' in entry);
+  const sortedTeamIds = [
+    ...new Set(validEntries.map(entry => entry.team_id)),
+  ].sort();
+  const resultsById = new Map<string, EntryResult>();
+  const teamVersions: Record<string, number> = {};
+
+  for (const teamId of sortedTeamIds) {
+    if (!(await canWriteTeam(database, caller, teamId))) {
+      continue;
+    }
+    const write: OutboxWrite = {
+      ...(await beginTeamWrite(database, teamId, now)),
+      caller,
+      installationId: batch.installation_id,
+      changedConsumerIds: new Set(),
+    };
+    teamVersions[teamId] = write.syncVersion;
+    const results = await applyTeamEntries(
+      write,
+      validEntries.filter(entry => entry.team_id === teamId),
+    );
+    results.forEach(result => resultsById.set(result.entry_id, result));
+  }
+
+  return {
+    results: batch.entries.map(
+      entry =>
+        resultsById.get(entry.id) ?? {
+          entry_id: entry.id,
+          status: 'rejected',
+          error_code: 'table' in entry ? 'forbidden' : 'invalid_request',
+        },
+    ),
+    team_versions: teamVersions,
+  };
+}

@@ -1,0 +1,18 @@
+import { v5 as uuidV5 } from 'uuid';
+import { ApiError } from '../http/errors.js';
+
+// Part of the sync protocol: the app derives ids with the same namespace.
+const ID_NAMESPACE = '6f1d3c52-8a47-4e0b-9c35-2b7e5d9a4f18';
+
+export function deriveId(...parts: string[]): string {
+  return uuidV5(parts.join(':'), ID_NAMESPACE);
+}
+
+export function assertDerivedId(rowId: string, parts: string[]): void {
+  if (rowId !== deriveId(...parts)) {
+    throw new ApiError(
+      'invalid_request',
+      `row_id ${rowId} is not derived from ${parts.join(':')}`,
+    );
+  }
+}

@@ -1,0 +1,81 @@
+import { ApiError } from '../../http/errors.js';
+import type { Row } from '../../sync/rows.js';
+import { assertDerivedId } from '../derivedIds.js';
+import type { OutboxWrite } from '../outboxWrite.js';
+import type { EntryOf, EntryStatus } from '../schemas.js';
+import { endAssignment } from './listItems.js';
+import { findRow, saveRow } from './rows.js';
+
+function assertTaskEditable({ caller }: OutboxWrite, task: Row<'tasks'>): void {
+  if (task.source === 'builtin') {
+    throw new ApiError(
+      'forbidden',
+      `built-in task ${task.builtin_key} is immutable`,
+    );
+  }
+  if (
+    caller.kind === 'device' &&
+    task.created_by_device_id !== caller.deviceId
+  ) {
+    throw new ApiError(
+      'forbidden',
+      `task ${task.id} was not created by device ${caller.deviceId}`,
+    );
+  }
+}
+
+async function deleteItemsOfTask(
+  write: OutboxWrite,
+  entry: EntryOf<'tasks'>,
+): Promise<void> {
+  const { rows: items } = await write.database.query<Row<'list_items'>>(
+    `UPDATE list_items SET deleted_at = $2, sync_version = $3
+     WHERE task_id = $1 AND deleted_at IS NULL
+     RETURNING *`,
+    [entry.row_id, write.now, write.syncVersion],
+  );
+  for (const item of items) {
+    await endAssignment(write, item, entry.updated_at);
+  }
+}
+
+async function markListsChanged(
+  write: OutboxWrite,
+  taskId: string,
+): Promise<void> {
+  const { rows: items } = await write.database.query<{ consumer_id: string }>(
+    'SELECT consumer_id FROM list_items WHERE task_id = $1 AND deleted_at IS NULL',
+    [taskId],
+  );
+  items.forEach(item => write.changedConsumerIds.add(item.consumer_id));
+}
+
+export async function writeTask(
+  write: OutboxWrite,
+  entry: EntryOf<'tasks'>,
+): Promise<EntryStatus> {
+  const existingRow = await findRow(write, 'tasks', entry.row_id);
+  if (entry.operation === 'create' && entry.payload.source === 'builtin') {
+    assertDerivedId(entry.row_id, [
+      write.teamId,
+      entry.payload.builtin_key ?? '',
+    ]);
+    if (existingRow) {
+      return 'duplicate';
+    }
+  }
+  if (existingRow) {
+    assertTaskEditable(write, existingRow);
+  }
+
+  const status = await saveRow(write, entry, existingRow, {
+    created_by_device_id:
+      write.caller.kind === 'device' ? write.caller.deviceId : null,
+  });
+  if (status === 'applied' && entry.operation === 'delete') {
+    await deleteItemsOfTask(write, entry);
+  } else if (status === 'applied' && existingRow) {
+    await markListsChanged(write, entry.row_id);
+  }
+  return status;
+}

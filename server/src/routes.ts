@@ -1,0 +1,20 @@
+import { authRoutes } from './auth/routes.js';
+import { deviceRoutes } from './devices/routes.js';
+import { healthRoutes } from './health/routes.js';
+import { historyRoutes } from './history/routes.js';
+import type { Route } from './http/route.js';
+import { outboxRoutes } from './outbox/routes.js';
+import { pairingRoutes } from './pairing/routes.js';
+import { syncRoutes } from './sync/routes.js';
+import { teamRoutes } from './teams/routes.js';
+
+export const ROUTES: Route[] = [
+  ...authRoutes,
+  ...deviceRoutes,
+  ...healthRoutes,
+  ...historyRoutes,
+  ...outboxRoutes,
+  ...pairingRoutes,
+  ...syncRoutes,
+  ...teamRoutes,
+];

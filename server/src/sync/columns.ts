@@ -1,0 +1,15 @@
+import { ROW_SCHEMAS, type TableName } from './rows.js';
+
+/** Returns the synced columns of `table` as a SQL select list, with timestamps in the API format. */
+export function listColumns(table: TableName): string {
+  return Object.keys(ROW_SCHEMAS[table].shape).map(formatColumn).join(', ');
+}
+
+function formatColumn(column: string): string {
+  if (column.endsWith('_at')) {
+    return `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS ${column}`;
+  }
+  return column.endsWith('_time')
+    ? `to_char(${column}, 'HH24:MI') AS ${column}`
+    : column;
+}

@@ -1,0 +1,47 @@
+import { hash } from 'node:crypto';
+import type { DeviceCaller } from '../auth/callers.js';
+import type { Database } from '../database/pool.js';
+import { encodeCursor } from '../http/cursors.js';
+import {
+  selectDeviceSnapshot,
+  selectEpoch,
+  selectTeamVersion,
+} from './queries.js';
+import type { RowsByTable } from './rows.js';
+import type { SyncCursor, SyncPage } from './schemas.js';
+
+function buildPage(cursor: SyncCursor, snapshot?: RowsByTable): SyncPage {
+  return {
+    cursor: encodeCursor(cursor),
+    has_more: false,
+    is_snapshot: snapshot !== undefined,
+    team_versions: cursor.versions,
+    revoked_team_ids: [],
+    rows: snapshot ?? {},
+  };
+}
+
+/** Returns everything that a paired device may see, or an empty page when it has that already. */
+export async function readDevicePage(
+  database: Database,
+  caller: DeviceCaller,
+  cursor: SyncCursor | undefined,
+  now: Date,
+): Promise<SyncPage> {
+  const epoch = await selectEpoch(database);
+  const version = await selectTeamVersion(database, caller.teamId);
+  if (cursor?.epoch === epoch && cursor.versions[caller.teamId] === version) {
+    return buildPage(cursor);
+  }
+
+  const snapshot = await selectDeviceSnapshot(database, caller, now);
+  const nextCursor = {
+    epoch,
+    versions: { [caller.teamId]: version },
+    hash: hash('sha256', epoch + JSON.stringify(snapshot), 'base64url'),
+  };
+  return buildPage(
+    nextCursor,
+    nextCursor.hash === cursor?.hash ? undefined : snapshot,
+  );
+}

@@ -1,0 +1,49 @@
+import type { ChangeListener } from './changeListener.js';
+import type { SyncPage } from './schemas.js';
+
+interface LongPollOptions {
+  changeListener: ChangeListener;
+  /** The team and profile ids whose changes can affect the page. */
+  keys: string[];
+  /** Aborts on timeout or when the client disconnects. */
+  signal: AbortSignal;
+  readPage(): Promise<SyncPage>;
+}
+
+function hasChanges(page: SyncPage): boolean {
+  return (
+    page.is_snapshot ||
+    page.revoked_team_ids.length > 0 ||
+    Object.keys(page.rows).length > 0
+  );
+}
+
+/** Returns the first page with changes, or an empty page once `signal` aborts. */
+export async function pollForChanges({
+  changeListener,
+  keys,
+  signal,
+  readPage,
+}: LongPollOptions): Promise<SyncPage> {
+  let resumePolling = (): void => {};
+  const unsubscribe = changeListener.subscribe(keys, () => resumePolling());
+  signal.addEventListener('abort', () => resumePolling());
+  try {
+    while (true) {
+      // Created before the read, so that a commit during the read is not missed.
+      const nextChange = new Promise<void>(resolve => {
+        resumePolling = resolve;
+      });
+      const page = await readPage();
+      if (hasChanges(page) || signal.aborted || changeListener.isClosed) {
+        return page;
+      }
+      await nextChange;
+      if (signal.aborted || changeListener.isClosed) {
+        return page;
+      }
+    }
+  } finally {
+    unsubscribe();
+  }
+}

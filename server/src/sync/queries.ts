@@ -1,0 +1,165 @@
+import type { DeviceCaller } from '../auth/callers.js';
+import type { Database } from '../database/pool.js';
+import { getSingleRow } from '../database/results.js';
+import type { Role } from '../teams/schemas.js';
+import { addMilliseconds, DAY_MS, getLocalDate } from '../time.js';
+import { listColumns } from './columns.js';
+import type { RowsByTable, TableName } from './rows.js';
+
+// A phone keeps 7 days of dated rows. One more day covers every time zone.
+const RETENTION_DAYS = 8;
+
+export interface TeamHead {
+  id: string;
+  role: Role;
+  sync_version: number;
+}
+
+/** The changes of a team with fromVersion < sync_version <= toVersion. */
+export interface VersionRange {
+  teamId: string;
+  fromVersion: number;
+  toVersion: number;
+}
+
+/** Maps a table to the FROM and WHERE clauses that select its rows. */
+type RowSources = Partial<Record<TableName, string>>;
+
+const IN_RANGE = 'team_id = $1 AND sync_version > $2 AND sync_version <= $3';
+// A first sync needs no tombstones.
+const CHANGED = `${IN_RANGE} AND (deleted_at IS NULL OR $2 > 0)`;
+const CHANGED_AND_RECENT = `${IN_RANGE} AND local_date >= $4`;
+
+const TEAM_ROW_SOURCES: RowSources = {
+  teams: 'teams WHERE id = $1',
+  memberships: `(SELECT memberships.*, display_name, email
+                 FROM memberships JOIN profiles ON profiles.id = profile_id) AS members
+                WHERE ${CHANGED}`,
+  consumers: `consumers WHERE ${CHANGED}`,
+  devices: `devices WHERE ${CHANGED}`,
+  tasks: `tasks WHERE ${CHANGED}`,
+  list_items: `list_items WHERE ${CHANGED}`,
+  schedule_exceptions: `schedule_exceptions WHERE ${CHANGED_AND_RECENT}`,
+  absences: `absences WHERE ${CHANGED_AND_RECENT}`,
+  completions: `completions WHERE ${CHANGED_AND_RECENT}`,
+};
+
+const OWN_AND_RECENT = 'consumer_id = $2 AND local_date >= $4';
+const VISIBLE_ITEMS = `list_items WHERE deleted_at IS NULL AND id IN (
+  SELECT id FROM list_items WHERE consumer_id = $2
+  UNION
+  SELECT list_item_id FROM schedule_exceptions
+  WHERE ${OWN_AND_RECENT} AND kind = 'include' AND deleted_at IS NULL
+)`;
+
+const DEVICE_ROW_SOURCES: RowSources = {
+  teams: 'teams WHERE id = $1',
+  consumers: 'consumers WHERE id = $2',
+  devices: 'devices WHERE consumer_id = $2 AND deleted_at IS NULL',
+  tasks: `tasks WHERE team_id = $1 AND deleted_at IS NULL
+          AND (created_by_device_id = $3 OR id IN (SELECT task_id FROM ${VISIBLE_ITEMS}))`,
+  list_items: VISIBLE_ITEMS,
+  schedule_exceptions: `schedule_exceptions WHERE ${OWN_AND_RECENT}`,
+  absences: `absences WHERE ${OWN_AND_RECENT}`,
+  completions: `completions WHERE ${OWN_AND_RECENT}`,
+};
+
+function getFirstRetainedDate(now: Date): string {
+  return getLocalDate(addMilliseconds(now, -RETENTION_DAYS * DAY_MS), 'UTC');
+}
+
+/** Reads every table in one round trip. Tables without rows are absent from the result. */
+async function selectRows(
+  database: Database,
+  sources: RowSources,
+  values: unknown[],
+): Promise<RowsByTable> {
+  const statements = Object.entries(sources).map(
+    ([table, source]) =>
+      `SELECT '${table}' AS name, json_agg(selected ORDER BY id) AS table_rows
+       FROM (SELECT ${listColumns(table as TableName)} FROM ${source}) AS selected
+       HAVING count(*) > 0`,
+  );
+  const { rows } = await database.query(statements.join(' UNION ALL '), values);
+  return Object.fromEntries(rows.map(row => [row.name, row.table_rows]));
+}
+
+export function selectTeamChanges(
+  database: Database,
+  range: VersionRange,
+  now: Date,
+): Promise<RowsByTable> {
+  return selectRows(database, TEAM_ROW_SOURCES, [
+    range.teamId,
+    range.fromVersion,
+    range.toVersion,
+    getFirstRetainedDate(now),
+  ]);
+}
+
+export function selectDeviceSnapshot(
+  database: Database,
+  device: DeviceCaller,
+  now: Date,
+): Promise<RowsByTable> {
+  return selectRows(database, DEVICE_ROW_SOURCES, [
+    device.teamId,
+    device.consumerId,
+    device.deviceId,
+    getFirstRetainedDate(now),
+  ]);
+}
+
+/** Returns the version that contains row number `rowCount` of the range, or the range's last version. */
+export async function findPageEndVersion(
+  database: Database,
+  range: VersionRange,
+  rowCount: number,
+  now: Date,
+): Promise<number> {
+  const statements = Object.values(TEAM_ROW_SOURCES).map(
+    source => `SELECT sync_version FROM ${source}`,
+  );
+  const { rows } = await database.query<{ sync_version: number }>(
+    `${statements.join(' UNION ALL ')} ORDER BY sync_version OFFSET $5 LIMIT 1`,
+    [
+      range.teamId,
+      range.fromVersion,
+      range.toVersion,
+      getFirstRetainedDate(now),
+      rowCount - 1,
+    ],
+  );
+  return rows[0]?.sync_version ?? range.toVersion;
+}
+
+export async function selectEpoch(database: Database): Promise<string> {
+  return getSingleRow(
+    await database.query<{ epoch: string }>('SELECT epoch FROM sync_epoch'),
+  ).epoch;
+}
+
+export async function selectTeamHeads(
+  database: Database,
+  profileId: string,
+): Promise<TeamHead[]> {
+  const { rows } = await database.query<TeamHead>(
+    `SELECT teams.id, role, teams.sync_version
+     FROM memberships JOIN teams ON teams.id = team_id
+     WHERE profile_id = $1 AND memberships.deleted_at IS NULL
+     ORDER BY teams.id`,
+    [profileId],
+  );
+  return rows;
+}
+
+export async function selectTeamVersion(
+  database: Database,
+  teamId: string,
+): Promise<number> {
+  const result = await database.query<{ sync_version: number }>(
+    'SELECT sync_version FROM teams WHERE id = $1',
+    [teamId],
+  );
+  return getSingleRow(result).sync_version;
+}

@@ -1,0 +1,78 @@
+import { authenticateCaller, type Caller } from '../auth/callers.js';
+import { runReadTransaction } from '../database/transaction.js';
+import { decodeCursor } from '../http/cursors.js';
+import { defineRoute } from '../http/route.js';
+import type { Services } from '../services.js';
+import { readAccountPage } from './accountPage.js';
+import { readDevicePage } from './devicePage.js';
+import { pollForChanges } from './longPoll.js';
+import {
+  type SyncCursor,
+  syncCursorSchema,
+  type SyncPage,
+  syncPageSchema,
+  syncQuerySchema,
+} from './schemas.js';
+
+function listSubscriptionKeys(
+  caller: Caller,
+  cursor: SyncCursor | undefined,
+): string[] {
+  return caller.kind === 'device'
+    ? [caller.teamId]
+    : [caller.profileId, ...Object.keys(cursor?.versions ?? {})];
+}
+
+function readPage(
+  { pool, clock }: Services,
+  caller: Caller,
+  cursor: SyncCursor | undefined,
+): Promise<SyncPage> {
+  return runReadTransaction(pool, database =>
+    caller.kind === 'device'
+      ? readDevicePage(database, caller, cursor, clock.getTime())
+      : readAccountPage(database, caller, cursor, clock.getTime()),
+  );
+}
+
+export const syncRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/sync',
+    summary:
+      'Read the rows changed since a cursor, waiting up to timeout_seconds for one',
+    authenticate: authenticateCaller,
+    query: syncQuerySchema,
+    result: syncPageSchema,
+    handle({ caller, query, request, response }, services) {
+      const cursor = query.since
+        ? decodeCursor(syncCursorSchema, query.since)
+        : undefined;
+      if (query.timeout_seconds === 0) {
+        return readPage(services, caller, cursor);
+      }
+
+      const controller = new AbortController();
+      const timer = setTimeout(
+        () => controller.abort(),
+        query.timeout_seconds * 1000,
+      );
+      response.on('close', () => {
+        clearTimeout(timer);
+        controller.abort();
+      });
+      return pollForChanges({
+        changeListener: services.changeListener,
+        keys: listSubscriptionKeys(caller, cursor),
+        signal: controller.signal,
+        // The token can be revoked while the request waits.
+        readPage: async () =>
+          readPage(
+            services,
+            await authenticateCaller(request, services),
+            cursor,
+          ),
+      });
+    },
+  }),
+];

@@ -1,0 +1,42 @@
+import type { AccountCaller, Caller } from '../auth/callers.js';
+import type { Database } from '../database/pool.js';
+import { ApiError } from '../http/errors.js';
+import { findRole } from './queries.js';
+import type { Role } from './schemas.js';
+
+export const EDITOR_ROLES: Role[] = ['owner', 'caregiver', 'coach'];
+export const ALL_ROLES: Role[] = [...EDITOR_ROLES, 'viewer'];
+
+export async function assertRole(
+  database: Database,
+  caller: AccountCaller,
+  teamId: string,
+  allowedRoles: Role[],
+): Promise<void> {
+  const role = await findRole(database, teamId, caller.profileId);
+  if (!role || !allowedRoles.includes(role)) {
+    throw new ApiError(
+      'forbidden',
+      `role in the team must be one of: ${allowedRoles.join(', ')}`,
+    );
+  }
+}
+
+/** A member reads the whole team. A paired device must name its own consumer. */
+export async function assertReadAccess(
+  database: Database,
+  caller: Caller,
+  scope: { team_id: string; consumer_id?: string },
+): Promise<void> {
+  if (caller.kind === 'account') {
+    await assertRole(database, caller, scope.team_id, ALL_ROLES);
+  } else if (
+    scope.team_id !== caller.teamId ||
+    scope.consumer_id !== caller.consumerId
+  ) {
+    throw new ApiError(
+      'forbidden',
+      `device token is limited to consumer ${caller.consumerId}`,
+    );
+  }
+}
