@@ -1,10 +1,12 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { generateAssetIndex } from './assetIndex';
+import { writeIllustrations } from './illustrations';
 import { updateMedia } from './media';
 import { OUTPUT_DIRECTORY } from './paths';
 import { buildCatalogTask, listMediaSources } from './records';
 import { readCategories } from './sources';
+import { assertUniqueSpriteNames } from './spriteFiles';
 
 async function writeJson(fileName: string, value: unknown): Promise<void> {
   await writeFile(
@@ -14,7 +16,10 @@ async function writeJson(fileName: string, value: unknown): Promise<void> {
 }
 
 async function buildCatalog(): Promise<void> {
-  const categories = readCategories();
+  assertUniqueSpriteNames();
+  const categories = readCategories().filter(
+    category => category.tasks.length > 0,
+  );
   const tasks = categories.flatMap(category =>
     category.tasks.map(task => buildCatalogTask(task, category.key)),
   );
@@ -23,6 +28,7 @@ async function buildCatalog(): Promise<void> {
   );
 
   await updateMedia(mediaSources);
+  await writeIllustrations();
   await writeJson('catalog.json', tasks);
   await writeJson(
     'categories.json',

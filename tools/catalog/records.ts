@@ -53,7 +53,7 @@ export function listMediaSources(task: TaskSource): MediaSource[] {
     })),
   ];
   return prompts.flatMap(({ stem, text, picture }) => [
-    { fileName: `${stem}.png`, input: composePicture(picture) },
+    { fileName: `${stem}.png`, input: composePicture(picture, task.person) },
     { fileName: `${stem}.m4a`, input: respellText(text) },
   ]);
 }

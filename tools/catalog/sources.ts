@@ -1,11 +1,13 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { parse } from 'yaml';
 import { z } from 'zod';
-import { parseLayer } from './layers';
+import { PERSON_KEYS } from './cast';
+import { layerSchema } from './layers';
 import { CATEGORY_DIRECTORY } from './paths';
+import { readYamlFile } from './yamlFile';
 
-const pictureSchema = z.array(z.string().transform(parseLayer)).min(1).max(4);
+export const personKeySchema = z.enum(PERSON_KEYS);
+export const pictureSchema = z.array(layerSchema).min(1).max(4);
 
 const taskSchema = z.strictObject({
   key: z.string().regex(/^[a-z][a-z0-9]*(-[a-z0-9]+)*$/),
@@ -14,6 +16,7 @@ const taskSchema = z.strictObject({
   age: z.array(z.enum(['child', 'teen', 'adult', 'older_adult'])).min(1),
   setting: z.enum(['home', 'work', 'school']),
   synonyms: z.array(z.string()).min(1),
+  person: personKeySchema,
   picture: pictureSchema,
   steps: z
     .array(
@@ -38,15 +41,7 @@ export type CategorySource = z.infer<typeof categorySchema> & { key: string };
 
 export function readCategory(key: string): CategorySource {
   const filePath = path.join(CATEGORY_DIRECTORY, `${key}.yaml`);
-  const result = categorySchema.safeParse(
-    parse(readFileSync(filePath, 'utf8')),
-  );
-  if (!result.success) {
-    throw new Error(
-      `${filePath} is invalid:\n${z.prettifyError(result.error)}`,
-    );
-  }
-  return { key, ...result.data };
+  return { key, ...readYamlFile(filePath, categorySchema) };
 }
 
 export function readCategories(): CategorySource[] {

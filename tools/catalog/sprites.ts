@@ -1,21 +1,13 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
+import { readFileSync } from 'node:fs';
 import { icons as emojiSet } from '@iconify-json/fluent-emoji-flat';
-import { SPRITE_DIRECTORY } from './paths';
+import type { PlaceholderValues } from './placeholders';
+import { resolveSpritePath } from './spriteFiles';
 
 const EMOJI_PREFIX = 'emoji:';
+const PLACEHOLDER_PATTERN = /\{\{(\w+)\}\}/g;
+const USE_ELEMENT_PATTERN = /<use href="#([^"]+)"([^>]*)\/>/g;
 
-const spritePaths = new Map(
-  readdirSync(SPRITE_DIRECTORY, { recursive: true, encoding: 'utf8' })
-    .filter(relativePath => relativePath.endsWith('.svg'))
-    .map(relativePath => [
-      path.basename(relativePath, '.svg'),
-      path.join(SPRITE_DIRECTORY, relativePath),
-    ]),
-);
-
-/** Returns the sprite's SVG elements, drawn on a 32 × 32 grid. */
-export function readSprite(name: string): string {
+function readSprite(name: string): string {
   if (name.startsWith(EMOJI_PREFIX)) {
     const emoji = emojiSet.icons[name.slice(EMOJI_PREFIX.length)];
     if (!emoji) {
@@ -23,9 +15,32 @@ export function readSprite(name: string): string {
     }
     return emoji.body;
   }
-  const filePath = spritePaths.get(name);
-  if (!filePath) {
-    throw new Error(`sprite "${name}" is not in ${SPRITE_DIRECTORY}`);
-  }
-  return readFileSync(filePath, 'utf8').replace(/<\/?svg[^>]*>/g, '');
+  // Strip comments and whitespace so that they do not affect the manifest hash.
+  return readFileSync(resolveSpritePath(name), 'utf8')
+    .replace(/<!--.*?-->/gs, '')
+    .replace(/<\/?svg[^>]*>/g, '')
+    .replace(/>\s+</g, '><')
+    .trim();
+}
+
+/**
+ * Returns the sprite's SVG elements on a 32 × 32 grid, with each `{{placeholder}}`
+ * substituted and each `<use href="#sprite"/>` replaced by that sprite.
+ */
+export function expandSprite(name: string, values: PlaceholderValues): string {
+  return readSprite(name)
+    .replace(PLACEHOLDER_PATTERN, (placeholder, key: string) => {
+      const value = values[key];
+      if (value === undefined) {
+        throw new Error(
+          `sprite "${name}" has an unknown placeholder ${placeholder}`,
+        );
+      }
+      return value;
+    })
+    .replace(
+      USE_ELEMENT_PATTERN,
+      (_element, partName: string, attributes: string) =>
+        `<g${attributes}>${expandSprite(partName, values)}</g>`,
+    );
 }

@@ -1,0 +1,4 @@
+name: Calming down
+position: 130
+tile: blue
+tasks: []

@@ -1,0 +1,4 @@
+name: Daily routines
+position: 140
+tile: pink
+tasks: []

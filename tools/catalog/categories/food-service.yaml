@@ -1,0 +1,43 @@
+name: Food service
+position: 160
+tile: blue
+tasks:
+  - key: wipe-tables
+    title: Wipe tables
+    spoken_text: Time to wipe the tables.
+    age: [teen, adult, older_adult]
+    setting: work
+    synonyms: [clean tables, cafe, restaurant, spray, sanitize]
+    person: mei
+    picture:
+      - table 66 74 66
+      - figure-reach-down 38 50 100 outfit=apron
+      - towel-folded 4 3 20 held
+      - spray-bottle 84 48 32 flip
+    steps:
+      - text: Put on gloves.
+        picture:
+          - hands-open 50 46 100 gloves=yellow
+      - text: Take the dishes off the table.
+        picture:
+          - table 72 78 54
+          - figure-hold 28 50 98 outfit=apron
+          - dish-stack 12 -10 32 held
+          - arrow-up 82 46 24
+      - text: Spray the table, away from your face.
+        picture:
+          - table-top 56 60 80
+          - spray-bottle 30 30 54 rotate=20
+          - drops 66 52 18
+      - text: Wipe the whole table.
+        picture:
+          - table-top 50 50 98
+          - hand-flat 52 56 42 gloves=yellow
+          - cloth 0 -2 38 held
+          - arrow-both 50 14 40
+      - text: Push in the chairs.
+        picture:
+          - table 72 76 56
+          - chair 52 70 56
+          - figure-push 28 50 98 outfit=apron
+          - arrow-right 78 40 26

@@ -1,0 +1,4 @@
+name: Grounds
+position: 210
+tile: green
+tasks: []

@@ -1,0 +1,4 @@
+name: Hotel
+position: 200
+tile: orange
+tasks: []

@@ -1,0 +1,4 @@
+name: Money and shopping
+position: 90
+tile: green
+tasks: []

@@ -1,0 +1,4 @@
+name: Office
+position: 180
+tile: blue
+tasks: []

@@ -1,0 +1,4 @@
+name: Safety
+position: 80
+tile: orange
+tasks: []

@@ -1,0 +1,4 @@
+name: Warehouse
+position: 190
+tile: purple
+tasks: []
