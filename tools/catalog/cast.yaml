@@ -100,7 +100,7 @@ grace:
   hair: silver
   shirt: purple
   pants: charcoal
-  partner: ben
+  partner: marcus
 walter:
   skin: fair
   hair_style: balding

@@ -14,8 +14,8 @@ finished:
 people:
   person: priya
   picture:
-    - bust 70 54 72 partner
-    - bust 34 58 76
+    - bust 72 54 76 partner
+    - bust 32 51 82
 
 list:
   person: sam
@@ -105,6 +105,6 @@ myself:
 support:
   person: mei
   picture:
-    - bust 72 61 66 partner
-    - bust-hold 34 56 76
-    - checklist 0 -3 30 held
+    - bust 74 56 68 partner
+    - bust-hold 35 51 78
+    - checklist 0 -1 30 held

@@ -74,6 +74,12 @@ export async function writePicture(
   outputPath: string,
 ): Promise<void> {
   await sharp(Buffer.from(svg))
-    .png({ palette: true, dither: 0, effort: 4, compressionLevel: 9 })
+    .png({
+      palette: true,
+      quality: 80,
+      dither: 0,
+      effort: 4,
+      compressionLevel: 9,
+    })
     .toFile(outputPath);
 }

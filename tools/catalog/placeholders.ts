@@ -42,6 +42,7 @@ export function getPlaceholderValues(
     hairStyle: person.hair_style,
     face: layer.face,
     outfit: layer.outfit,
+    sleeve: layer.outfit === 'bare' ? 'none' : shirt.base,
   };
   for (const [name, { base, shade }] of Object.entries(colors)) {
     values[name] = base;

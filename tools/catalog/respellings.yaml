@@ -4,3 +4,6 @@ Read: Reed
 read: reed
 ID: I D
 PE: P E
+Record: Ree cord
+produce: pro doose
+'911': nine one one

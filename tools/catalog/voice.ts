@@ -22,7 +22,7 @@ const FFMPEG_OPTIONS = [
 ].flatMap(options => options.split(' '));
 
 export function respellText(text: string): string {
-  return text.replace(/[A-Za-z]+/g, word => respellings.get(word) ?? word);
+  return text.replace(/[A-Za-z0-9]+/g, word => respellings.get(word) ?? word);
 }
 
 /** Synthesizes `text` to an AAC file. To change the voice, replace this function. */

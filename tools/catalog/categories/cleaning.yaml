@@ -10,9 +10,9 @@ tasks:
     synonyms: [bedroom, blanket, sheets, pillow, tidy]
     person: emma
     picture:
-      - figure-reach-down 40 46 88
-      - bed 54 64 90 color=purple
-      - sparkle 82 30 26
+      - figure-reach-down 58 48 90 flip
+      - bed 50 60 98 color=purple
+      - sparkle 24 20 26
     steps:
       - text: Pull up the sheet.
         picture:
@@ -43,8 +43,8 @@ tasks:
     synonyms: [broom, dustpan, dirt, crumbs]
     person: anna
     picture:
-      - figure-long-tool 46 50 100
-      - broom 4 8 76 held rotate=-26
+      - figure-long-tool 42 50 100
+      - broom 3 6 76 held rotate=-26
       - crumbs 86 92 24
     steps:
       - text: Get the broom and dustpan.
@@ -69,6 +69,6 @@ tasks:
           - crumbs 42 44 24 rotate=-60
       - text: Put the broom and dustpan away.
         picture:
-          - door-open 72 50 94
-          - broom-and-dustpan 28 62 64
-          - arrow-right 42 32 26
+          - supply-closet 54 50 94
+          - broom-and-dustpan 50 68 52
+          - arrow-right 16 56 28

@@ -21,8 +21,8 @@ tasks:
           - hand-point 38 76 46
       - text: Put on your underwear.
         picture:
-          - hands-hold 50 58 96 rotate=180
-          - emoji:briefs 0 -14 72 held rotate=180
+          - hands-hold 50 54 96 rotate=180
+          - underwear 0 -4 80 held rotate=180
           - arrow-up 50 22 30
       - text: Put on your shirt.
         picture:

@@ -11,8 +11,8 @@ tasks:
     person: mei
     picture:
       - table 66 74 66
-      - figure-reach-down 38 50 100 outfit=apron
-      - towel-folded 4 3 20 held
+      - figure-reach-down 38 50 100 outfit=apron gloves=yellow
+      - cloth 4 1 17 held rotate=80
       - spray-bottle 84 48 32 flip
     steps:
       - text: Put on gloves.
@@ -21,7 +21,7 @@ tasks:
       - text: Take the dishes off the table.
         picture:
           - table 72 78 54
-          - figure-hold 28 50 98 outfit=apron
+          - figure-hold 28 50 98 outfit=apron gloves=yellow
           - dish-stack 12 -10 32 held
           - arrow-up 82 46 24
       - text: Spray the table, away from your face.
@@ -37,7 +37,7 @@ tasks:
           - arrow-both 50 14 40
       - text: Push in the chairs.
         picture:
-          - table 72 76 56
-          - chair 52 70 56
-          - figure-push 28 50 98 outfit=apron
-          - arrow-right 78 40 26
+          - table 73 78 54
+          - chair 60 72 52
+          - figure-push 42 54 90 outfit=apron gloves=yellow
+          - arrow-right 78 36 28

@@ -46,8 +46,7 @@ tasks:
     synonyms: [thirsty, hydrate, glass, fluids]
     person: mei
     picture:
-      - bust-drink 48 50 100 face=calm
-      - drops 86 26 22
+      - bust-drink 50 50 100
     steps:
       - text: Get a glass.
         picture:
@@ -59,4 +58,4 @@ tasks:
           - faucet-running 53 42 82
       - text: Drink the water.
         picture:
-          - bust-drink 48 56 112 face=calm
+          - bust-drink 50 50 100 face=calm

@@ -55,18 +55,18 @@ tasks:
     steps:
       - text: Turn on the water.
         picture:
-          - faucet-running 40 60 88
-          - hand-hold 54 21 46
-          - arrow-circular 82 58 26
+          - faucet-running 48 64 98
+          - hand-hold 51 21 50
+          - arrow-circular 78 56 30
       - text: Wet your hands.
         picture:
           - hands-open 50 68 64
           - faucet-running 49 37 72
       - text: Put soap on your hands.
         picture:
-          - soap-pump 70 52 76
-          - hand-palm-up 31 56 60 flip
-          - suds 0 -8 22 held
+          - soap-pump 73 52 80
+          - hand-palm-up 29 60 56 flip
+          - suds -6 -8 26 held
       - text: Rub your hands together for 20 seconds.
         picture:
           - hands-rub 44 56 84

@@ -12,7 +12,7 @@ tasks:
     picture:
       - puddle 72 93 54
       - figure-long-tool 48 50 100
-      - mop 4 8 76 held rotate=-26
+      - mop 3 6 76 held rotate=-26
     steps:
       - text: Put out the wet floor sign.
         picture:
@@ -32,7 +32,7 @@ tasks:
           - mop 52 32 62
           - mop-bucket 40 68 64
           - drops 26 50 18
-          - hand-hold 78 42 36
+          - hand-hold 71 42 36
       - text: Mop from side to side.
         picture:
           - floor 50 50 100
@@ -41,9 +41,9 @@ tasks:
           - arrow-both 50 52 52
       - text: Empty the bucket in the utility sink.
         picture:
-          - sink-basin 38 76 72
-          - pour-stream 40 52 36 flip
-          - bucket 66 28 52 rotate=-75 color=yellow
+          - utility-sink 38 70 62
+          - pour-stream 42 48 34 flip
+          - bucket 66 26 52 rotate=-75 color=yellow
 
   - key: empty-the-trash
     title: Empty the trash

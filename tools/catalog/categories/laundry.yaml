@@ -15,8 +15,8 @@ tasks:
     steps:
       - text: Bring your dirty clothes to the washer.
         picture:
-          - washing-machine 77 70 58
-          - figure-carry 26 50 98
+          - washing-machine 78 73 54
+          - figure-carry 33 52 94
           - laundry-basket 2 -2 38 held
       - text: Put the clothes in the washer.
         picture:
@@ -27,7 +27,7 @@ tasks:
         picture:
           - washing-machine-open 68 62 64
           - detergent 20 62 56
-          - arrow-curved 40 20 34
+          - arrow-curved 50 42 40
       - text: Close the door.
         picture:
           - washing-machine 44 50 94
@@ -35,6 +35,6 @@ tasks:
           - arrow-left 86 40 26
       - text: Press the start button.
         picture:
-          - washing-machine 40 54 86
-          - start-button 62 26 30
-          - hand-press 80 46 46
+          - washing-machine 38 54 86
+          - start-button 58 24 32
+          - hand-press 77 45 46

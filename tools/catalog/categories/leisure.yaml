@@ -45,9 +45,9 @@ tasks:
     synonyms: [art, painting, brush, colors, craft]
     person: priya
     picture:
-      - easel 68 56 70
-      - figure-reach 20 52 94 outfit=apron
-      - emoji:paintbrush 6 -2 22 held rotate=200
+      - easel 72 62 66
+      - figure-reach 29 52 92 outfit=apron
+      - emoji:paintbrush 8 3 22 held rotate=245
     steps:
       - text: Put on an apron.
         picture:
@@ -83,7 +83,7 @@ tasks:
     person: walter
     picture:
       - puzzle-unfinished 40 40 80
-      - hand-pinch 80 82 40 rotate=20
+      - hand-pinch 77 82 40 rotate=20
       - puzzle-piece -6 -6 36 held rotate=-10
     steps:
       - text: Spread the pieces on the table.
@@ -93,7 +93,7 @@ tasks:
       - text: Find a piece that fits.
         picture:
           - bust-show 36 58 80 face=look
-          - puzzle-piece 4 -16 32 held
+          - puzzle-piece 4 -14 32 held
           - puzzle-unfinished 82 18 34
       - text: Press the piece into place.
         picture:

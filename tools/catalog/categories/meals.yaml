@@ -77,7 +77,7 @@ tasks:
       - text: Wipe your mouth with a napkin.
         picture:
           - bust-cover-mouth 50 50 100
-          - cloth -2 1 28 held color=white
+          - cloth -6 8 36 held color=white rotate=15
       - text: Put your plate in the sink.
         picture:
           - kitchen-sink 68 66 62

@@ -10,10 +10,10 @@ tasks:
     synonyms: [garden, flowers, watering can, houseplant]
     person: walter
     picture:
-      - emoji:potted-plant 78 77 44
-      - figure-reach 22 50 98
-      - watering-can 14 5 36 held rotate=25
-      - water-sprinkle 76 54 20
+      - emoji:potted-plant 82 77 46
+      - figure-reach 31 50 98
+      - watering-can 13 6 36 held rotate=25
+      - water-sprinkle 83 54 20
     steps:
       - text: Fill the watering can.
         picture:
@@ -48,14 +48,14 @@ tasks:
     steps:
       - text: Clip the leash to the collar.
         picture:
-          - dog 42 60 78
-          - leash 40 28 52
-          - arrow-left 84 62 22
+          - dog 56 62 78
+          - leash 48 34 52
+          - arrow-down 72 16 24
       - text: Take a waste bag.
         picture:
-          - hand-pinch 68 22 56
-          - trash-bag 0 18 52 held
-          - dog 76 76 44
+          - hand-pinch 46 24 52
+          - trash-bag 0 12 40 held
+          - dog 68 70 60
       - text: Hold the leash and walk on the sidewalk.
         picture:
           - sidewalk 50 52 100

@@ -10,14 +10,14 @@ tasks:
     synonyms: [restock, store, groceries, fill, products]
     person: anna
     picture:
-      - store-shelf-gap 66 58 72 flip
-      - figure-reach 20 52 94 outfit=apron
-      - can 5 0 19 held color=red
+      - store-shelf-gap 68 61 70 flip
+      - figure-hold 30 52 94 outfit=apron
+      - can 6 2 20 held color=red
     steps:
       - text: Bring the box to the shelf.
         picture:
-          - store-shelf-gap 74 64 52
-          - figure-carry 24 50 98 outfit=apron
+          - store-shelf-gap 76 70 50
+          - figure-carry 33 52 94 outfit=apron
           - box-closed 0 -1 34 held
       - text: Open the box.
         picture:
@@ -37,7 +37,6 @@ tasks:
           - can -9 -2 24 held color=red
       - text: Turn the labels to the front.
         picture:
-          - can 26 62 60 color=red
-          - can 72 62 60 color=red
-          - arrow-circular 72 20 30
-          - check 26 20 24
+          - can-back 24 66 60 color=red
+          - can 74 66 60 color=red
+          - arrow-curved 52 22 40

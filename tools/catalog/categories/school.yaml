@@ -10,15 +10,15 @@ tasks:
     synonyms: [school bag, book bag, books, homework]
     person: zoe
     picture:
-      - emoji:books 42 26 44
-      - backpack-open 44 64 72 color=red
-      - arrow-down 84 30 28
+      - backpack-open 46 61 80 color=red
+      - emoji:books -2 -12 50 held
+      - emoji:pencil 20 -10 30 held rotate=-30
+      - arrow-down 88 22 30
     steps:
       - text: Open your backpack.
         picture:
           - backpack-open 42 58 82 color=red
           - hand-pinch 80 36 38
-          - arrow-curved 44 16 30
       - text: Put in your books.
         picture:
           - emoji:books 24 26 46

@@ -10,9 +10,9 @@ tasks:
     synonyms: [transit, ride, bus stop, commute, transportation]
     person: kai
     picture:
-      - city-bus 37 62 74
-      - bus-stop 86 48 72
-      - figure-wave 80 66 62 flip
+      - city-bus 39 54 76
+      - bus-stop 86 42 70
+      - figure-wave 78 68 62 flip
     steps:
       - text: Get your bus pass.
         picture:
@@ -37,9 +37,9 @@ tasks:
           - check 86 72 22
       - text: Get on when the bus stops.
         picture:
-          - city-bus 46 46 92
-          - figure-walk 84 66 62 flip
-          - arrow-left 58 86 24
+          - city-bus 50 36 98
+          - figure-walk 47 66 66
+          - arrow-up 76 75 32 rotate=25
       - text: Tap your pass on the reader.
         picture:
           - fare-reader 30 50 90
@@ -47,6 +47,5 @@ tasks:
           - bus-pass -14 -3 42 held
       - text: Sit down in a seat.
         picture:
-          - window 68 30 50
-          - figure-sit 44 50 100
-          - city-bus 82 84 34
+          - bus-seat 50 50 100
+          - figure-seated 50 50 100

@@ -10,8 +10,8 @@ tasks:
     synonyms: [time clock, punch in, badge, start shift, sign in]
     person: ben
     picture:
-      - time-clock 74 36 62
-      - figure-reach 26 52 94
+      - time-clock 75 34 62
+      - figure-reach 34 52 94
       - badge 5 2 22 held
     steps:
       - text: Get your badge.

@@ -8,6 +8,7 @@ import {
   sampleCells,
   type SheetCell,
 } from './cells';
+import { reportClippedCells } from './clipping';
 import { writePages } from './pages';
 
 const USAGE = `Usage: npm run catalog:sheet -- --output <directory> <selection>
@@ -69,7 +70,9 @@ async function writeSheets(outputDirectory: string): Promise<void> {
       .flatMap(selector => buildSpriteCells(selector, options.person));
     await writePages(cells, path.join(outputDirectory, 'sprites'));
   } else {
-    await writePages(readSelectedCells(), path.join(outputDirectory, 'tasks'));
+    const cells = readSelectedCells();
+    await writePages(cells, path.join(outputDirectory, 'tasks'));
+    await reportClippedCells(cells);
   }
 }
 
