@@ -92,8 +92,9 @@ const malformedEntrySchema = z
 
 export const outboxBatchSchema = z.object({
   installation_id: idSchema,
+  // readonly() keeps OutboxEntry a named component: the generator flattens a bare nested union.
   entries: z
-    .array(z.union([outboxEntrySchema, malformedEntrySchema]))
+    .array(z.union([outboxEntrySchema.readonly(), malformedEntrySchema]))
     .max(MAX_BATCH_ENTRIES),
 });
 

@@ -1,0 +1,116 @@
+import dayjs from 'dayjs';
+import { addDays, DAY_MS, getLocalDateTime, HOUR_MS, MINUTE_MS } from './time';
+import type { ListItem } from './types';
+
+export const WEEKDAY_NAMES = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+];
+
+export function formatCount(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** "13:05" becomes "1:05 PM". */
+export function formatTime(time: string): string {
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+export function formatTimestamp(timestamp: string, timeZone: string): string {
+  return formatTime(getLocalDateTime(Date.parse(timestamp), timeZone).time);
+}
+
+/** 65 becomes "1:05". */
+export function formatDuration(totalSeconds: number): string {
+  return `${Math.floor(totalSeconds / 60)}:${String(Math.floor(totalSeconds % 60)).padStart(2, '0')}`;
+}
+
+export function formatDate(date: string, today: string): string {
+  const relativeNames = {
+    [addDays(today, -1)]: 'Yesterday',
+    [today]: 'Today',
+    [addDays(today, 1)]: 'Tomorrow',
+  };
+  const day = dayjs(date);
+  return (
+    relativeNames[date] ??
+    day.format(day.isSame(today, 'year') ? 'ddd, MMM D' : 'ddd, MMM D, YYYY')
+  );
+}
+
+export function formatElapsedTime(timestamp: number, now: number): string {
+  const elapsedMs = now - timestamp;
+  if (elapsedMs < MINUTE_MS) {
+    return 'just now';
+  }
+  if (elapsedMs < HOUR_MS) {
+    return `${Math.floor(elapsedMs / MINUTE_MS)} min ago`;
+  }
+  if (elapsedMs < DAY_MS) {
+    return `${formatCount(Math.floor(elapsedMs / HOUR_MS), 'hour')} ago`;
+  }
+  return `${formatCount(Math.floor(elapsedMs / DAY_MS), 'day')} ago`;
+}
+
+export function getDayPeriod(
+  time: string,
+): 'morning' | 'afternoon' | 'evening' | 'night' {
+  if (time < '05:00' || time >= '21:00') {
+    return 'night';
+  }
+  if (time < '12:00') {
+    return 'morning';
+  }
+  return time < '17:00' ? 'afternoon' : 'evening';
+}
+
+export function getWeekdayName(weekday: number): string {
+  return WEEKDAY_NAMES[weekday - 1] ?? '';
+}
+
+/** "America/New_York" becomes "New York". */
+export function formatTimeZone(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}
+
+function formatWeekdays(weekdays: number[]): string {
+  const names = [...weekdays].sort().map(getWeekdayName);
+  if (names.length === 1) {
+    return `${names[0]}s`;
+  }
+  const abbreviations = names.map(name => name.slice(0, 3));
+  const isConsecutive =
+    Math.max(...weekdays) - Math.min(...weekdays) === weekdays.length - 1;
+  return isConsecutive && weekdays.length > 2
+    ? `${abbreviations[0]}–${abbreviations.at(-1)}`
+    : abbreviations.join(', ');
+}
+
+export function formatRecurrence(
+  item: Pick<ListItem, 'weekdays' | 'on_date'>,
+  today: string,
+): string {
+  if (item.on_date) {
+    return `${formatDate(item.on_date, today)} only`;
+  }
+  return item.weekdays && item.weekdays.length < WEEKDAY_NAMES.length
+    ? formatWeekdays(item.weekdays)
+    : 'Every day';
+}
+
+/** ["A", "B", "C"] becomes "A, B and C". */
+export function formatList(words: string[]): string {
+  return words.length < 2
+    ? words.join('')
+    : `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`;
+}

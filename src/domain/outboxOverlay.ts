@@ -1,0 +1,86 @@
+import type { OutboxEntry, Row, RowsById } from './types';
+
+type WritableTable = OutboxEntry['table'];
+type RowEntry = Exclude<OutboxEntry, { operation: 'reorder' }>;
+
+/** Values for the columns that the server sets, until it has. */
+const SERVER_COLUMN_DEFAULTS: Partial<Record<WritableTable, object>> = {
+  consumers: { list_version: 0 },
+  tasks: { created_by_device_id: null },
+};
+
+/** Mirrors the server: Done never overwrites a live completion, and Undo removes only its own. */
+function isDuplicateCompletionEntry(
+  entry: RowEntry,
+  row: Row<WritableTable>,
+): boolean {
+  return (
+    entry.table === 'completions' &&
+    'device_id' in row &&
+    (entry.operation === 'create' || entry.payload.device_id !== row.device_id)
+  );
+}
+
+function applyRowEntry(rows: RowsById<WritableTable>, entry: RowEntry): void {
+  const row = rows[entry.row_id];
+  const isLive = row !== undefined && row.deleted_at === null;
+  if (
+    isLive
+      ? isDuplicateCompletionEntry(entry, row)
+      : entry.operation !== 'create'
+  ) {
+    return;
+  }
+  rows[entry.row_id] = {
+    ...SERVER_COLUMN_DEFAULTS[entry.table],
+    ...row,
+    ...entry.payload,
+    id: entry.row_id,
+    team_id: entry.team_id,
+    updated_at: entry.updated_at,
+    deleted_at: entry.operation === 'delete' ? entry.updated_at : null,
+  } as Row<WritableTable>;
+}
+
+function applyReorder(
+  items: RowsById<'list_items'>,
+  consumerId: string,
+  orderedIds: string[],
+): void {
+  orderedIds.forEach((id, position) => {
+    const item = items[id];
+    if (item?.consumer_id === consumerId) {
+      items[id] = { ...item, position };
+    }
+  });
+}
+
+/** Returns one table's server rows with its Outbox entries applied on top. */
+export function applyOutboxEntries(
+  serverRows: RowsById,
+  entries: OutboxEntry[],
+): RowsById {
+  if (entries.length === 0) {
+    return serverRows;
+  }
+  const rows = { ...serverRows };
+  for (const entry of entries) {
+    if (entry.operation === 'reorder') {
+      applyReorder(
+        rows as RowsById<'list_items'>,
+        entry.row_id,
+        entry.payload.ordered_ids,
+      );
+    } else {
+      applyRowEntry(rows as RowsById<WritableTable>, entry);
+    }
+  }
+  return rows;
+}
+
+/** A stamp later than the row's lets a device with a slow clock change a row that it has seen. */
+export function createChangeStamp(now: number, row: Row | undefined): string {
+  const earliestTime =
+    row && 'updated_at' in row ? Date.parse(row.updated_at) + 1 : 0;
+  return new Date(Math.max(now, earliestTime)).toISOString();
+}

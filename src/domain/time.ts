@@ -1,0 +1,83 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Wall-clock values, which compare correctly as strings. */
+export interface LocalDateTime {
+  /** YYYY-MM-DD */
+  date: string;
+  /** HH:mm */
+  time: string;
+}
+
+const formattersByZone = new Map<string, Intl.DateTimeFormat>();
+
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  const formatter =
+    formattersByZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      hour12: false,
+    });
+  formattersByZone.set(timeZone, formatter);
+  return formatter;
+}
+
+// On Hermes, formatToParts and dayjs's timezone plugin return wrong values. format is reliable.
+export function getLocalDateTime(
+  timestamp: number,
+  timeZone: string,
+): LocalDateTime {
+  const digitGroups =
+    getFormatter(timeZone).format(timestamp).match(/\d+/g) ?? [];
+  const [month, day, year, hour, minute] = digitGroups.map(digits =>
+    digits.padStart(2, '0'),
+  );
+  return {
+    date: `${year}-${month}-${day}`,
+    time: `${hour === '24' ? '00' : hour}:${minute}`,
+  };
+}
+
+function parseAsUtc({ date, time }: LocalDateTime): number {
+  return Date.parse(`${date}T${time}:00Z`);
+}
+
+function getZoneOffsetMs(timestamp: number, timeZone: string): number {
+  return parseAsUtc(getLocalDateTime(timestamp, timeZone)) - timestamp;
+}
+
+/** A time that daylight saving skips moves forward. A repeated time is its first occurrence. */
+export function getTimestamp(
+  localDateTime: LocalDateTime,
+  timeZone: string,
+): number {
+  const wallTime = parseAsUtc(localDateTime);
+  const offsetBefore = getZoneOffsetMs(wallTime - DAY_MS, timeZone);
+  const offsetAfter = getZoneOffsetMs(wallTime + DAY_MS, timeZone);
+  const validOffset = [offsetBefore, offsetAfter].find(
+    offset => getZoneOffsetMs(wallTime - offset, timeZone) === offset,
+  );
+  return wallTime - (validOffset ?? offsetBefore);
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * DAY_MS)
+    .toISOString()
+    .slice(0, 'YYYY-MM-DD'.length);
+}
+
+/** Returns the ISO weekday: Monday is 1, Sunday is 7. */
+export function getWeekday(date: string): number {
+  return new Date(date).getUTCDay() || 7;
+}
+
+export function truncateToMinute(timestamp: number): number {
+  return timestamp - (timestamp % MINUTE_MS);
+}

@@ -1,0 +1,40 @@
+import type { components } from '../services/api/schema.generated';
+
+export type ApiSchemas = components['schemas'];
+
+export type Absence = ApiSchemas['Absence'];
+export type Completion = ApiSchemas['Completion'];
+export type Consumer = ApiSchemas['Consumer'];
+export type Device = ApiSchemas['Device'];
+export type ListItem = ApiSchemas['ListItem'];
+export type Membership = ApiSchemas['Membership'];
+export type Profile = ApiSchemas['Profile'];
+export type Role = ApiSchemas['Role'];
+export type ScheduleException = ApiSchemas['ScheduleException'];
+export type Step = ApiSchemas['Step'];
+export type Task = ApiSchemas['Task'];
+export type Team = ApiSchemas['Team'];
+
+export type SyncPage = ApiSchemas['SyncPage'];
+export type TableName = keyof SyncPage['rows'];
+export type Row<Table extends TableName = TableName> = NonNullable<
+  SyncPage['rows'][Table]
+>[number];
+export type RowsById<Table extends TableName = TableName> = Record<
+  string,
+  Row<Table>
+>;
+export type Tables = { [Table in TableName]: RowsById<Table> };
+
+export type OutboxEntry = ApiSchemas['OutboxEntry'];
+
+/** The fields of `Table` that the app sets when it creates a row. */
+export type Fields<Table extends OutboxEntry['table']> = Extract<
+  OutboxEntry,
+  { table: Table; operation: 'create' }
+>['payload'];
+
+/** An Outbox entry before it has its id and stamp. */
+export type Change<Entry = OutboxEntry> = Entry extends OutboxEntry
+  ? Omit<Entry, 'id' | 'updated_at'>
+  : never;

@@ -1,0 +1,121 @@
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+import type { AxiosAdapter } from 'axios';
+import type { ComponentType } from 'react';
+import type { PlannedNotification } from '../domain/notificationSchedule';
+
+export type Unsubscribe = () => void;
+
+/** An imported asset, or a URI. */
+export type MediaSource = number | string;
+
+export interface ServerConfig {
+  url: string;
+  /** Replaces axios's transport. Absent on a phone. */
+  transport?: AxiosAdapter;
+}
+
+export interface ClockAdapter {
+  /** Returns milliseconds since the Unix epoch. */
+  getTime(): number;
+  getTimeZone(): string;
+}
+
+/** `setMany` is atomic. */
+export type StorageAdapter = Pick<
+  AsyncStorage,
+  'getAllKeys' | 'getMany' | 'setMany' | 'removeMany'
+>;
+
+export interface KeychainAdapter {
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+export interface NetworkAdapter {
+  subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
+}
+
+export interface AppStateAdapter {
+  isForeground(): boolean;
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+export interface LinkAdapter {
+  /** Also delivers the link that launched the app. */
+  subscribe(listener: (url: string) => void): Unsubscribe;
+}
+
+export interface AlertPermissions {
+  notificationsEnabled: boolean;
+  /** Always true on iOS. */
+  exactAlarmsEnabled: boolean;
+}
+
+export interface NotificationAdapter {
+  getPermissions(): Promise<AlertPermissions>;
+  /** Shows the system prompt, unless the user has answered it before. */
+  requestPermission(): Promise<void>;
+  openNotificationSettings(): Promise<void>;
+  openExactAlarmSettings(): Promise<void>;
+  /** Replaces a notification with the same id. */
+  scheduleNotification(notification: PlannedNotification): Promise<void>;
+  /** Lists scheduled and displayed notifications. */
+  listNotificationIds(): Promise<string[]>;
+  /** Removes a scheduled or displayed notification. */
+  cancelNotification(id: string): Promise<void>;
+}
+
+export interface PlaybackOptions {
+  /** 1 is normal speed. */
+  rate: number;
+  signal: AbortSignal;
+}
+
+export interface AudioAdapter {
+  /** Resolves when playback ends or `signal` aborts. Rejects when `source` cannot be played. */
+  playAudio(source: MediaSource, options: PlaybackOptions): Promise<void>;
+}
+
+export interface SpeechAdapter {
+  /** Resolves when speech ends or `signal` aborts. */
+  speakText(text: string, options: PlaybackOptions): Promise<void>;
+}
+
+export interface CrashReporterAdapter {
+  reportError(error: unknown): void;
+}
+
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  label: string;
+  /** YYYY-MM-DD or HH:mm, without a zone. */
+  value: string;
+  minimumDate?: string;
+  maximumDate?: string;
+  isDark: boolean;
+  onChange(value: string): void;
+  /** Called when a picker that is a dialog closes. An inline picker stays open. */
+  onClose(): void;
+}
+
+/** Everything that the app needs from its platform. Each entry point builds one. */
+export interface PlatformAdapters {
+  server: ServerConfig;
+  /** Shown to caregivers, such as "iPhone". */
+  deviceName: string;
+  appState: AppStateAdapter;
+  audio: AudioAdapter;
+  clock: ClockAdapter;
+  crashReporter: CrashReporterAdapter;
+  keychain: KeychainAdapter;
+  links: LinkAdapter;
+  network: NetworkAdapter;
+  notifications: NotificationAdapter;
+  speech: SpeechAdapter;
+  storage: StorageAdapter;
+  /** The picker is open while it is mounted. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** The screen stays on while this is mounted. */
+  KeepAwake: ComponentType;
+}

@@ -1,0 +1,82 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import { isLiveRow, TABLE_NAMES } from '../../domain/localCopy';
+import { applyOutboxEntries } from '../../domain/outboxOverlay';
+import type { Row, RowsById, TableName } from '../../domain/types';
+import type { RootState } from '../store';
+import { selectQueuedEntries } from './outbox';
+
+type ConsumerTable =
+  'absences' | 'completions' | 'devices' | 'list_items' | 'schedule_exceptions';
+type TableSelector = (state: RootState) => RowsById;
+
+const NO_ROWS: never[] = [];
+
+function createTableSelector(table: TableName): TableSelector {
+  // The result keeps its identity when only other tables' entries change.
+  const selectEntries = createSelector(
+    [selectQueuedEntries],
+    queuedEntries =>
+      queuedEntries
+        .map(queued => queued.entry)
+        .filter(entry => entry.table === table),
+    {
+      memoize: lruMemoize,
+      memoizeOptions: { resultEqualityCheck: shallowEqual },
+    },
+  );
+  const applyEntries = lruMemoize(applyOutboxEntries);
+  return state => applyEntries(state.localCopy[table], selectEntries(state));
+}
+
+const TABLE_SELECTORS = Object.fromEntries(
+  TABLE_NAMES.map(table => [table, createTableSelector(table)]),
+) as Record<TableName, TableSelector>;
+
+/** Returns a table as the user sees it: the server's rows with the Outbox on top. Includes tombstones. */
+export function selectTable<Table extends TableName>(
+  state: RootState,
+  table: Table,
+): RowsById<Table> {
+  return TABLE_SELECTORS[table](state) as RowsById<Table>;
+}
+
+export function selectRow<Table extends TableName>(
+  state: RootState,
+  table: Table,
+  id: string | null | undefined,
+): Row<Table> | undefined {
+  const row = id ? selectTable(state, table)[id] : undefined;
+  return row && isLiveRow(row) ? row : undefined;
+}
+
+const selectLiveRows = createSelector([selectTable<TableName>], rows =>
+  Object.values(rows).filter(isLiveRow),
+);
+
+export function selectRows<Table extends TableName>(
+  state: RootState,
+  table: Table,
+): Row<Table>[] {
+  return selectLiveRows(state, table) as Row<Table>[];
+}
+
+const selectRowsByConsumer = createSelector(
+  [selectRows<ConsumerTable>],
+  rows => {
+    const rowsByConsumer: Record<string, Row<ConsumerTable>[]> = {};
+    for (const row of rows) {
+      (rowsByConsumer[row.consumer_id] ??= []).push(row);
+    }
+    return rowsByConsumer;
+  },
+);
+
+export function selectConsumerRows<Table extends ConsumerTable>(
+  state: RootState,
+  table: Table,
+  consumerId: string,
+): Row<Table>[] {
+  return (selectRowsByConsumer(state, table)[consumerId] ??
+    NO_ROWS) as Row<Table>[];
+}

@@ -1,0 +1,65 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { Consumer, Role, Team } from '../../domain/types';
+import type { RootState } from '../store';
+import { selectRow, selectRows } from './rows';
+
+export function selectIsPairedDevice(state: RootState): boolean {
+  return state.session.identity?.kind === 'device';
+}
+
+export function selectActiveTeam(state: RootState): Team | undefined {
+  return (
+    selectRow(state, 'teams', state.session.activeTeamId) ??
+    selectRows(state, 'teams')[0]
+  );
+}
+
+/** Returns the account's role in the active team. A paired device has none. */
+export function selectRole(state: RootState): Role | undefined {
+  const { identity } = state.session;
+  const teamId = selectActiveTeam(state)?.id;
+  return selectRows(state, 'memberships').find(
+    membership =>
+      membership.team_id === teamId &&
+      identity?.kind === 'account' &&
+      membership.profile_id === identity.profile.id,
+  )?.role;
+}
+
+export function selectCanEdit(state: RootState): boolean {
+  return selectRole(state) !== 'viewer';
+}
+
+/** Returns the people of the active team, ordered by name. */
+export const selectTeamConsumers = createSelector(
+  [
+    (state: RootState) => selectRows(state, 'consumers'),
+    (state: RootState) => selectActiveTeam(state)?.id,
+  ],
+  (consumers, teamId) =>
+    consumers
+      .filter(consumer => consumer.team_id === teamId)
+      .sort((first, second) =>
+        first.display_name.localeCompare(second.display_name),
+      ),
+);
+
+/** Returns the people who use this phone. A viewer has no pin_hash and can record nothing for anyone. */
+export const selectPhoneUsers = createSelector(
+  [
+    (state: RootState) => selectRows(state, 'consumers'),
+    (state: RootState) => state.session.phoneUse,
+  ],
+  (consumers, phoneUse) =>
+    consumers.filter(
+      consumer => phoneUse[consumer.id] && consumer.pin_hash !== null,
+    ),
+);
+
+/** Returns the person whose Talking Pictures is open, or undefined in caregiver mode. */
+export function selectModeConsumer(state: RootState): Consumer | undefined {
+  const { consumerId, caregiverActivityTime } = state.mode;
+  return caregiverActivityTime === null
+    ? selectPhoneUsers(state).find(consumer => consumer.id === consumerId)
+    : undefined;
+}

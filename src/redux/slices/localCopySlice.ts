@@ -1,0 +1,17 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { EMPTY_TABLES } from '../../domain/localCopy';
+import type { Tables } from '../../domain/types';
+import { completeSync } from '../actions';
+
+/** The rows as the server last sent them. Selectors apply the Outbox on top. */
+export const localCopySlice = createSlice({
+  name: 'localCopy',
+  initialState: EMPTY_TABLES,
+  reducers: {},
+  extraReducers: builder => {
+    builder.addCase(
+      completeSync,
+      (_state, { payload }): Tables => payload.tables,
+    );
+  },
+});

@@ -1,0 +1,64 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { MAX_PIN_FAILURES } from '../../domain/pin';
+import { setIdentity, setPhoneUse } from './sessionSlice';
+
+interface ModeState {
+  /** Whose Talking Pictures was last open. null on a phone that only a caregiver uses. */
+  consumerId: string | null;
+  /** The caregiver's last touch since they passed the Mode gate. null in consumer mode. */
+  caregiverActivityTime: number | null;
+  pinFailureCount: number;
+  pinLockTime: number | null;
+}
+
+const initialState: ModeState = {
+  consumerId: null,
+  caregiverActivityTime: null,
+  pinFailureCount: 0,
+  pinLockTime: null,
+};
+
+export const modeSlice = createSlice({
+  name: 'mode',
+  initialState,
+  reducers: {
+    enterConsumerMode(state, { payload: consumerId }: PayloadAction<string>) {
+      state.consumerId = consumerId;
+      state.caregiverActivityTime = null;
+    },
+    enterCaregiverMode(state, { payload: time }: PayloadAction<number>) {
+      state.caregiverActivityTime = time;
+      state.pinFailureCount = 0;
+      state.pinLockTime = null;
+    },
+    setCaregiverActivityTime(state, { payload: time }: PayloadAction<number>) {
+      state.caregiverActivityTime = time;
+    },
+    recordPinFailure(state, { payload: time }: PayloadAction<number>) {
+      state.pinFailureCount += 1;
+      if (state.pinFailureCount === MAX_PIN_FAILURES) {
+        state.pinFailureCount = 0;
+        state.pinLockTime = time;
+      }
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(setIdentity, (state, { payload: identity }) =>
+      identity.kind === 'device'
+        ? { ...initialState, consumerId: identity.consumerId }
+        : state,
+    );
+    builder.addCase(setPhoneUse, (state, { payload }) =>
+      !payload.usesPhone && payload.consumerId === state.consumerId
+        ? initialState
+        : state,
+    );
+  },
+});
+
+export const {
+  enterConsumerMode,
+  enterCaregiverMode,
+  setCaregiverActivityTime,
+  recordPinFailure,
+} = modeSlice.actions;

@@ -1,0 +1,32 @@
+import {
+  buildCreate,
+  buildUpdates,
+  type UpdateFields,
+} from '../../domain/changes';
+import { generateId } from '../../domain/ids';
+import type { Consumer, Fields } from '../../domain/types';
+import type { AppThunk } from '../store';
+import { enqueueChanges } from './changes';
+
+/** Returns the id of the new consumer. */
+export function createConsumer(
+  teamId: string,
+  fields: Fields<'consumers'>,
+): AppThunk<string> {
+  return dispatch => {
+    const id = generateId();
+    dispatch(
+      enqueueChanges([
+        buildCreate('consumers', { id, team_id: teamId }, fields),
+      ]),
+    );
+    return id;
+  };
+}
+
+export function updateConsumer(
+  consumer: Consumer,
+  fields: UpdateFields<'consumers'>,
+): AppThunk {
+  return enqueueChanges(buildUpdates('consumers', consumer, fields));
+}

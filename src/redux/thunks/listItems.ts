@@ -1,0 +1,132 @@
+import {
+  buildCreate,
+  buildDelete,
+  buildUpdates,
+  type UpdateFields,
+} from '../../domain/changes';
+import {
+  deriveOccurrenceId,
+  generateId,
+  type Occurrence,
+} from '../../domain/ids';
+import { getTaskFields } from '../../domain/tasks';
+import type {
+  Change,
+  ListItem,
+  ScheduleException,
+  Task,
+} from '../../domain/types';
+import {
+  selectNextPosition,
+  selectOrderedItemIds,
+} from '../selectors/listItems';
+import { selectRow } from '../selectors/rows';
+import type { AppThunk, RootState } from '../store';
+import { enqueueChanges } from './changes';
+
+export type ItemSchedule = Pick<
+  ListItem,
+  'daily_time' | 'weekdays' | 'on_date' | 'choosable'
+>;
+
+const DEFAULT_SCHEDULE: ItemSchedule = {
+  daily_time: null,
+  weekdays: null,
+  on_date: null,
+  choosable: false,
+};
+
+export function getItemSchedule({
+  daily_time,
+  weekdays,
+  on_date,
+  choosable,
+}: ListItem): ItemSchedule {
+  return { daily_time, weekdays, on_date, choosable };
+}
+
+/** Appends `task` to a person's list and returns the id of the new item. */
+export function addListItem(
+  consumerId: string,
+  task: Task,
+  schedule: Partial<ItemSchedule> = {},
+): AppThunk<string> {
+  return (dispatch, getState) => {
+    const changes: Change[] = [];
+    if (task.source === 'builtin' && !selectRow(getState(), 'tasks', task.id)) {
+      changes.push(
+        buildCreate('tasks', task, { ...getTaskFields(task), steps: [] }),
+      );
+    }
+    const id = generateId();
+    const position = selectNextPosition(getState(), consumerId);
+    changes.push(
+      buildCreate(
+        'list_items',
+        { id, team_id: task.team_id },
+        {
+          ...DEFAULT_SCHEDULE,
+          ...schedule,
+          consumer_id: consumerId,
+          task_id: task.id,
+          position,
+        },
+      ),
+    );
+    dispatch(enqueueChanges(changes));
+    return id;
+  };
+}
+
+export function updateListItem(
+  item: ListItem,
+  fields: UpdateFields<'list_items'>,
+): AppThunk {
+  return enqueueChanges(buildUpdates('list_items', item, fields));
+}
+
+export function removeListItem(
+  item: Pick<ListItem, 'id' | 'team_id'>,
+): AppThunk {
+  return enqueueChanges([buildDelete('list_items', item)]);
+}
+
+/** Revives a removed item under its own id, so that it keeps its completions. */
+export function restoreListItem(item: ListItem): AppThunk {
+  const { id, team_id, updated_at, deleted_at, ...fields } = item;
+  return enqueueChanges([buildCreate('list_items', { id, team_id }, fields)]);
+}
+
+/** Moves an item by `offset` positions within its list. A negative offset moves it up. */
+export function moveListItem(item: ListItem, offset: number): AppThunk {
+  return (dispatch, getState) => {
+    const currentIds = selectOrderedItemIds(getState(), item.consumer_id);
+    const orderedIds = currentIds.filter(id => id !== item.id);
+    orderedIds.splice(currentIds.indexOf(item.id) + offset, 0, item.id);
+    dispatch(
+      enqueueChanges([
+        {
+          table: 'list_items',
+          operation: 'reorder',
+          team_id: item.team_id,
+          row_id: item.consumer_id,
+          payload: { ordered_ids: orderedIds },
+        },
+      ]),
+    );
+  };
+}
+
+/** Includes or excludes one occurrence. A `kind` of null restores the item's own schedule. */
+export function setScheduleException(
+  teamId: string,
+  occurrence: Occurrence,
+  kind: ScheduleException['kind'] | null,
+): AppThunk {
+  const key = { id: deriveOccurrenceId(occurrence), team_id: teamId };
+  return enqueueChanges([
+    kind
+      ? buildCreate('schedule_exceptions', key, { ...occurrence, kind })
+      : buildDelete('schedule_exceptions', key),
+  ]);
+}

@@ -1,0 +1,49 @@
+import { MAX_ITEMS_PER_LIST } from '../../constants/limits';
+import { formatCount } from '../../domain/formatting';
+import { RequestError, type RequestErrorCode } from './requestError';
+
+export const ERROR_MESSAGES: Record<RequestErrorCode, string> = {
+  unreachable: "Can't reach Steplark. Check the internet connection.",
+  timeout: 'Steplark is taking too long to answer.',
+  unexpected_response: "Steplark's server isn't available right now.",
+  invalid_request: "Steplark's server didn't accept that request.",
+  invalid_email:
+    "That doesn't look like an e-mail address. Check it for typos.",
+  link_invalid: "That link doesn't work. Ask for a new one.",
+  link_expired: 'That link has expired. Ask for a new one.',
+  link_used: 'That link was already used. Ask for a new one.',
+  code_invalid: "That code isn't right. Check it and try again.",
+  code_expired: 'That code has expired. Ask for a new one.',
+  code_used: 'That code was already used. Ask for a new one.',
+  unauthenticated: 'This phone has been signed out.',
+  forbidden: "You don't have permission to do that.",
+  access_revoked: 'This phone was removed from the team.',
+  not_found: 'That has been removed.',
+  too_many_items: `A list can have up to ${MAX_ITEMS_PER_LIST} items. Remove one first.`,
+  too_many_teams: 'You can be in up to 50 teams. Leave one first.',
+  payload_too_large: 'That is too large to send.',
+  rate_limited: 'Too many tries.',
+  internal_error: "Steplark's server had a problem.",
+  mail_unavailable:
+    "Steplark couldn't send the e-mail. Check the address and try again.",
+};
+
+const UNKNOWN_ERROR_MESSAGE = 'Something went wrong. Please try again.';
+
+/** An expected refusal whose message is a sentence for the user. */
+export class UserError extends Error {}
+
+/** Returns a sentence for the user that names the cause of `error`. */
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof UserError) {
+    return error.message;
+  }
+  if (!(error instanceof RequestError)) {
+    return UNKNOWN_ERROR_MESSAGE;
+  }
+  // A newer server can send a code that this version does not have.
+  const message = ERROR_MESSAGES[error.code] ?? UNKNOWN_ERROR_MESSAGE;
+  return error.retryAfterSeconds
+    ? `${message} Try again in ${formatCount(Math.ceil(error.retryAfterSeconds / 60), 'minute')}.`
+    : message;
+}

@@ -1,0 +1,76 @@
+import { parseAppLink } from '../domain/links';
+import type { PlatformAdapters, Unsubscribe } from '../platform/adapters';
+import { updateRuntime } from '../redux/slices/runtimeSlice';
+import {
+  type AlertScheduler,
+  createAlertScheduler,
+} from './alerts/alertScheduler';
+import { watchDueItems } from './alerts/dueItems';
+import { AudioPlayer } from './audio/audioPlayer';
+import { refreshClock, startClock } from './clock';
+import { type CoreServices, createCoreServices } from './coreServices';
+import { combineSubscriptions } from './subscriptions';
+import {
+  createDeviceStatusReporter,
+  type DeviceStatusReporter,
+} from './sync/deviceStatus';
+import { createSyncService, type SyncService } from './sync/syncService';
+
+/** One instance per process, shared by the screens and the background handlers. */
+export interface AppServices extends CoreServices {
+  alerts: AlertScheduler;
+  audioPlayer: AudioPlayer;
+  deviceStatus: DeviceStatusReporter;
+  sync: SyncService;
+  /** Loads the stored state once. After a failure, the next call tries again. */
+  initializeState(): Promise<void>;
+}
+
+export function createAppServices(adapters: PlatformAdapters): AppServices {
+  const core = createCoreServices(adapters);
+  let initialization: Promise<void> | undefined;
+
+  async function loadState(): Promise<void> {
+    await core.persistence.loadState();
+    core.store.dispatch(refreshClock());
+    if (!core.store.getState().session.identity) {
+      // The iOS keychain keeps the token of an uninstalled app.
+      core.tokenStore.deleteToken().catch(adapters.crashReporter.reportError);
+    }
+  }
+
+  return {
+    ...core,
+    alerts: createAlertScheduler(core),
+    audioPlayer: new AudioPlayer(adapters),
+    deviceStatus: createDeviceStatusReporter(core),
+    sync: createSyncService(core),
+    initializeState() {
+      initialization ??= loadState().catch(error => {
+        initialization = undefined;
+        throw error;
+      });
+      return initialization;
+    },
+  };
+}
+
+/** Starts everything that runs while the screens are mounted. The state must be initialized. */
+export function startAppServices(services: AppServices): Unsubscribe {
+  const { adapters, audioPlayer, store } = services;
+  return combineSubscriptions([
+    startClock(services),
+    services.sync.start(),
+    services.alerts.start(),
+    services.deviceStatus.start(),
+    watchDueItems(services, audioPlayer),
+    adapters.links.subscribe(url =>
+      store.dispatch(updateRuntime({ pendingLink: parseAppLink(url) })),
+    ),
+    adapters.appState.subscribe(isForeground => {
+      if (!isForeground) {
+        audioPlayer.stopPlayback();
+      }
+    }),
+  ]);
+}

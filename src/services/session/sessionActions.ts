@@ -1,0 +1,89 @@
+import type { ApiSchemas } from '../../domain/types';
+import { clearLocalData } from '../../redux/actions';
+import { selectUnsentEntries } from '../../redux/selectors/outbox';
+import { type Identity, setIdentity } from '../../redux/slices/sessionSlice';
+import { UserError } from '../api/errorMessages';
+import type { CoreServices } from '../coreServices';
+
+const SIGN_OUT_TIMEOUT_MS = 3000;
+
+function getOwnerId(identity: Identity): string {
+  return identity.kind === 'account'
+    ? identity.profile.id
+    : identity.consumerId;
+}
+
+/** Signing in again as the same account or person keeps the local copy and the Outbox. */
+async function startSession(
+  { store, tokenStore, queryClient }: CoreServices,
+  token: string,
+  identity: Identity,
+): Promise<void> {
+  const previousIdentity = store.getState().session.identity;
+  if (
+    previousIdentity &&
+    getOwnerId(previousIdentity) !== getOwnerId(identity)
+  ) {
+    if (selectUnsentEntries(store.getState()).length > 0) {
+      throw new UserError(
+        'This phone has unsent changes from someone else. Sign in as them to send the changes, or sign out first.',
+      );
+    }
+    store.dispatch(clearLocalData());
+    queryClient.removeQueries();
+  }
+  await tokenStore.writeToken(token);
+  store.dispatch(setIdentity(identity));
+}
+
+export async function signInWithProof(
+  services: CoreServices,
+  proof: ApiSchemas['SignInProof'],
+): Promise<void> {
+  const { token, profile } = await services.api.sendRequest(
+    'post',
+    '/auth/verify',
+    { body: proof },
+  );
+  await startSession(services, token, { kind: 'account', profile });
+}
+
+export async function pairDevice(
+  services: CoreServices,
+  code: string,
+): Promise<void> {
+  const session = await services.api.sendRequest('post', '/pairing/redeem', {
+    body: {
+      code,
+      installation_id: services.store.getState().installation.id,
+      device_name: services.adapters.deviceName,
+    },
+  });
+  await startSession(services, session.token, {
+    kind: 'device',
+    deviceId: session.device_id,
+    teamId: session.team_id,
+    consumerId: session.consumer_id,
+  });
+}
+
+/** Deletes the local copy, the Outbox, cached responses and the token from this phone. */
+export async function endSession({
+  store,
+  tokenStore,
+  queryClient,
+}: CoreServices): Promise<void> {
+  store.dispatch(clearLocalData());
+  queryClient.removeQueries();
+  await tokenStore.deleteToken();
+}
+
+/** Works offline too. A token that the server could not revoke is deleted here and expires there. */
+export async function signOutUser(services: CoreServices): Promise<void> {
+  await Promise.allSettled([
+    services.api.sendRequest('delete', '/auth/session', {
+      timeoutMs: SIGN_OUT_TIMEOUT_MS,
+    }),
+  ]);
+  await endSession(services);
+}

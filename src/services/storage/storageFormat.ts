@@ -1,0 +1,50 @@
+import { TABLE_NAMES } from '../../domain/localCopy';
+import type { RootState } from '../../redux/store';
+
+export const FORMAT_VERSION = 1;
+
+/**
+ * Stored records by collection and id. Each record is one JSON value under `<collection>/<id>`:
+ * a synced row, an Outbox entry, a failed entry, or one of the small slices.
+ */
+export type Collections = Record<string, Record<string, unknown> | undefined>;
+
+export function convertToCollections(state: RootState): Collections {
+  const { localCopy, outbox, drafts, runtime, ...slices } = state;
+  return {
+    ...localCopy,
+    outbox: outbox.queue,
+    outbox_failures: outbox.failures,
+    drafts,
+    slices,
+    format: { version: FORMAT_VERSION },
+  };
+}
+
+/** Returns `initialState` with the stored records in it. A field that was not stored keeps its default. */
+export function convertToState(
+  collections: Collections,
+  initialState: RootState,
+): RootState {
+  const version = collections.format?.version ?? FORMAT_VERSION;
+  if (version !== FORMAT_VERSION) {
+    throw new Error(
+      `stored format version ${version} is not the supported version ${FORMAT_VERSION}`,
+    );
+  }
+  const slices = Object.entries(initialState).map(([name, defaults]) => [
+    name,
+    { ...defaults, ...(collections.slices?.[name] as object) },
+  ]);
+  return {
+    ...Object.fromEntries(slices),
+    localCopy: Object.fromEntries(
+      TABLE_NAMES.map(table => [table, collections[table] ?? {}]),
+    ),
+    outbox: {
+      queue: collections.outbox ?? {},
+      failures: collections.outbox_failures ?? {},
+    },
+    drafts: collections.drafts ?? {},
+  };
+}

@@ -1,0 +1,55 @@
+import { applySyncPages } from '../../domain/localCopy';
+import { SECOND_MS } from '../../domain/time';
+import type { SyncPage } from '../../domain/types';
+import { completeSync } from '../../redux/actions';
+import type { CoreServices } from '../coreServices';
+
+const TRANSFER_TIMEOUT_MS = 20_000;
+
+interface PullOptions {
+  /** How long the server waits for a change. */
+  timeoutSeconds?: number;
+  signal?: AbortSignal;
+}
+
+/** Reads every page of changes and applies them together, so the local copy is never half updated. */
+export async function pullChanges(
+  { api, store, adapters }: CoreServices,
+  { timeoutSeconds = 0, signal }: PullOptions = {},
+): Promise<void> {
+  const initialState = store.getState();
+
+  function fetchPage(cursor: string | null): Promise<SyncPage> {
+    return api.sendRequest('get', '/sync', {
+      query: { since: cursor ?? undefined, timeout_seconds: timeoutSeconds },
+      timeoutMs: timeoutSeconds * SECOND_MS + TRANSFER_TIMEOUT_MS,
+      signal,
+    });
+  }
+
+  let page = await fetchPage(initialState.sync.cursor);
+  let pages = [page];
+  while (page.has_more) {
+    page = await fetchPage(page.cursor);
+    pages = page.is_snapshot ? [page] : [...pages, page];
+  }
+
+  // The pages are obsolete when a concurrent pull finished first or the session changed.
+  const state = store.getState();
+  if (
+    state.sync.cursor !== initialState.sync.cursor ||
+    state.session.identity !== initialState.session.identity
+  ) {
+    return;
+  }
+  const time = adapters.clock.getTime();
+  store.dispatch(
+    completeSync({
+      tables: applySyncPages(state.localCopy, pages, time),
+      cursor: page.cursor,
+      teamVersions: page.team_versions,
+      revokedTeamIds: pages.flatMap(({ revoked_team_ids }) => revoked_team_ids),
+      time,
+    }),
+  );
+}

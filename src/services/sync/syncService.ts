@@ -1,0 +1,73 @@
+import type { Unsubscribe } from '../../platform/adapters';
+import { selectUnsentEntries } from '../../redux/selectors/outbox';
+import { watchState } from '../../redux/watchState';
+import type { CoreServices } from '../coreServices';
+import { combineSubscriptions } from '../subscriptions';
+import { waitForEvent } from '../waiting';
+import { pullChanges } from './pullChanges';
+import { pushOutbox } from './pushOutbox';
+import { RetryLoop } from './retryLoop';
+import { handleSyncError } from './syncErrors';
+
+const LONG_POLL_SECONDS = 25;
+
+export interface SyncService {
+  start(): Unsubscribe;
+  /** Sends and reads now, without waiting for the end of a retry delay. */
+  restart(): void;
+}
+
+export function createSyncService(services: CoreServices): SyncService {
+  const { store, adapters } = services;
+  const handleError = (error: unknown): void =>
+    handleSyncError(services, error);
+
+  const pushLoop = new RetryLoop(
+    signal =>
+      selectUnsentEntries(store.getState()).length > 0
+        ? pushOutbox(services, signal)
+        : waitForEvent(
+            listener => watchState(store, selectUnsentEntries, listener),
+            signal,
+          ),
+    handleError,
+  );
+
+  // The first request returns at once, so that the sync status is current.
+  const pullLoop = new RetryLoop(
+    (signal, followsSuccess) =>
+      pullChanges(services, {
+        signal,
+        timeoutSeconds: followsSuccess ? LONG_POLL_SECONDS : 0,
+      }),
+    handleError,
+  );
+
+  function stopLoops(): void {
+    pushLoop.stop();
+    pullLoop.stop();
+  }
+
+  function restartLoops(): void {
+    stopLoops();
+    if (store.getState().session.identity) {
+      pushLoop.restart();
+      if (adapters.appState.isForeground()) {
+        pullLoop.restart();
+      }
+    }
+  }
+
+  return {
+    restart: restartLoops,
+    start() {
+      restartLoops();
+      return combineSubscriptions([
+        watchState(store, state => [state.session.identity], restartLoops),
+        adapters.appState.subscribe(restartLoops),
+        adapters.network.subscribe(restartLoops),
+        stopLoops,
+      ]);
+    },
+  };
+}
