@@ -1,0 +1,22 @@
+import { SPACING } from '../../constants/tokens';
+import { createStylesHook } from '../../hooks/createStylesHook';
+
+export const useStyles = createStylesHook(() => ({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 10,
+    paddingHorizontal: 14,
+    borderRadius: 16,
+  },
+  message: { flex: 1, minWidth: '55%', paddingVertical: SPACING.gap },
+  action: {
+    minHeight: 48,
+    minWidth: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  actionLabel: { textDecorationLine: 'underline' },
+}));

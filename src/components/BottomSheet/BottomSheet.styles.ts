@@ -1,0 +1,40 @@
+import { SPACING } from '../../constants/tokens';
+import { createStylesHook } from '../../hooks/createStylesHook';
+
+export const useStyles = createStylesHook(({ colors }) => ({
+  backdrop: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: colors.backdrop,
+  },
+  dismissArea: { position: 'absolute', inset: 0, outlineWidth: 0 },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  sheet: {
+    width: '100%',
+    maxWidth: 600,
+    flexShrink: 1,
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    width: 44,
+    height: 5,
+    alignSelf: 'center',
+    marginVertical: 10,
+    borderRadius: 3,
+    backgroundColor: colors.outline,
+  },
+  content: {
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.page,
+    paddingVertical: SPACING.tiny,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  title: { flex: 1 },
+  footer: {
+    gap: SPACING.small,
+    paddingHorizontal: SPACING.page,
+    paddingTop: SPACING.gap,
+  },
+}));

@@ -1,0 +1,16 @@
+import { Children, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStyles } from './ButtonRow.styles';
+
+/** Buttons side by side. They stack when their labels do not fit. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {Children.map(
+        children,
+        child => child && <View style={styles.cell}>{child}</View>,
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactNode } from 'react';
+import { AppText } from '../AppText/AppText';
+import { Icon } from '../Icon/Icon';
+import { Touchable } from '../Touchable/Touchable';
+import { useStyles } from './Chip.styles';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  /** A chip with the button role opens a menu. */
+  role?: 'radio' | 'checkbox' | 'button';
+  onPress(): void;
+}
+
+export function Chip({
+  label,
+  isSelected,
+  role = 'radio',
+  onPress,
+}: ChipProps): ReactNode {
+  const styles = useStyles();
+  const color = isSelected ? 'onAction' : 'text';
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={onPress}
+      style={[styles.chip, isSelected && styles.selected]}
+    >
+      <AppText variant="smallLabel" color={color} style={styles.label}>
+        {label}
+      </AppText>
+      {role === 'button' && <Icon icon={ChevronDown} color={color} size={16} />}
+    </Touchable>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useTheme } from '../../context/ThemeContext';
+import type { MediaSource } from '../../platform/adapters';
+import { AppText } from '../AppText/AppText';
+import { Illustration } from '../Illustration/Illustration';
+import { Button, type ButtonProps } from '../Button/Button';
+import { useStyles } from './EmptyState.styles';
+
+interface EmptyStateProps {
+  illustration: MediaSource;
+  title: string;
+  message?: string;
+  action?: ButtonProps;
+}
+
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+}: EmptyStateProps): ReactNode {
+  const styles = useStyles();
+  const isConsumer = useTheme().audience === 'consumer';
+  const frame = useSafeAreaFrame();
+  return (
+    <View style={styles.container}>
+      <Illustration
+        source={illustration}
+        size={Math.min(frame.height * (isConsumer ? 0.28 : 0.18), 250)}
+      />
+      <View style={styles.texts}>
+        <AppText
+          role="heading"
+          variant={isConsumer ? 'step' : 'section'}
+          isCentered
+        >
+          {title}
+        </AppText>
+        {message && (
+          <AppText
+            variant={isConsumer ? 'largeBody' : 'body'}
+            color="mutedText"
+            isCentered
+          >
+            {message}
+          </AppText>
+        )}
+      </View>
+      {action && <Button style={styles.action} {...action} />}
+    </View>
+  );
+}

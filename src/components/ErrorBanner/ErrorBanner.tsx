@@ -1,0 +1,25 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { getErrorMessage } from '../../services/api/errorMessages';
+import { Banner } from '../Banner/Banner';
+
+/** Names the cause of a failed request. Renders nothing without `error`. */
+export function ErrorBanner({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry?(): void;
+}): ReactNode {
+  if (!error) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="danger"
+      icon={CircleAlert}
+      message={getErrorMessage(error)}
+      action={onRetry && { label: 'Try again', onPress: onRetry }}
+    />
+  );
+}

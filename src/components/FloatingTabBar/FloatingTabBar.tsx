@@ -1,0 +1,77 @@
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { type ReactNode, useContext } from 'react';
+import { View } from 'react-native';
+import { SPACING } from '../../constants/tokens';
+import { useTheme } from '../../context/ThemeContext';
+import { AppText } from '../AppText/AppText';
+import { Touchable } from '../Touchable/Touchable';
+import { useStyles } from './FloatingTabBar.styles';
+
+export function FloatingTabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  return (
+    <View
+      onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
+      style={[
+        styles.container,
+        { paddingBottom: Math.max(insets.bottom, SPACING.gap) },
+      ]}
+    >
+      <View role="tablist" style={styles.bar}>
+        {state.routes.map((route, index) => {
+          const {
+            title = route.name,
+            tabBarIcon,
+            tabBarBadge,
+          } = descriptors[route.key]?.options ?? {};
+          const isFocused = index === state.index;
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isFocused}
+              aria-label={tabBarBadge ? `${title}, ${tabBarBadge} new` : title}
+              onPress={() => navigation.navigate(route.name)}
+              style={styles.tab}
+            >
+              <View
+                aria-hidden
+                style={[styles.icon, isFocused && styles.focusedIcon]}
+              >
+                {tabBarIcon?.({
+                  focused: isFocused,
+                  color: isFocused ? colors.onTint : colors.mutedText,
+                  size: 22,
+                })}
+                {tabBarBadge !== undefined && (
+                  <View style={styles.badge}>
+                    <AppText variant="tab" color="onAction" maxScale={1}>
+                      {tabBarBadge}
+                    </AppText>
+                  </View>
+                )}
+              </View>
+              <AppText
+                variant="tab"
+                color={isFocused ? 'onTint' : 'mutedText'}
+                maxScale={1}
+              >
+                {title}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

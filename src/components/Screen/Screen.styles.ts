@@ -1,0 +1,10 @@
+import { SPACING } from '../../constants/tokens';
+import { createStylesHook } from '../../hooks/createStylesHook';
+
+export const useStyles = createStylesHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  header: { gap: SPACING.gap, paddingBottom: SPACING.small },
+  body: { flex: 1 },
+  content: { flexGrow: 1, gap: SPACING.gap, paddingTop: SPACING.small },
+  footer: { gap: SPACING.small, paddingTop: SPACING.small },
+}));

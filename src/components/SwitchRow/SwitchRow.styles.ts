@@ -1,0 +1,19 @@
+import { createStylesHook } from '../../hooks/createStylesHook';
+
+export const useStyles = createStylesHook(({ colors }) => ({
+  track: {
+    width: 52,
+    padding: 3,
+    borderRadius: 16,
+    backgroundColor: colors.controlOutline,
+  },
+  activeTrack: { alignItems: 'flex-end', backgroundColor: colors.action },
+  thumb: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 13,
+    backgroundColor: colors.card,
+  },
+}));

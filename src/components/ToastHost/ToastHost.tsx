@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+} from 'react-native-toast-message';
+import { AppText } from '../AppText/AppText';
+import { Touchable } from '../Touchable/Touchable';
+import type { ToastAction } from './showToast';
+import { useStyles } from './ToastHost.styles';
+
+// Clears the tab bar and a screen's footer.
+const BOTTOM_OFFSET = 92;
+
+function ToastCard({
+  text1,
+  props: { action },
+  hide,
+  isVisible,
+}: ToastConfigParams<{ action?: ToastAction }>): ReactNode {
+  const styles = useStyles();
+
+  function handlePress(): void {
+    hide();
+    action?.onPress();
+  }
+
+  return (
+    <View aria-hidden={!isVisible} style={styles.card}>
+      <AppText variant="caption" color="page" style={styles.message}>
+        {text1}
+      </AppText>
+      {action && (
+        <Touchable
+          disabled={!isVisible}
+          onPress={handlePress}
+          style={styles.action}
+        >
+          <AppText variant="label" color="tint">
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = { info: params => <ToastCard {...params} /> };
+
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="info"
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
+}

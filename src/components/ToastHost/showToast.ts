@@ -1,0 +1,21 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+export interface ToastAction {
+  label: string;
+  onPress(): void;
+}
+
+const MESSAGE_DURATION_MS = 3500;
+const ACTION_DURATION_MS = 7000;
+
+/** Confirms a change on a caregiver screen. An open BottomSheet covers the toast. */
+export function showToast(message: string, action?: ToastAction): void {
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({
+    type: 'info',
+    text1: message,
+    props: { action },
+    visibilityTime: action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
+  });
+}

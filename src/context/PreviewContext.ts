@@ -1,0 +1,6 @@
+import { createContext } from 'react';
+
+/** Present while a caregiver previews the consumer screens. */
+export const PreviewContext = createContext<{ closePreview(): void } | null>(
+  null,
+);

@@ -1,0 +1,29 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useServices } from '../context/ServicesContext';
+import { generateId } from '../domain/ids';
+import type { Team } from '../domain/types';
+import { setActiveTeam } from '../redux/slices/sessionSlice';
+
+interface TeamCreation extends Pick<Team, 'name' | 'kind'> {
+  /** Runs also when the sync has delivered the team first and the screen has closed. */
+  onCreated?(teamId: string): void;
+}
+
+/** Creates a team and makes it the active one. A retry uses the same id, so it creates no second team. */
+export function useTeamCreation(): UseMutationResult<
+  void,
+  Error,
+  TeamCreation
+> {
+  const { api, store, sync } = useServices();
+  const [id] = useState(generateId);
+  return useMutation({
+    async mutationFn({ name, kind, onCreated }) {
+      await api.sendRequest('post', '/teams', { body: { id, name, kind } });
+      store.dispatch(setActiveTeam(id));
+      onCreated?.(id);
+      sync.restart();
+    },
+  });
+}
