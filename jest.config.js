@@ -1,0 +1,28 @@
+// These packages publish ES modules or JSX.
+const TRANSFORMED_PACKAGES = [
+  '@noble',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  'immer',
+  'lucide-react-native',
+  'react-native',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['./test/setup.ts'],
+  testTimeout: 60_000,
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    '\\.m4a$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+  ],
+};

@@ -1,0 +1,36 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { Provider } from 'react-redux';
+import { ActivityTracker } from './components/ActivityTracker/ActivityTracker';
+import { ToastHost } from './components/ToastHost/ToastHost';
+import { ServicesContext } from './context/ServicesContext';
+import { ThemeProvider } from './context/ThemeContext';
+import { RootNavigator } from './navigation/RootNavigator';
+import { StartupBoundary } from './navigation/StartupBoundary';
+import type { AppServices } from './services/appServices';
+
+/** The entry point provides the safe-area contexts. */
+export function App({ services }: { services: AppServices }): ReactNode {
+  return (
+    <ServicesContext value={services}>
+      <Provider store={services.store}>
+        <QueryClientProvider client={services.queryClient}>
+          <GestureHandlerRootView>
+            <KeyboardProvider>
+              <ThemeProvider audience="caregiver">
+                <ActivityTracker>
+                  <StartupBoundary>
+                    <RootNavigator />
+                  </StartupBoundary>
+                  <ToastHost />
+                </ActivityTracker>
+              </ThemeProvider>
+            </KeyboardProvider>
+          </GestureHandlerRootView>
+        </QueryClientProvider>
+      </Provider>
+    </ServicesContext>
+  );
+}

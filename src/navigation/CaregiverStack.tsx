@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from 'react';
+import { TeamContext } from '../context/TeamContext';
+import { useAppSelector } from '../redux/hooks';
+import { selectActiveTeam } from '../redux/selectors/session';
+import { AddPersonScreen } from '../screens/AddPerson/AddPersonScreen';
+import { EditPersonScreen } from '../screens/EditPerson/EditPersonScreen';
+import { FailedChangesScreen } from '../screens/FailedChanges/FailedChangesScreen';
+import { HistoryScreen } from '../screens/History/HistoryScreen';
+import { AddTasksScreen } from '../screens/Library/AddTasksScreen';
+import { ListEditorScreen } from '../screens/ListEditor/ListEditorScreen';
+import { PairingCodeScreen } from '../screens/PairingCode/PairingCodeScreen';
+import { CaregiverTabs } from './CaregiverTabs';
+import { ConsumerBoundary } from './ConsumerBoundary';
+import { PreviewStack } from './PreviewStack';
+import { SIGN_IN_SCREENS } from './SignInStack';
+import { Stack, STACK_OPTIONS } from './stack';
+
+function renderConsumerLayout({
+  route,
+  children,
+}: {
+  route: { params: { consumerId: string } };
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <ConsumerBoundary consumerId={route.params.consumerId}>
+      {children}
+    </ConsumerBoundary>
+  );
+}
+
+export function CaregiverStack(): ReactNode {
+  const team = useAppSelector(selectActiveTeam);
+  if (!team) {
+    return null;
+  }
+  return (
+    <TeamContext value={team}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="Tabs" component={CaregiverTabs} />
+        <Stack.Screen name="AddPerson" component={AddPersonScreen} />
+        <Stack.Screen
+          name="AddTasks"
+          component={AddTasksScreen}
+          layout={renderConsumerLayout}
+        />
+        <Stack.Screen
+          name="EditPerson"
+          component={EditPersonScreen}
+          layout={renderConsumerLayout}
+        />
+        <Stack.Screen name="FailedChanges" component={FailedChangesScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen
+          name="ListEditor"
+          component={ListEditorScreen}
+          layout={renderConsumerLayout}
+        />
+        <Stack.Screen
+          name="PairingCode"
+          component={PairingCodeScreen}
+          layout={renderConsumerLayout}
+        />
+        <Stack.Screen
+          name="Preview"
+          component={PreviewStack}
+          layout={renderConsumerLayout}
+        />
+        {SIGN_IN_SCREENS}
+      </Stack.Navigator>
+    </TeamContext>
+  );
+}

@@ -1,0 +1,40 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import House from 'lucide-react-native/icons/house';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import type { ReactNode } from 'react';
+import { FloatingTabBar } from '../components/FloatingTabBar/FloatingTabBar';
+import { CaregiverHomeScreen } from '../screens/CaregiverHome/CaregiverHomeScreen';
+import { LibraryScreen } from '../screens/Library/LibraryScreen';
+import type { TabParams } from './stack';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+function createTabOptions(Glyph: LucideIcon): BottomTabNavigationOptions {
+  return {
+    tabBarIcon: ({ color, size }) => <Glyph color={color} size={size} />,
+  };
+}
+
+export function CaregiverTabs(): ReactNode {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={props => <FloatingTabBar {...props} />}
+    >
+      <Tabs.Screen
+        name="Home"
+        component={CaregiverHomeScreen}
+        options={createTabOptions(House)}
+      />
+      <Tabs.Screen
+        name="Library"
+        component={LibraryScreen}
+        options={createTabOptions(LayoutGrid)}
+      />
+    </Tabs.Navigator>
+  );
+}

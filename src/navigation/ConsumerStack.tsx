@@ -1,0 +1,49 @@
+import { type ReactNode, useState } from 'react';
+import { ConsumerContext } from '../context/ConsumerContext';
+import { useServices } from '../context/ServicesContext';
+import { TapGuardContext } from '../context/TapGuardContext';
+import { ThemeProvider } from '../context/ThemeContext';
+import { TapGuard } from '../domain/tapGuard';
+import { useAppSelector } from '../redux/hooks';
+import { selectModeConsumer } from '../redux/selectors/session';
+import { ForgotPinScreen } from '../screens/ForgotPin/ForgotPinScreen';
+import { SelfSelectScreen } from '../screens/SelfSelect/SelfSelectScreen';
+import { StepPlayerScreen } from '../screens/StepPlayer/StepPlayerScreen';
+import { TalkingPicturesScreen } from '../screens/TalkingPictures/TalkingPicturesScreen';
+import { Stack, STACK_OPTIONS } from './stack';
+
+/** The screens of the person in ConsumerContext. */
+export function ConsumerStack(): ReactNode {
+  const { clock } = useServices().adapters;
+  const [tapGuard] = useState(() => new TapGuard(clock.getTime));
+  return (
+    <ThemeProvider audience="consumer">
+      <TapGuardContext value={tapGuard}>
+        <Stack.Navigator screenOptions={STACK_OPTIONS}>
+          <Stack.Screen
+            name="TalkingPictures"
+            component={TalkingPicturesScreen}
+          />
+          <Stack.Screen
+            name="StepPlayer"
+            component={StepPlayerScreen}
+            options={{ gestureEnabled: false }}
+          />
+          <Stack.Screen name="SelfSelect" component={SelfSelectScreen} />
+          <Stack.Screen name="ForgotPin" component={ForgotPinScreen} />
+        </Stack.Navigator>
+      </TapGuardContext>
+    </ThemeProvider>
+  );
+}
+
+export function ConsumerMode(): ReactNode {
+  const consumer = useAppSelector(selectModeConsumer);
+  return (
+    consumer && (
+      <ConsumerContext value={consumer}>
+        <ConsumerStack />
+      </ConsumerContext>
+    )
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { NewTeamScreen } from '../screens/NewTeam/NewTeamScreen';
+import { RoleChoiceScreen } from '../screens/RoleChoice/RoleChoiceScreen';
+import { SelfSetupScreen } from '../screens/SelfSetup/SelfSetupScreen';
+import { Stack, STACK_OPTIONS } from './stack';
+
+export function SetupStack(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="RoleChoice" component={RoleChoiceScreen} />
+      <Stack.Screen name="NewTeam" component={NewTeamScreen} />
+      <Stack.Screen name="SelfSetup" component={SelfSetupScreen} />
+    </Stack.Navigator>
+  );
+}

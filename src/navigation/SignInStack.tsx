@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { CheckEmailScreen } from '../screens/CheckEmail/CheckEmailScreen';
+import { PairingScreen } from '../screens/Pairing/PairingScreen';
+import { SignInScreen } from '../screens/SignIn/SignInScreen';
+import { Stack, STACK_OPTIONS } from './stack';
+
+/** Caregiver mode has these too, for signing in again after a token expires. */
+export const SIGN_IN_SCREENS = (
+  <>
+    <Stack.Screen name="SignIn" component={SignInScreen} />
+    <Stack.Screen name="CheckEmail" component={CheckEmailScreen} />
+    <Stack.Screen name="Pairing" component={PairingScreen} />
+  </>
+);
+
+export function SignInStack(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      {SIGN_IN_SCREENS}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,53 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { DayItem } from '../redux/selectors/day';
+
+export type TabParams = {
+  Home: undefined;
+  Library: undefined;
+};
+
+/** The parameters of every screen. Each stack registers the screens that it allows. */
+export type StackParams = {
+  // Signing in and setting up
+  CheckEmail: { email: string };
+  NewTeam: undefined;
+  Pairing: undefined;
+  RoleChoice: undefined;
+  SelfSetup: undefined;
+  SignIn: undefined;
+
+  // Consumer mode
+  ForgotPin: undefined;
+  SelfSelect: undefined;
+  StepPlayer: { dayItem: DayItem };
+  TalkingPictures: undefined;
+
+  // Caregiver mode
+  AddPerson: undefined;
+  AddTasks: { consumerId: string };
+  EditPerson: { consumerId: string };
+  FailedChanges: undefined;
+  History: { consumerId?: string } | undefined;
+  ListEditor: { consumerId: string };
+  PairingCode: { consumerId: string };
+  Preview: { consumerId: string };
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> =
+  NativeStackScreenProps<StackParams, Name>;
+
+export const Stack = createNativeStackNavigator<StackParams>();
+export const STACK_OPTIONS = { headerShown: false };
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- It types useNavigation.
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import History from 'lucide-react-native/icons/history';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import peopleIllustration from '../../../assets/illustrations/people.png';
+import { Button } from '../../components/Button/Button';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { IconButton } from '../../components/IconButton/IconButton';
+import { Screen } from '../../components/Screen/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { ScreenList } from '../../components/ScreenList/ScreenList';
+import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
+import { SyncBanner } from '../../components/SyncBanner/SyncBanner';
+import { useTeam } from '../../context/TeamContext';
+import { getDayPeriod } from '../../domain/formatting';
+import { useAppSelector } from '../../redux/hooks';
+import { selectLocalDateTime } from '../../redux/selectors/day';
+import {
+  selectCanEdit,
+  selectIsPairedDevice,
+  selectTeamConsumers,
+} from '../../redux/selectors/session';
+import { PersonCard } from './PersonCard';
+import { SummaryCard } from './SummaryCard';
+import { useSignInLink } from './useSignInLink';
+import { useStyles } from './CaregiverHomeScreen.styles';
+
+const MIN_CARD_WIDTH = 320;
+
+export function CaregiverHomeScreen(): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const team = useTeam();
+  const consumers = useAppSelector(selectTeamConsumers);
+  const canAddPeople = useAppSelector(
+    state => selectCanEdit(state) && !selectIsPairedDevice(state),
+  );
+  const dayPeriod = useAppSelector(state =>
+    getDayPeriod(selectLocalDateTime(state, state.runtime.timeZone).time),
+  );
+  const addPersonAction = {
+    label: 'Add person',
+    icon: Plus,
+    onPress: () => navigation.navigate('AddPerson'),
+  };
+  useSignInLink();
+
+  return (
+    <Screen
+      scrolling="custom"
+      width="wide"
+      header={
+        <ScreenHeader
+          overline={`Good ${dayPeriod === 'night' ? 'evening' : dayPeriod}`}
+          title={team.name}
+        >
+          <IconButton
+            icon={History}
+            label="History"
+            onPress={() => navigation.navigate('History')}
+          />
+        </ScreenHeader>
+      }
+    >
+      <ScreenList
+        data={consumers}
+        keyExtractor={consumer => consumer.id}
+        renderItem={({ item }) => <PersonCard consumer={item} />}
+        minColumnWidth={MIN_CARD_WIDTH}
+        ListHeaderComponentStyle={styles.listHeader}
+        ListHeaderComponent={
+          <>
+            <SyncBanner />
+            {consumers.length > 0 && (
+              <>
+                <SummaryCard consumers={consumers} />
+                <SectionHeader title="People">
+                  {canAddPeople && (
+                    <Button variant="text" {...addPersonAction} />
+                  )}
+                </SectionHeader>
+              </>
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          canAddPeople ? (
+            <EmptyState
+              illustration={peopleIllustration}
+              title="Who do you support?"
+              message="Add a person, then pick tasks for their day."
+              action={addPersonAction}
+            />
+          ) : (
+            <EmptyState
+              illustration={peopleIllustration}
+              title="No people yet"
+              message="They show here when a caregiver adds them."
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { SPACING } from '../../constants/tokens';
+import { createStylesHook } from '../../hooks/createStylesHook';
+
+export const useStyles = createStylesHook(() => ({
+  card: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: SPACING.small },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  texts: { flex: 1 },
+}));

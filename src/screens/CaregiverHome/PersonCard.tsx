@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText/AppText';
+import { Avatar } from '../../components/Avatar/Avatar';
+import { Card } from '../../components/Card/Card';
+import { Pill } from '../../components/Pill/Pill';
+import { ProgressRing } from '../../components/ProgressRing/ProgressRing';
+import { TalkingPicturesButton } from '../../components/TalkingPicturesButton/TalkingPicturesButton';
+import { Touchable } from '../../components/Touchable/Touchable';
+import { formatTime } from '../../domain/formatting';
+import type { Consumer } from '../../domain/types';
+import { useAppSelector } from '../../redux/hooks';
+import {
+  type DayItem,
+  selectDayItems,
+  selectZoneSuffix,
+} from '../../redux/selectors/day';
+import { PhoneStatus } from './PhoneStatus';
+import { useStyles } from './PersonCard.styles';
+
+const MAX_OVERDUE_PILLS = 2;
+
+function describeDay(dayItems: DayItem[]): string {
+  if (dayItems.length === 0) {
+    return 'Nothing on the list today';
+  }
+  const unfinishedItems = dayItems.filter(dayItem => !dayItem.completion);
+  const nextItem =
+    unfinishedItems.find(dayItem => !dayItem.isOverdue) ?? unfinishedItems[0];
+  return nextItem ? `Next: ${nextItem.task.title}` : 'All done';
+}
+
+export const PersonCard = memo(function PersonCard({
+  consumer,
+}: {
+  consumer: Consumer;
+}): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const dayItems = useAppSelector(state => selectDayItems(state, consumer));
+  const zoneSuffix = useAppSelector(state => selectZoneSuffix(state, consumer));
+  const usesThisPhone = useAppSelector(
+    state => state.session.phoneUse[consumer.id],
+  );
+  const overdueItems = dayItems.filter(dayItem => dayItem.isOverdue);
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        onPress={() =>
+          navigation.navigate('ListEditor', { consumerId: consumer.id })
+        }
+        style={styles.content}
+      >
+        <View style={styles.row}>
+          <Avatar name={consumer.display_name} />
+          <View style={styles.texts}>
+            <AppText variant="largeLabel">{consumer.display_name}</AppText>
+            <AppText variant="caption" color="mutedText">
+              {describeDay(dayItems)}
+            </AppText>
+          </View>
+          {dayItems.length > 0 && (
+            <ProgressRing
+              doneCount={dayItems.filter(dayItem => dayItem.completion).length}
+              totalCount={dayItems.length}
+              size={58}
+            />
+          )}
+        </View>
+        {overdueItems.slice(0, MAX_OVERDUE_PILLS).map(({ item, task }) => (
+          <Pill
+            key={item.id}
+            tone="danger"
+            icon={BellRing}
+            label={`${task.title} was due at ${formatTime(item.daily_time ?? '')}${zoneSuffix}`}
+          />
+        ))}
+        {overdueItems.length > MAX_OVERDUE_PILLS && (
+          <Pill
+            tone="danger"
+            label={`and ${overdueItems.length - MAX_OVERDUE_PILLS} more`}
+          />
+        )}
+        <PhoneStatus consumer={consumer} />
+      </Touchable>
+      {usesThisPhone && <TalkingPicturesButton consumer={consumer} />}
+    </Card>
+  );
+});

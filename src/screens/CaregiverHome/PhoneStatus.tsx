@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { AppText } from '../../components/AppText/AppText';
+import { DeviceProblemPill } from '../../components/DeviceProblemPill/DeviceProblemPill';
+import { listDeviceProblems } from '../../domain/deviceHealth';
+import type { Consumer } from '../../domain/types';
+import { useAppSelector } from '../../redux/hooks';
+import { selectSyncDescription } from '../../redux/selectors/devices';
+import { selectConsumerRows } from '../../redux/selectors/rows';
+
+export function PhoneStatus({ consumer }: { consumer: Consumer }): ReactNode {
+  const devices = useAppSelector(state =>
+    selectConsumerRows(state, 'devices', consumer.id),
+  );
+  const now = useAppSelector(state => state.runtime.minute);
+  const syncDescription = useAppSelector(state =>
+    selectSyncDescription(state, consumer),
+  );
+  return (
+    <>
+      {listDeviceProblems(consumer, devices, now).map(problem => (
+        <DeviceProblemPill key={problem.kind} problem={problem} />
+      ))}
+      {syncDescription && (
+        <AppText variant="caption" color="mutedText">
+          {syncDescription}
+        </AppText>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { type ReactNode, useState } from 'react';
+import { Button } from '../../components/Button/Button';
+import { Card } from '../../components/Card/Card';
+import { DiscardGuard } from '../../components/DiscardGuard/DiscardGuard';
+import { ListRow } from '../../components/ListRow/ListRow';
+import { NewPinSheet } from '../../components/NewPinSheet/NewPinSheet';
+import { PersonForm } from '../../components/PersonForm/PersonForm';
+import { Screen } from '../../components/Screen/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
+import type { PersonValues } from '../../components/PersonForm/personValues';
+import { useConsumer } from '../../context/ConsumerContext';
+import { pickChangedFields } from '../../domain/changes';
+import type { Consumer } from '../../domain/types';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import type { ScreenProps } from '../../navigation/stack';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectIsPairedDevice } from '../../redux/selectors/session';
+import { deleteDraft } from '../../redux/slices/draftsSlice';
+import { updateConsumer } from '../../redux/thunks/consumers';
+import { PresentationFields } from './PresentationFields';
+
+function buildFormValues({
+  display_name,
+  age_band,
+  timezone,
+  list_layout,
+  voice,
+  speech_rate,
+}: Consumer): PersonValues {
+  return {
+    display_name,
+    age_band,
+    timezone,
+    list_layout,
+    voice,
+    speech_rate,
+    pin_hash: '',
+  };
+}
+
+export function EditPersonScreen({
+  navigation,
+}: ScreenProps<'EditPerson'>): ReactNode {
+  const dispatch = useAppDispatch();
+  const consumer = useConsumer();
+  const isPairedDevice = useAppSelector(selectIsPairedDevice);
+  const [isChangingPin, setIsChangingPin] = useState(false);
+  const [initialValues] = useState(() => buildFormValues(consumer));
+  const draftKey = `person:${consumer.id}`;
+  const { control, handleSubmit } = useDraftForm(draftKey, initialValues);
+
+  const submitForm = handleSubmit(values => {
+    dispatch(
+      updateConsumer(
+        consumer,
+        pickChangedFields(initialValues, {
+          ...values,
+          display_name: values.display_name.trim(),
+        }),
+      ),
+    );
+    dispatch(deleteDraft(draftKey));
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={consumer.display_name} onBack={navigation.goBack}>
+          <Button label="Save" onPress={submitForm} />
+        </ScreenHeader>
+      }
+    >
+      <PersonForm control={control} />
+      <SectionHeader title="Talking Pictures" />
+      <PresentationFields control={control} />
+      <SectionHeader title="Phone and PIN" />
+      <Card>
+        {!isPairedDevice && (
+          <ListRow
+            icon={Smartphone}
+            title="Pair a phone"
+            description="Get a 6-digit code"
+            onPress={() =>
+              navigation.navigate('PairingCode', { consumerId: consumer.id })
+            }
+          />
+        )}
+        <ListRow
+          icon={KeyRound}
+          title="Change PIN"
+          onPress={() => setIsChangingPin(true)}
+        />
+      </Card>
+      {isChangingPin && (
+        <NewPinSheet
+          consumer={consumer}
+          onClose={() => setIsChangingPin(false)}
+        />
+      )}
+      <DiscardGuard draftKey={draftKey} />
+    </Screen>
+  );
+}

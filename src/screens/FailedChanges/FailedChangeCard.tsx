@@ -1,0 +1,48 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { AppText } from '../../components/AppText/AppText';
+import { Banner } from '../../components/Banner/Banner';
+import { Card } from '../../components/Card/Card';
+import { formatElapsedTime } from '../../domain/formatting';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import {
+  dismissFailures,
+  type FailedEntry,
+} from '../../redux/slices/outboxSlice';
+import { ERROR_MESSAGES } from '../../services/api/errorMessages';
+import { describeChange } from './describeChange';
+
+export function FailedChangeCard({
+  failure: { entry, cause },
+}: {
+  failure: FailedEntry;
+}): ReactNode {
+  const dispatch = useAppDispatch();
+  const description = useAppSelector(state => describeChange(state, entry));
+  const elapsedTime = useAppSelector(state =>
+    formatElapsedTime(Date.parse(entry.updated_at), state.runtime.minute),
+  );
+  return (
+    <Card>
+      <AppText variant="label" selectable>
+        {description}
+      </AppText>
+      <AppText variant="caption" color="mutedText">
+        Made {elapsedTime}
+      </AppText>
+      <Banner
+        tone="warning"
+        icon={TriangleAlert}
+        message={
+          cause === 'stale'
+            ? 'Someone else changed this after you, so their change was kept.'
+            : ERROR_MESSAGES[cause]
+        }
+        action={{
+          label: 'Dismiss',
+          onPress: () => dispatch(dismissFailures([entry.id])),
+        }}
+      />
+    </Card>
+  );
+}

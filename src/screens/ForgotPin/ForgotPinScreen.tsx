@@ -1,0 +1,73 @@
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { type ReactNode, useState } from 'react';
+import { AppText } from '../../components/AppText/AppText';
+import { Card } from '../../components/Card/Card';
+import { EmailForm } from '../../components/EmailForm/EmailForm';
+import { EmailProofForm } from '../../components/EmailProofForm/EmailProofForm';
+import { ListRow } from '../../components/ListRow/ListRow';
+import { NewPinSheet } from '../../components/NewPinSheet/NewPinSheet';
+import { Screen } from '../../components/Screen/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
+import { CaregiverScope } from '../../context/CaregiverScope';
+import { useConsumer } from '../../context/ConsumerContext';
+import { useServices } from '../../context/ServicesContext';
+import type { ScreenProps } from '../../navigation/stack';
+import { useAppDispatch } from '../../redux/hooks';
+import { enterCaregiverMode } from '../../redux/slices/modeSlice';
+
+export function ForgotPinScreen({
+  navigation,
+}: ScreenProps<'ForgotPin'>): ReactNode {
+  const dispatch = useAppDispatch();
+  const { adapters, api } = useServices();
+  const consumer = useConsumer();
+  const [email, setEmail] = useState<string | null>(null);
+  const [isVerified, setIsVerified] = useState(false);
+
+  return (
+    <CaregiverScope>
+      <Screen
+        header={
+          <ScreenHeader title="Forgot the PIN?" onBack={navigation.goBack} />
+        }
+      >
+        <Card>
+          <ListRow
+            icon={Smartphone}
+            title="On a caregiver's own phone"
+            description={`Open ${consumer.display_name}'s settings and tap "Change PIN". The new PIN works here once this phone is online.`}
+          />
+        </Card>
+        <SectionHeader title="Or reset it here" />
+        {email ? (
+          <EmailProofForm
+            email={email}
+            submitLabel="Continue"
+            verifyProof={proof =>
+              api.sendRequest('post', '/auth/verify-caregiver', {
+                body: { consumer_id: consumer.id, proof },
+              })
+            }
+            onVerified={() => setIsVerified(true)}
+          />
+        ) : (
+          <>
+            <AppText color="mutedText">
+              Use the address that you sign in to Steplark with.
+            </AppText>
+            <EmailForm onSent={setEmail} />
+          </>
+        )}
+        {isVerified && (
+          <NewPinSheet
+            consumer={consumer}
+            onClose={() =>
+              dispatch(enterCaregiverMode(adapters.clock.getTime()))
+            }
+          />
+        )}
+      </Screen>
+    </CaregiverScope>
+  );
+}

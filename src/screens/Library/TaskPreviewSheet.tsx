@@ -1,0 +1,78 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { type ReactNode, useEffect } from 'react';
+import { AppText } from '../../components/AppText/AppText';
+import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
+import { Button } from '../../components/Button/Button';
+import { Icon } from '../../components/Icon/Icon';
+import { ListRow } from '../../components/ListRow/ListRow';
+import { SpeakingPicture } from '../../components/SpeakingPicture/SpeakingPicture';
+import { TaskPicture } from '../../components/TaskPicture/TaskPicture';
+import { useServices } from '../../context/ServicesContext';
+import { getSpokenText } from '../../domain/tasks';
+import type { Task } from '../../domain/types';
+import { DEFAULT_VOICE_SETTINGS } from '../../services/audio/audioPlayer';
+import { useStyles } from './TaskPreviewSheet.styles';
+
+interface TaskPreviewSheetProps {
+  task: Task;
+  onAdd?(task: Task): void;
+  onClose(): void;
+}
+
+export function TaskPreviewSheet({
+  task,
+  onAdd,
+  onClose,
+}: TaskPreviewSheetProps): ReactNode {
+  const styles = useStyles();
+  const { audioPlayer } = useServices();
+  useEffect(() => () => audioPlayer.stopPlayback(), [audioPlayer]);
+
+  function playClip(
+    { id, audio_ref }: Pick<Task, 'id' | 'audio_ref'>,
+    text: string,
+  ): void {
+    void audioPlayer.playClip(
+      { id, text, audioRef: audio_ref },
+      DEFAULT_VOICE_SETTINGS,
+    );
+  }
+
+  return (
+    <BottomSheet
+      title={task.title}
+      onClose={onClose}
+      footer={
+        onAdd && (
+          <Button icon={Plus} label="Add to list" onPress={() => onAdd(task)} />
+        )
+      }
+    >
+      <SpeakingPicture
+        task={task}
+        label={task.title}
+        clipId={task.id}
+        style={styles.picture}
+        onPress={() => playClip(task, getSpokenText(task))}
+      />
+      <AppText color="mutedText" isCentered>
+        “{getSpokenText(task)}”
+      </AppText>
+      {task.steps.map((step, stepIndex) => (
+        <ListRow
+          key={step.id}
+          leading={
+            <TaskPicture
+              task={{ ...task, image_ref: step.image_ref ?? task.image_ref }}
+              size={56}
+            />
+          }
+          title={`${stepIndex + 1}. ${step.text}`}
+          trailing={<Icon icon={Volume2} color="action" />}
+          onPress={() => playClip(step, step.text)}
+        />
+      ))}
+    </BottomSheet>
+  );
+}

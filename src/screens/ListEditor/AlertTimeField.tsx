@@ -1,0 +1,83 @@
+import Bell from 'lucide-react-native/icons/bell';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { Chip } from '../../components/Chip/Chip';
+import { Icon } from '../../components/Icon/Icon';
+import { IconButton } from '../../components/IconButton/IconButton';
+import { ListRow } from '../../components/ListRow/ListRow';
+import { useConsumer } from '../../context/ConsumerContext';
+import { useServices } from '../../context/ServicesContext';
+import { useTheme } from '../../context/ThemeContext';
+import { formatTime } from '../../domain/formatting';
+import { useAppSelector } from '../../redux/hooks';
+import {
+  selectLocalDateTime,
+  selectZoneSuffix,
+} from '../../redux/selectors/day';
+
+export function AlertTimeField({
+  value,
+  onChange,
+}: {
+  value: string | null;
+  onChange(time: string | null): void;
+}): ReactNode {
+  const { DateTimePicker } = useServices().adapters;
+  const { isDark } = useTheme();
+  const consumer = useConsumer();
+  const localTime = useAppSelector(
+    state => selectLocalDateTime(state, consumer.timezone).time,
+  );
+  const zoneSuffix = useAppSelector(state => selectZoneSuffix(state, consumer));
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function togglePicker(): void {
+    onChange(value ?? localTime);
+    setIsPickerOpen(!isPickerOpen);
+  }
+
+  function clearTime(): void {
+    onChange(null);
+    setIsPickerOpen(false);
+  }
+
+  return (
+    <>
+      <ListRow
+        leading={<Icon icon={Bell} />}
+        title="Alert time"
+        description={
+          zoneSuffix && `${consumer.display_name}'s time${zoneSuffix}`
+        }
+        trailing={
+          <>
+            <Chip
+              role="button"
+              label={value ? formatTime(value) : 'Set a time'}
+              isSelected={isPickerOpen}
+              onPress={togglePicker}
+            />
+            {value && (
+              <IconButton
+                variant="plain"
+                icon={X}
+                label="Remove the alert time"
+                onPress={clearTime}
+              />
+            )}
+          </>
+        }
+      />
+      {isPickerOpen && value && (
+        <DateTimePicker
+          mode="time"
+          label="Alert time"
+          value={value}
+          isDark={isDark}
+          onChange={onChange}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

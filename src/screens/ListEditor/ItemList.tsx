@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import ReorderableList from 'react-native-reorderable-list';
+import listIllustration from '../../../assets/illustrations/list.png';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { useContentLayout } from '../../hooks/useContentLayout';
+import { useAppDispatch } from '../../redux/hooks';
+import { moveListItem } from '../../redux/thunks/listItems';
+import {
+  type EditorItem,
+  type ListFilter,
+  matchesListFilter,
+} from './editorItems';
+import { ItemRow } from './ItemRow';
+import { ListStatus } from './ListStatus';
+import { useStyles } from './ItemList.styles';
+
+const EMPTY_TEXTS: Record<ListFilter, { title: string; message: string }> = {
+  all: {
+    title: 'The list is empty',
+    message: 'Tasks added from the Library show here.',
+  },
+  today: {
+    title: 'Nothing for today',
+    message: 'Items for other days are under "All items".',
+  },
+  choices: {
+    title: 'No choices yet',
+    message: 'Open an item to let them choose it for themselves.',
+  },
+};
+
+interface ItemListProps {
+  editorItems: EditorItem[];
+  filter: ListFilter;
+  /** Absent for a viewer. */
+  onOpenItem?(itemId: string): void;
+}
+
+export function ItemList({
+  editorItems,
+  filter,
+  onOpenItem,
+}: ItemListProps): ReactNode {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { padding } = useContentLayout();
+  const visibleItems = editorItems.filter(editorItem =>
+    matchesListFilter(editorItem, filter),
+  );
+  const canReorder =
+    onOpenItem !== undefined && filter === 'all' && visibleItems.length > 1;
+
+  function handleReorder({ from, to }: { from: number; to: number }): void {
+    const draggedItem = visibleItems[from]?.item;
+    if (draggedItem) {
+      dispatch(moveListItem(draggedItem, to - from));
+    }
+  }
+
+  return (
+    <ReorderableList
+      data={visibleItems}
+      keyExtractor={({ item }) => item.id}
+      renderItem={({ item }) => (
+        <ItemRow
+          editorItem={item}
+          canReorder={canReorder}
+          onOpen={onOpenItem}
+        />
+      )}
+      onReorder={handleReorder}
+      contentContainerStyle={[styles.content, padding]}
+      ListHeaderComponent={ListStatus}
+      ListEmptyComponent={
+        <EmptyState
+          illustration={listIllustration}
+          {...EMPTY_TEXTS[editorItems.length > 0 ? filter : 'all']}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Check from 'lucide-react-native/icons/check';
+import Hand from 'lucide-react-native/icons/hand';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText/AppText';
+import { Card } from '../../components/Card/Card';
+import { DragHandle } from '../../components/DragHandle/DragHandle';
+import { TaskPicture } from '../../components/TaskPicture/TaskPicture';
+import { Touchable } from '../../components/Touchable/Touchable';
+import { Pill, type PillProps } from '../../components/Pill/Pill';
+import { useConsumer } from '../../context/ConsumerContext';
+import {
+  formatRecurrence,
+  formatTime,
+  formatTimestamp,
+} from '../../domain/formatting';
+import type { Consumer } from '../../domain/types';
+import type { EditorItem } from './editorItems';
+import { useStyles } from './ItemRow.styles';
+
+interface ItemRowProps {
+  editorItem: EditorItem;
+  canReorder: boolean;
+  onOpen?(itemId: string): void;
+}
+
+function getStatusPill(
+  { item, completion, isOverdue, isSkippedToday, isOnToday }: EditorItem,
+  consumer: Consumer,
+): PillProps | null {
+  if (completion) {
+    return {
+      tone: 'success',
+      icon: Check,
+      label: `Done ${formatTimestamp(completion.completed_at, consumer.timezone)}`,
+    };
+  }
+  if (isSkippedToday) {
+    return { icon: SkipForward, label: 'Skipped today' };
+  }
+  if (item.choosable && !isOverdue) {
+    return {
+      tone: 'warning',
+      icon: Hand,
+      label: isOnToday ? 'Chosen today' : `${consumer.display_name} can choose`,
+    };
+  }
+  if (!item.daily_time) {
+    return null;
+  }
+  const label = formatTime(item.daily_time);
+  return isOverdue
+    ? { tone: 'danger', icon: BellRing, label: `Due ${label}` }
+    : { icon: Bell, label };
+}
+
+export const ItemRow = memo(function ItemRow({
+  editorItem,
+  canReorder,
+  onOpen,
+}: ItemRowProps): ReactNode {
+  const styles = useStyles();
+  const consumer = useConsumer();
+  const { item, task, occurrence, isOwn } = editorItem;
+  const pill = getStatusPill(editorItem, consumer);
+  const recurrence = isOwn
+    ? formatRecurrence(item, occurrence.local_date)
+    : 'Just today';
+  const Content = onOpen ? Touchable : View;
+
+  return (
+    <Card style={styles.card}>
+      <Content
+        onPress={onOpen && (() => onOpen(item.id))}
+        style={[styles.content, canReorder && styles.contentWithHandle]}
+      >
+        <TaskPicture task={task} size={60} />
+        <View style={styles.texts}>
+          <AppText variant="label">{task.title}</AppText>
+          <View style={styles.details}>
+            {pill && <Pill {...pill} />}
+            <AppText variant="caption" color="mutedText">
+              {pill ? recurrence : `Any time · ${recurrence}`}
+            </AppText>
+          </View>
+        </View>
+      </Content>
+      {canReorder && <DragHandle />}
+    </Card>
+  );
+});

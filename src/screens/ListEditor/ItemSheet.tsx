@@ -1,0 +1,133 @@
+import Hand from 'lucide-react-native/icons/hand';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { type ReactNode, useState } from 'react';
+import { AppText } from '../../components/AppText/AppText';
+import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
+import { Button } from '../../components/Button/Button';
+import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
+import { Icon } from '../../components/Icon/Icon';
+import { SwitchRow } from '../../components/SwitchRow/SwitchRow';
+import { TaskPicture } from '../../components/TaskPicture/TaskPicture';
+import { showToast } from '../../components/ToastHost/showToast';
+import { useConsumer } from '../../context/ConsumerContext';
+import { pickChangedFields } from '../../domain/changes';
+import { useAppDispatch } from '../../redux/hooks';
+import {
+  getItemSchedule,
+  type ItemSchedule,
+  removeListItem,
+  restoreListItem,
+  setScheduleException,
+  updateListItem,
+} from '../../redux/thunks/listItems';
+import { AlertTimeField } from './AlertTimeField';
+import type { EditorItem } from './editorItems';
+import { PositionRow } from './PositionRow';
+import { RecurrenceField } from './RecurrenceField';
+
+export function ItemSheet({
+  editorItem,
+  onClose,
+}: {
+  editorItem: EditorItem;
+  onClose(): void;
+}): ReactNode {
+  const dispatch = useAppDispatch();
+  const consumer = useConsumer();
+  const {
+    item,
+    task,
+    occurrence,
+    completion,
+    isOnToday,
+    isSkippedToday,
+    isOwn,
+  } = editorItem;
+  const [initialSchedule] = useState(() => getItemSchedule(item));
+  const [schedule, setSchedule] = useState(initialSchedule);
+  const [skipsToday, setSkipsToday] = useState(isSkippedToday);
+  const updateSchedule = (fields: Partial<ItemSchedule>): void =>
+    setSchedule(current => ({ ...current, ...fields }));
+
+  function saveItem(): void {
+    dispatch(
+      updateListItem(item, pickChangedFields(initialSchedule, schedule)),
+    );
+    if (skipsToday !== isSkippedToday) {
+      dispatch(
+        setScheduleException(
+          item.team_id,
+          occurrence,
+          skipsToday ? 'exclude' : null,
+        ),
+      );
+    }
+    onClose();
+  }
+
+  function removeItem(): void {
+    dispatch(removeListItem(item));
+    showToast(`${task.title} removed`, {
+      label: 'Undo',
+      onPress: () => dispatch(restoreListItem(item)),
+    });
+    onClose();
+  }
+
+  return (
+    <BottomSheet
+      title={task.title}
+      leading={<TaskPicture task={task} size={56} />}
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          {isOwn && (
+            <Button
+              variant="danger"
+              icon={Trash2}
+              label="Remove"
+              onPress={removeItem}
+            />
+          )}
+          <Button label="Save" onPress={saveItem} />
+        </ButtonRow>
+      }
+    >
+      {isOwn ? (
+        <>
+          <AlertTimeField
+            value={schedule.daily_time}
+            onChange={daily_time => updateSchedule({ daily_time })}
+          />
+          <RecurrenceField
+            value={schedule}
+            today={occurrence.local_date}
+            onChange={updateSchedule}
+          />
+          <PositionRow item={item} />
+          <SwitchRow
+            leading={<Icon icon={Hand} />}
+            title={`Let ${consumer.display_name} choose it`}
+            description="Shows under Choose until picked"
+            value={schedule.choosable}
+            onChange={choosable => updateSchedule({ choosable })}
+          />
+        </>
+      ) : (
+        <AppText color="mutedText">
+          This item is from someone else's list, just for today.
+        </AppText>
+      )}
+      {(isSkippedToday || (isOnToday && !completion)) && (
+        <SwitchRow
+          leading={<Icon icon={SkipForward} />}
+          title="Skip today"
+          description="No card and no alert today"
+          value={skipsToday}
+          onChange={setSkipsToday}
+        />
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,95 @@
+import History from 'lucide-react-native/icons/history';
+import Plus from 'lucide-react-native/icons/plus';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { type ReactNode, useState } from 'react';
+import { Button } from '../../components/Button/Button';
+import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
+import { ChipGroup } from '../../components/ChipGroup/ChipGroup';
+import { IconButton } from '../../components/IconButton/IconButton';
+import { Screen } from '../../components/Screen/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { TalkingPicturesButton } from '../../components/TalkingPicturesButton/TalkingPicturesButton';
+import type { Option } from '../../constants/options';
+import { useConsumer } from '../../context/ConsumerContext';
+import type { ScreenProps } from '../../navigation/stack';
+import { useAppSelector } from '../../redux/hooks';
+import { selectCanEdit } from '../../redux/selectors/session';
+import { type ListFilter, selectEditorItems } from './editorItems';
+import { ItemList } from './ItemList';
+import { ItemSheet } from './ItemSheet';
+
+const FILTER_OPTIONS: Option<ListFilter>[] = [
+  { value: 'all', label: 'All items' },
+  { value: 'today', label: 'Today' },
+  { value: 'choices', label: 'Choices' },
+];
+
+export function ListEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'ListEditor'>): ReactNode {
+  const consumer = useConsumer();
+  const canEdit = useAppSelector(selectCanEdit);
+  const editorItems = useAppSelector(state =>
+    selectEditorItems(state, consumer),
+  );
+  const [filter, setFilter] = useState<ListFilter>('all');
+  const [openItemId, setOpenItemId] = useState<string | null>(null);
+  const openItem = editorItems.find(({ item }) => item.id === openItemId);
+
+  return (
+    <Screen
+      scrolling="custom"
+      header={
+        <>
+          <ScreenHeader
+            title={`${consumer.display_name}'s list`}
+            onBack={navigation.goBack}
+          >
+            <IconButton
+              icon={History}
+              label="History"
+              onPress={() => navigation.navigate('History', route.params)}
+            />
+            {canEdit && (
+              <IconButton
+                icon={SlidersHorizontal}
+                label={`${consumer.display_name}'s settings`}
+                onPress={() => navigation.navigate('EditPerson', route.params)}
+              />
+            )}
+          </ScreenHeader>
+          {editorItems.length > 0 && (
+            <ChipGroup
+              label="Show"
+              options={FILTER_OPTIONS}
+              value={filter}
+              onChange={setFilter}
+            />
+          )}
+        </>
+      }
+      footer={
+        <ButtonRow>
+          <TalkingPicturesButton consumer={consumer} />
+          {canEdit && (
+            <Button
+              icon={Plus}
+              label="Add"
+              onPress={() => navigation.navigate('AddTasks', route.params)}
+            />
+          )}
+        </ButtonRow>
+      }
+    >
+      <ItemList
+        editorItems={editorItems}
+        filter={filter}
+        onOpenItem={canEdit ? setOpenItemId : undefined}
+      />
+      {openItem && (
+        <ItemSheet editorItem={openItem} onClose={() => setOpenItemId(null)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText/AppText';
+import { Touchable } from '../../components/Touchable/Touchable';
+import { WEEKDAY_NAMES } from '../../domain/formatting';
+import { useStyles } from './WeekdayPicker.styles';
+
+/** At least one day stays selected. */
+export function WeekdayPicker({
+  value,
+  onChange,
+}: {
+  value: number[];
+  onChange(weekdays: number[]): void;
+}): ReactNode {
+  const styles = useStyles();
+
+  function toggleWeekday(weekday: number): void {
+    const weekdays = value.includes(weekday)
+      ? value.filter(selected => selected !== weekday)
+      : [...value, weekday].sort();
+    if (weekdays.length > 0) {
+      onChange(weekdays);
+    }
+  }
+
+  return (
+    <View style={styles.row}>
+      {WEEKDAY_NAMES.map((name, index) => {
+        const isSelected = value.includes(index + 1);
+        return (
+          <Touchable
+            key={name}
+            role="checkbox"
+            aria-checked={isSelected}
+            aria-label={name}
+            onPress={() => toggleWeekday(index + 1)}
+            style={[styles.day, isSelected && styles.selectedDay]}
+          >
+            <AppText
+              variant="label"
+              color={isSelected ? 'onAction' : 'text'}
+              maxScale={1.4}
+            >
+              {name[0]}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import supportIllustration from '../../../assets/illustrations/support.png';
+import { AppText } from '../../components/AppText/AppText';
+import { Button } from '../../components/Button/Button';
+import { ChipGroup } from '../../components/ChipGroup/ChipGroup';
+import { ErrorBanner } from '../../components/ErrorBanner/ErrorBanner';
+import { Field } from '../../components/Field/Field';
+import { FormTextField } from '../../components/FormTextField/FormTextField';
+import { Illustration } from '../../components/Illustration/Illustration';
+import { Screen } from '../../components/Screen/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { MAX_NAME_LENGTH } from '../../constants/limits';
+import { TEAM_KIND_OPTIONS } from '../../constants/options';
+import type { Team } from '../../domain/types';
+import { useTeamCreation } from '../../hooks/useTeamCreation';
+import type { ScreenProps } from '../../navigation/stack';
+
+const NAME_PLACEHOLDERS: Record<Team['kind'], string> = {
+  family: 'Our family',
+  school: 'Room 12',
+  work: 'Morning crew',
+};
+
+export function NewTeamScreen({
+  navigation,
+}: ScreenProps<'NewTeam'>): ReactNode {
+  const creation = useTeamCreation();
+  const { control, handleSubmit } = useForm<Pick<Team, 'name' | 'kind'>>({
+    defaultValues: { name: '', kind: 'family' },
+  });
+  const kind = useController({ control, name: 'kind' }).field;
+  const submitForm = handleSubmit(values => creation.mutate(values));
+
+  return (
+    <Screen
+      header={<ScreenHeader title="New team" onBack={navigation.goBack} />}
+    >
+      <Illustration source={supportIllustration} size={130} />
+      <AppText color="mutedText">
+        A team is the people you support, and everyone who helps them.
+      </AppText>
+      <Field label="Kind of team">
+        <ChipGroup
+          label="Kind of team"
+          options={TEAM_KIND_OPTIONS}
+          value={kind.value}
+          onChange={kind.onChange}
+        />
+      </Field>
+      <FormTextField
+        control={control}
+        name="name"
+        label="Team name"
+        placeholder={NAME_PLACEHOLDERS[kind.value]}
+        requiredMessage="Give the team a name."
+        maxLength={MAX_NAME_LENGTH}
+        autoCapitalize="words"
+        onSubmitEditing={() => submitForm()}
+      />
+      <ErrorBanner error={creation.error} />
+      <Button
+        label="Create team"
+        isLoading={creation.isPending || creation.isSuccess}
+        onPress={submitForm}
+      />
+    </Screen>
+  );
+}

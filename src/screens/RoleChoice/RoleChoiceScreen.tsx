@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import myselfIllustration from '../../../assets/illustrations/myself.png';
+import supportIllustration from '../../../assets/illustrations/support.png';
+import { Button } from '../../components/Button/Button';
+import { Screen } from '../../components/Screen/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { useServices } from '../../context/ServicesContext';
+import type { ScreenProps } from '../../navigation/stack';
+import { signOutUser } from '../../services/session/sessionActions';
+import { RoleCard } from './RoleCard';
+
+export function RoleChoiceScreen({
+  navigation,
+}: ScreenProps<'RoleChoice'>): ReactNode {
+  const services = useServices();
+  return (
+    <Screen
+      header={
+        <ScreenHeader overline="Welcome to Steplark" title="Who is it for?" />
+      }
+    >
+      <RoleCard
+        illustration={supportIllustration}
+        title="Support others"
+        description="Make lists for family, students or a work crew, and follow their day."
+        onPress={() => navigation.navigate('NewTeam')}
+      />
+      <RoleCard
+        illustration={myselfIllustration}
+        title="Set up for myself"
+        description="Make your own list, and get its alerts on this phone."
+        onPress={() => navigation.navigate('SelfSetup')}
+      />
+      <Button
+        variant="text"
+        label="Use another account"
+        onPress={() => signOutUser(services)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import { type ReactNode, useCallback, useMemo, useRef } from 'react';
+import type { FlatList } from 'react-native';
+import finishedIllustration from '../../../assets/illustrations/finished.png';
+import restIllustration from '../../../assets/illustrations/rest.png';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { ScreenList } from '../../components/ScreenList/ScreenList';
+import { SPACING } from '../../constants/tokens';
+import { useConsumer } from '../../context/ConsumerContext';
+import { useColumnLayout } from '../../hooks/useContentLayout';
+import { useAppSelector } from '../../redux/hooks';
+import { type DayItem, selectDayItems } from '../../redux/selectors/day';
+import { FinishedSection } from './FinishedSection';
+import { PictureCard } from './PictureCard';
+import { TaskSummary } from './TaskSummary';
+import { useDueAnnouncements } from './useDueAnnouncements';
+import { useStyles } from './DayList.styles';
+
+const MIN_CARD_WIDTH = 320;
+
+export function DayList(): ReactNode {
+  const styles = useStyles();
+  const consumer = useConsumer();
+  const dayItems = useAppSelector(state => selectDayItems(state, consumer));
+  const listRef = useRef<FlatList<DayItem>>(null);
+  const { columnCount } = useColumnLayout(MIN_CARD_WIDTH);
+  const isOneAtATime = consumer.list_layout === 'one_at_a_time';
+
+  const unfinishedItems = useMemo(() => {
+    const items = dayItems.filter(dayItem => !dayItem.completion);
+    // A single card must not hide an item that is due.
+    return isOneAtATime
+      ? items.sort(
+          (first, second) => Number(second.isOverdue) - Number(first.isOverdue),
+        )
+      : items;
+  }, [dayItems, isOneAtATime]);
+  const visibleItems = isOneAtATime
+    ? unfinishedItems.slice(0, 1)
+    : unfinishedItems;
+  const nextItem = isOneAtATime ? unfinishedItems[1] : undefined;
+
+  useDueAnnouncements(visibleItems, itemIndex =>
+    listRef.current?.scrollToIndex({
+      index: Math.floor(itemIndex / columnCount),
+      viewOffset: SPACING.card,
+    }),
+  );
+
+  const renderCard = useCallback(
+    ({ item }: { item: DayItem }) => (
+      <PictureCard dayItem={item} isLarge={isOneAtATime} />
+    ),
+    [isOneAtATime],
+  );
+
+  return (
+    <ScreenList
+      ref={listRef}
+      data={visibleItems}
+      keyExtractor={dayItem => dayItem.item.id}
+      renderItem={renderCard}
+      minColumnWidth={MIN_CARD_WIDTH}
+      initialNumToRender={3}
+      contentContainerStyle={styles.content}
+      onScrollToIndexFailed={({ index, averageItemLength }) =>
+        listRef.current?.scrollToOffset({
+          offset: index * (averageItemLength + SPACING.card),
+        })
+      }
+      ListEmptyComponent={
+        dayItems.length === 0 ? (
+          <EmptyState
+            illustration={restIllustration}
+            title="Nothing to do right now"
+          />
+        ) : (
+          <EmptyState
+            illustration={finishedIllustration}
+            title="All done for today"
+          />
+        )
+      }
+      ListFooterComponentStyle={styles.footer}
+      ListFooterComponent={
+        <>
+          {nextItem && <TaskSummary task={nextItem.task} overline="Then" />}
+          <FinishedSection dayItems={dayItems} />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Footprints from 'lucide-react-native/icons/footprints';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText/AppText';
+import { Button } from '../../components/Button/Button';
+import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
+import { Card } from '../../components/Card/Card';
+import { DoneButton } from '../../components/DoneButton/DoneButton';
+import { Icon } from '../../components/Icon/Icon';
+import { Pill } from '../../components/Pill/Pill';
+import { SpeakingPicture } from '../../components/SpeakingPicture/SpeakingPicture';
+import { Touchable } from '../../components/Touchable/Touchable';
+import { formatTime } from '../../domain/formatting';
+import { getPromptClipId, usePromptPlayer } from '../../hooks/usePromptPlayer';
+import { areDayItemsEqual, type DayItem } from '../../redux/selectors/day';
+import { useStyles } from './PictureCard.styles';
+
+interface PictureCardProps {
+  dayItem: DayItem;
+  isLarge: boolean;
+}
+
+export const PictureCard = memo(
+  function PictureCard({ dayItem, isLarge }: PictureCardProps): ReactNode {
+    const styles = useStyles();
+    const navigation = useNavigation();
+    const playPrompt = usePromptPlayer();
+    const frame = useSafeAreaFrame();
+    const { item, task, isOverdue } = dayItem;
+    const pictureHeight = Math.max(frame.height * (isLarge ? 0.33 : 0.2), 140);
+    const speakTask = (): void => void playPrompt(dayItem, 'requested');
+
+    return (
+      <Card role="group" aria-label={task.title} style={styles.card}>
+        <SpeakingPicture
+          task={task}
+          label={task.title}
+          clipId={getPromptClipId(dayItem)}
+          style={{ height: pictureHeight }}
+          onPress={speakTask}
+        />
+        <Touchable
+          changesLayout={false}
+          onPress={speakTask}
+          style={styles.titleRow}
+        >
+          <AppText variant="cardTitle" style={styles.title}>
+            {task.title}
+          </AppText>
+          {item.daily_time && (
+            <View>
+              <Pill
+                label={formatTime(item.daily_time)}
+                tone={isOverdue ? 'danger' : 'neutral'}
+              />
+            </View>
+          )}
+        </Touchable>
+        <ButtonRow>
+          {task.steps.length > 0 && (
+            <Button
+              variant="secondary"
+              icon={Footprints}
+              label="Steps"
+              onPress={() => navigation.navigate('StepPlayer', { dayItem })}
+            />
+          )}
+          <DoneButton dayItem={dayItem} label="Done" />
+        </ButtonRow>
+        {isOverdue && (
+          <View style={styles.overdueRing}>
+            <View
+              accessible
+              role="img"
+              aria-label={`It's time: ${task.title}`}
+              style={styles.bell}
+            >
+              <Icon icon={BellRing} color="card" />
+            </View>
+          </View>
+        )}
+      </Card>
+    );
+  },
+  (previous, next) =>
+    previous.isLarge === next.isLarge &&
+    areDayItemsEqual(previous.dayItem, next.dayItem),
+);
