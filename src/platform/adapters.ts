@@ -84,6 +84,8 @@ export interface SpeechAdapter {
 
 export interface CrashReporterAdapter {
   reportError(error: unknown): void;
+  /** Identifies the user in later reports. `null` clears the id. */
+  setUserId(id: string | null): void;
 }
 
 export interface DateTimePickerProps {

@@ -1,0 +1,131 @@
+import { Linking, Platform } from 'react-native';
+import notifee, {
+  AlarmType,
+  AndroidCategory,
+  type AndroidChannel,
+  AndroidImportance,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  type Event,
+  EventType,
+  type Notification,
+  TriggerType,
+} from 'react-native-notify-kit';
+import { COLORS } from '../../constants/tokens';
+import type { PlannedNotification } from '../../domain/notificationSchedule';
+import type { NotificationAdapter } from '../adapters';
+
+const SOUND_NAME = 'steplark_alert';
+
+// The library throws for a past timestamp, and iOS truncates a trigger to whole seconds.
+const MIN_TRIGGER_DELAY_MS = 2000;
+
+// Android fixes a channel's sound and importance at creation. Changing either needs a new id.
+const ALERT_CHANNEL: AndroidChannel = {
+  id: 'alerts-v1',
+  name: 'Task alerts',
+  description: 'Sounds when it is time for a task.',
+  importance: AndroidImportance.HIGH,
+  sound: SOUND_NAME,
+  vibration: true,
+};
+
+// On Android, the library renders the title and the body as HTML.
+function escapeText(text: string): string {
+  return Platform.OS === 'android'
+    ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;')
+    : text;
+}
+
+function buildNotification({
+  id,
+  title,
+  body,
+}: PlannedNotification): Notification {
+  return {
+    id,
+    title: escapeText(title),
+    body: escapeText(body),
+    android: {
+      channelId: ALERT_CHANNEL.id,
+      category: AndroidCategory.REMINDER,
+      smallIcon: 'ic_notification',
+      color: COLORS.caregiver.light.action,
+      onlyAlertOnce: true,
+      pressAction: { id: 'default', launchActivity: 'default' },
+      // Android 7 has no channels.
+      importance: ALERT_CHANNEL.importance,
+      sound: SOUND_NAME,
+    },
+    // The sound also plays in the foreground by default, which watchDueItems relies on.
+    ios: { sound: `${SOUND_NAME}.wav`, interruptionLevel: 'timeSensitive' },
+  };
+}
+
+export const notifications: NotificationAdapter = {
+  async getPermissions() {
+    const settings = await notifee.getNotificationSettings();
+    const isChannelBlocked = await notifee.isChannelBlocked(ALERT_CHANNEL.id);
+    return {
+      notificationsEnabled:
+        settings.authorizationStatus === AuthorizationStatus.AUTHORIZED &&
+        !isChannelBlocked,
+      exactAlarmsEnabled:
+        settings.android.alarm !== AndroidNotificationSetting.DISABLED,
+    };
+  },
+
+  async requestPermission() {
+    await notifee.requestPermission();
+  },
+
+  async openNotificationSettings() {
+    // The library's method does nothing on iOS.
+    if (Platform.OS === 'ios') {
+      return Linking.openSettings();
+    }
+    const { authorizationStatus } = await notifee.getNotificationSettings();
+    const isOnlyChannelBlocked =
+      authorizationStatus === AuthorizationStatus.AUTHORIZED &&
+      (await notifee.isChannelBlocked(ALERT_CHANNEL.id));
+    return notifee.openNotificationSettings(
+      isOnlyChannelBlocked ? ALERT_CHANNEL.id : undefined,
+    );
+  },
+
+  openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
+
+  async scheduleNotification(notification) {
+    await notifee.createChannel(ALERT_CHANNEL);
+    await notifee.createTriggerNotification(buildNotification(notification), {
+      type: TriggerType.TIMESTAMP,
+      timestamp: Math.max(
+        notification.timestamp,
+        Date.now() + MIN_TRIGGER_DELAY_MS,
+      ),
+      // Doze delays every other type. Without exact-alarm access, the library sets an inexact alarm.
+      alarmManager: { type: AlarmType.SET_ALARM_CLOCK },
+    });
+  },
+
+  async listNotificationIds() {
+    // In this order, a trigger that fires between the two calls is still listed.
+    const triggerIds = await notifee.getTriggerNotificationIds();
+    const displayed = await notifee.getDisplayedNotifications();
+    const displayedIds = displayed.flatMap(({ id }) => id ?? []);
+    return [...new Set([...triggerIds, ...displayedIds])];
+  },
+
+  cancelNotification: id => notifee.cancelNotification(id),
+};
+
+/** Call once per process: the library keeps one background handler. `onDelivery` must not reject. */
+export function registerDeliveryHandler(onDelivery: () => Promise<void>): void {
+  async function handleEvent({ type }: Event): Promise<void> {
+    if (type === EventType.DELIVERED) {
+      await onDelivery();
+    }
+  }
+  notifee.onBackgroundEvent(handleEvent);
+  notifee.onForegroundEvent(handleEvent);
+}
