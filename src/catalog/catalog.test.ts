@@ -45,6 +45,31 @@ function hasValidLength(text: string, maxLength: number): boolean {
   return text.length >= 1 && text.length <= maxLength;
 }
 
+describe('task counts', () => {
+  test('the catalog has at least 300 tasks', () => {
+    expect(CATALOG_TASKS.length).toBeGreaterThanOrEqual(300);
+  });
+
+  test.each([
+    ['home', 150],
+    ['work', 90],
+    ['school', 50],
+  ])('the %s setting has at least %i tasks', (setting, minimumCount) => {
+    const taskKeys = findTaskKeys(task => task.setting === setting);
+
+    expect(taskKeys.length).toBeGreaterThanOrEqual(minimumCount);
+  });
+
+  test.each(['child', 'teen', 'adult', 'older_adult'] as const)(
+    'the %s age band has at least 80 tasks',
+    ageBand => {
+      const taskKeys = findTaskKeys(task => task.age.includes(ageBand));
+
+      expect(taskKeys.length).toBeGreaterThanOrEqual(80);
+    },
+  );
+});
+
 describe('keys and categories', () => {
   test('task keys are unique', () => {
     expect(findDuplicates(CATALOG_TASKS.map(task => task.key))).toEqual([]);

@@ -7,3 +7,5 @@ PE: P E
 Record: Ree cord
 produce: pro doose
 '911': nine one one
+Close: Cloze
+object: obbject

@@ -7,14 +7,15 @@ const EMOJI_PREFIX = 'emoji:';
 const PLACEHOLDER_PATTERN = /\{\{(\w+)\}\}/g;
 const USE_ELEMENT_PATTERN = /<use href="#([^"]+)"([^>]*)\/>/g;
 
-function readSprite(name: string): string {
-  if (name.startsWith(EMOJI_PREFIX)) {
-    const emoji = emojiSet.icons[name.slice(EMOJI_PREFIX.length)];
-    if (!emoji) {
-      throw new Error(`sprite "${name}" is not in fluent-emoji-flat`);
-    }
-    return emoji.body;
+function readEmoji(name: string): string {
+  const emoji = emojiSet.icons[name.slice(EMOJI_PREFIX.length)];
+  if (!emoji) {
+    throw new Error(`sprite "${name}" is not in fluent-emoji-flat`);
   }
+  return emoji.body;
+}
+
+function readSprite(name: string): string {
   // Strip comments and whitespace so that they do not affect the manifest hash.
   return readFileSync(resolveSpritePath(name), 'utf8')
     .replace(/<!--.*?-->/gs, '')
@@ -28,6 +29,10 @@ function readSprite(name: string): string {
  * substituted and each `<use href="#sprite"/>` replaced by that sprite.
  */
 export function expandSprite(name: string, values: PlaceholderValues): string {
+  // An emoji's <use> elements refer to its own <defs>, not to sprites.
+  if (name.startsWith(EMOJI_PREFIX)) {
+    return readEmoji(name);
+  }
   return readSprite(name)
     .replace(PLACEHOLDER_PATTERN, (placeholder, key: string) => {
       const value = values[key];

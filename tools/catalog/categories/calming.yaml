@@ -89,7 +89,7 @@ tasks:
         picture:
           - hand-open 50 50 98
           - stress-ball 0 -2 42 held color=yellow
-      - text: Keep going until you feel calm.
+      - text: Keep squeezing until you feel calm.
         picture:
           - bust-show 42 52 96 face=calm
           - stress-ball 0 -12 32 held color=yellow
@@ -102,8 +102,9 @@ tasks:
     synonyms: [calm corner, break, overwhelmed, alone time, sensory room]
     person: emma
     picture:
-      - quiet-corner 62 44 72
-      - bust-quiet 28 66 68 face=calm
+      - quiet-corner 68 62 60
+      - figure-walk 24 54 88 face=calm
+      - emoji:muted-speaker 62 20 30
     steps:
       - text: Tell someone you need quiet.
         picture:

@@ -149,11 +149,15 @@ tasks:
           - hand-pinch 80 18 36
           - dishwasher-pod -12 2 38 held
           - arrow-down 82 56 26
-      - text: Close the door and press start.
+      - text: Close the door.
         picture:
-          - dishwasher-closed 40 52 86
-          - start-button 62 24 18
-          - hand-press 79 41 40
+          - dishwasher-closed 42 50 84
+          - arrow-up 88 60 30
+      - text: Press start.
+        picture:
+          - dishwasher-closed 42 50 84
+          - start-button 60 22 24
+          - hand-press 77 44 44
 
   - key: put-away-dishes
     title: Put away dishes
@@ -393,17 +397,17 @@ tasks:
           - curb-bin 48 60 78 color=green
           - hand-give 64 24 44
           - arrow-down 22 17 26
-      - text: Roll the bin to the curb.
-        picture:
-          - sidewalk 50 54 100
-          - curb-bin 72 63 56 color=green rotate=-14
-          - figure-push 42 50 88
       - text: Watch for cars. Stay out of the street.
         picture:
           - curb-and-road 50 50 100
           - figure-stand 24 36 70 face=look
           - emoji:automobile 72 68 50
           - gaze-line 52 32 30 rotate=40
+      - text: Roll the bin to the curb.
+        picture:
+          - sidewalk 50 54 100
+          - curb-bin 72 63 56 color=green rotate=-14
+          - figure-push 42 50 88
       - text: Wash your hands.
         picture:
           - faucet-running 49 35 68

@@ -441,7 +441,7 @@ tasks:
           - figure-bend 36 52 92
           - sneaker 8 6 30 held color=red
           - arrow-up 84 76 24
-      - text: Turn off the big light.
+      - text: Turn off the ceiling light.
         picture:
           - light-switch 38 48 84
           - hand-press 60 66 48

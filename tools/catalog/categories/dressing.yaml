@@ -86,8 +86,8 @@ tasks:
     synonyms: [jacket, zipper, zip up, outerwear]
     person: kai
     picture:
-      - bust 50 32 54
-      - coat 50 65 74 color=red
+      - bust-coat-one-sleeve 42 56 88 color=red
+      - coat 80 22 38 color=red
     steps:
       - text: Get your coat.
         picture:
@@ -116,8 +116,9 @@ tasks:
     synonyms: [sneakers, footwear, velcro, feet]
     person: leo
     picture:
-      - sneaker-with-straps 58 34 76 color=red
-      - sneaker-with-straps 44 70 82 color=red
+      - sneaker-with-straps 30 80 54 color=red
+      - foot-in-strap-shoe 62 50 74 color=red
+      - arrow-down 18 40 28
     steps:
       - text: Sit down with your shoes.
         picture:
@@ -278,9 +279,8 @@ tasks:
     synonyms: [winter, mittens, beanie, scarf, cold weather]
     person: mei
     picture:
-      - bust-arms-up 50 58 84 outfit=coat gloves=purple
-      - knit-hat 50 23 46 color=red
-      - scarf-on-neck 50 58 84 color=red
+      - knit-hat 50 28 56 color=red
+      - hands-open 50 70 70 gloves=purple
     steps:
       - text: Get your hat, scarf and gloves.
         picture:

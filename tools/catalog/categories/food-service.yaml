@@ -60,16 +60,16 @@ tasks:
           - dish-stack 26 62 30
           - figure-walk 70 54 86 partner
           - arrow-right 36 28 30
-      - text: Put the dishes in the tub.
-        picture:
-          - bus-tub 56 68 76
-          - dish-stack 26 26 48
-          - arrow-curved 66 28 34
       - text: Ask for help with broken glass.
         picture:
           - bust-raise-hand 34 66 68 face=talk outfit=apron
           - broken-drinking-glass 78 68 44
           - emoji:warning 82 24 28
+      - text: Put the dishes in the tub.
+        picture:
+          - bus-tub 56 68 76
+          - dish-stack 26 26 48
+          - arrow-curved 66 28 34
       - text: Carry the tub to the sink.
         picture:
           - utility-sink 76 72 48
@@ -467,7 +467,7 @@ tasks:
         picture:
           - bust 24 74 52 face=talk outfit=apron
           - bust-at-table 72 72 56 partner
-          - speech-bubble 46 25 48
+          - question-bubble 46 25 48
           - glass-of-water 0 0 26 held
       - text: Pour slowly into the glass.
         picture:
@@ -483,8 +483,9 @@ tasks:
     synonyms: [hair net, kitchen uniform, food safety, hair cover]
     person: kai
     picture:
-      - bust 50 52 96 outfit=apron
-      - hairnet 0 -15 56 held
+      - bust 32 63 74 outfit=apron
+      - hairnet 0 -11.5 43 held
+      - work-apron 75 44 50
     steps:
       - text: Put the hairnet on your head.
         picture:
@@ -532,7 +533,7 @@ tasks:
       - text: Put on clean gloves.
         picture:
           - hands-open 50 46 100 gloves=purple
-      - text: Put baking paper on the tray.
+      - text: Put parchment paper on the tray.
         picture:
           - sheet-pan 50 72 90
           - hand-pinch 78 24 40 gloves=purple

@@ -101,17 +101,17 @@ tasks:
           - sticks-and-rocks 72 68 50
           - figure-bend 40 46 94
           - arrow-up 84 32 26
-      - text: Start the mower with your supervisor.
-        picture:
-          - figure-stand 82 50 88 partner outfit=vest
-          - lawn-mower 58 72 54
-          - figure-hold 27 56 84
       - text: Keep hands and feet away from the blade.
         picture:
           - lawn-mower 38 40 72
           - hand-give 72 74 34 rotate=25
           - prohibited 72 73 50
           - emoji:warning 76 22 30
+      - text: Start the mower with your supervisor.
+        picture:
+          - figure-stand 82 50 88 partner outfit=vest
+          - lawn-mower 58 72 54
+          - figure-hold 27 56 84
       - text: Push the mower in straight lines.
         picture:
           - lawn-half-mowed 50 50 100
@@ -147,18 +147,18 @@ tasks:
           - figure-stand 20 48 84 outfit=vest gloves=blue face=look
           - sedan 74 78 48 flip color=red
           - emoji:warning 70 36 36
-      - text: Pick up litter with the grabber.
-        picture:
-          - litter-can 68 80 36
-          - hand-hold 24 18 34 flip rotate=-30 gloves=blue
-          - litter-grabber 0 30 80 held
-          - arrow-up 84 42 28
       - text: Do not touch glass or needles.
         picture:
           - broken-drinking-glass 28 70 52
           - emoji:syringe 76 76 40
           - hand-open 58 28 34 gloves=blue
           - prohibited 58 28 52
+      - text: Pick up litter with the grabber.
+        picture:
+          - litter-can 68 80 36
+          - hand-hold 24 18 34 flip rotate=-30 gloves=blue
+          - litter-grabber 0 30 80 held
+          - arrow-up 84 42 28
       - text: Put the litter in the bag.
         picture:
           - litter-bag-open 48 68 62
@@ -220,10 +220,10 @@ tasks:
     synonyms: [wood chips, bark, wheelbarrow, landscaping]
     person: anna
     picture:
-      - mulch-wheelbarrow 76 28 44
-      - mulch-bed 70 70 56
-      - figure-long-tool 37 50 96 gloves=blue
-      - leaf-rake 1 1 66 held rotate=-26
+      - mulch-bed 50 62 74
+      - hand-grip 84 16 26 gloves=blue
+      - garden-shovel -14 8 54 held rotate=50
+      - mulch-pile 46 28 34
     steps:
       - text: Put on work gloves.
         picture:

@@ -285,7 +285,7 @@ tasks:
           - eye-close-up 46 38 72
           - hand-point 52 75 48
           - arrow-down 84 70 28
-      - text: Squeeze the bottle above your eye.
+      - text: Squeeze the bottle gently above your eye.
         picture:
           - eye-close-up 42 72 54
           - hand-hold 58 19 42
@@ -452,7 +452,7 @@ tasks:
       - text: Wait until you hear your name.
         picture:
           - figure-sit 40 48 100
-          - wall-clock 78 24 38
+          - timer 78 24 38
       - text: Tell the doctor how you feel.
         picture:
           - bust-hand-at-chest 25 69 62 face=talk
@@ -466,8 +466,8 @@ tasks:
           - stethoscope-on-chest 52 74 64
       - text: Listen to what the doctor says.
         picture:
-          - bust-hand-at-ear 26 69 62 flip
-          - bust 76 69 62 partner outfit=doctor face=talk
+          - bust-listen 26 69 62
+          - bust 77 69 62 partner outfit=doctor face=talk
           - speech-lines 52 21 38 flip
 
   - key: visit-the-dentist

@@ -178,11 +178,12 @@ tasks:
     synonyms: [knock, hotel room, key card, housekeeping]
     person: nia
     picture:
-      - guest-room-door 68 50 94
-      - figure-reach 33 54 90 outfit=badge
-      - knock-lines 58 46 20
+      - guest-room-door 70 50 94
+      - figure-reach 37 54 90 outfit=apron
+      - knock-lines 62 46 20
+      - housekeeping-cart 22 80 40
     steps:
-      - text: Do not go in if the sign is out.
+      - text: Do not go in if a sign hangs on the door.
         picture:
           - door-hanger-sign 50 50 98
       - text: Knock three times.

@@ -82,7 +82,7 @@ tasks:
         picture:
           - faucet 42 62 78
           - hand-hold 54 31 52
-          - arrow-circular 85 70 26 flip
+          - water-off 82 82 32
       - text: Dry your hands.
         picture:
           - towel 46 42 84
@@ -124,13 +124,14 @@ tasks:
       - text: Rinse off all the soap.
         picture:
           - shower-spray 50 50 100
-          - bust-hands-on-head 52 67 66 outfit=bare face=calm
-          - drops 52 90 16
+          - bust-hands-on-chest 56 70 60 outfit=bare face=calm
+          - suds 22 88 20
+          - drops 86 74 20
       - text: Turn off the water.
         picture:
           - shower-handle 42 50 72
           - hand-hold 62 70 56
-          - arrow-curved 80 22 32
+          - water-off 81 19 36
       - text: Dry your body with a towel.
         picture:
           - bust-hand-at-chest 50 50 100 outfit=bare
@@ -331,6 +332,7 @@ tasks:
         picture:
           - hair-dryer 40 44 78 color=purple
           - hand-press 72 70 48
+          - appliance-power-button 20 76 32
       - text: Unplug the dryer.
         picture:
           - plug-beside-outlet 40 52 76

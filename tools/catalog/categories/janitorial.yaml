@@ -102,7 +102,7 @@ tasks:
       - text: Put on gloves.
         picture:
           - hands-open 50 46 100 gloves=yellow
-      - text: Squirt cleaner in the bowl, away from your face.
+      - text: Squirt cleaner in the bowl. Never mix cleaners.
         picture:
           - restroom-toilet 60 61 76
           - pour-stream 48 53 28 color=green
@@ -195,7 +195,7 @@ tasks:
           - hand-hold 49 66 38 gloves=yellow
           - squeegee 0 -10 46 held
           - arrow-down 10 50 34
-      - text: Wipe the edges dry.
+      - text: Wipe the window sill dry.
         picture:
           - window 50 42 80
           - hand-flat 66 77 40 gloves=yellow
@@ -370,17 +370,17 @@ tasks:
           - vacuum 36 52 90
           - start-button 72 28 34
           - hand-press 82 46 34 rotate=15
+      - text: Keep the cord away from your feet.
+        picture:
+          - loose-cord 50 52 94
+          - foot-shoe 38 38 64
+          - emoji:warning 80 26 34
       - text: Push the vacuum forward and back.
         picture:
           - figure-walk-hold 33 52 94
           - vacuum 15 21 54 held
           - arrow-both 76 52 36
           - crumbs 86 90 22
-      - text: Keep the cord away from your feet.
-        picture:
-          - loose-cord 50 52 94
-          - foot-shoe 38 38 64
-          - emoji:warning 80 26 34
       - text: Hold the plug and pull it out.
         picture:
           - plug-beside-outlet 42 50 82

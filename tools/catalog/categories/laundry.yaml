@@ -23,7 +23,7 @@ tasks:
           - washing-machine-open 58 56 82
           - emoji:t-shirt 24 62 44 rotate=-20
           - arrow-curved 36 32 36
-      - text: Add one cap of detergent.
+      - text: Add one cap of detergent. Keep it away from your face.
         picture:
           - washing-machine-open 68 62 64
           - detergent 20 62 56
@@ -254,11 +254,16 @@ tasks:
           - ironing-board 50 64 72
           - clothes-iron 52 30 54 rotate=90
           - arrow-up 82 28 26
-      - text: Unplug the iron and let it cool.
+      - text: Unplug the iron.
         picture:
           - plug-beside-outlet 36 58 68
           - clothes-iron 80 28 48 rotate=90
           - arrow-right 82 74 28
+      - text: Let the iron cool before you put it away.
+        picture:
+          - clothes-iron 50 60 76 rotate=90
+          - heat 16 56 30
+          - timer 81 21 34
 
   - key: change-the-sheets
     title: Change the sheets
@@ -268,9 +273,10 @@ tasks:
     synonyms: [bedding, linens, clean sheets, fitted sheet]
     person: priya
     picture:
-      - bed-with-fitted-sheet 60 68 76 color=pink
-      - figure-reach-down 31 56 82
-      - towel-folded 74 24 42 color=pink
+      - bed-with-fitted-sheet 50 72 78 color=pink
+      - laundry-basket 21 24 38
+      - towel-folded 78 20 40 color=pink
+      - arrow-circular 50 28 26
     steps:
       - text: Pull off the dirty sheets.
         picture:

@@ -177,6 +177,7 @@ tasks:
           - tv-off 44 36 82
           - hand-hold 78 80 36
           - tv-remote -6 -10 46 held rotate=-25
+          - appliance-power-button 40 34 28
 
   - key: go-for-a-walk
     title: Go for a walk
@@ -402,8 +403,9 @@ tasks:
           - arrow-right 82 24 28
       - text: Dry off with your towel.
         picture:
-          - bust-in-beach-towel 46 52 96 outfit=bare
-          - drops 84 26 24
+          - bust-hand-at-chest 46 52 96 outfit=bare
+          - hand-towel -8 -3 46 held
+          - drops 84 24 26
 
   - key: go-bowling
     title: Go bowling
@@ -496,7 +498,7 @@ tasks:
         picture:
           - bust 24 69 62 face=talk
           - bust-thumbs-up 72 71 58 partner
-          - speech-bubble 50 22 42
+          - question-bubble 50 22 42
           - emoji:camera 0 -3 27 held
       - text: Point the camera and hold it still.
         picture:

@@ -51,7 +51,7 @@ tasks:
     picture:
       - bust-at-table 50 50 100 face=grin
       - plate-side 0 2 44 held
-      - emoji:sandwich 0 -5 28 held
+      - sandwich-with-crust 0 -5 28 held
       - glass-of-water 37 -8 22 held
     steps:
       - text: Wash your hands.
@@ -63,17 +63,17 @@ tasks:
         picture:
           - table-top 50 54 92
           - plate-side 50 56 60
-          - emoji:sandwich 50 45 36
+          - sandwich-with-crust 50 45 36
           - arrow-down 50 14 24
       - text: Sit down at the table.
         picture:
           - figure-sit-at-table 50 50 100
           - plate-side 4 -3 32 held
-          - emoji:sandwich 4 -12 22 held
+          - sandwich-with-crust 4 -12 22 held
       - text: Take small bites and chew well.
         picture:
           - bust-eat 50 50 100 face=open
-          - emoji:sandwich -5 -6 28 held
+          - sandwich-with-crust -5 -6 28 held
       - text: Wipe your mouth with a napkin.
         picture:
           - bust-cover-mouth 50 50 100
@@ -417,6 +417,11 @@ tasks:
           - bowl-of-soup 40 76 62
           - hand-pinch 82 13 32
           - ladle-of-soup -16 16 58 held
+      - text: Let the soup cool before you eat.
+        picture:
+          - bowl-of-soup 42 68 72
+          - steam 40 26 36
+          - timer 80 24 36
 
   - key: microwave-a-meal
     title: Microwave a meal
@@ -438,11 +443,16 @@ tasks:
           - microwave-open 54 34 86
           - plate-of-dinner 34 80 56
           - arrow-up 76 78 28
-      - text: Close the door and set the time.
+      - text: Close the door.
         picture:
-          - microwave 42 52 80
-          - hand-press 80 68 38 rotate=20
-          - timer 22 20 34
+          - microwave-with-meal 50 42 90
+          - hand-flat 46 70 40
+          - arrow-right 78 84 26
+      - text: Set the time.
+        picture:
+          - microwave-with-meal 42 58 80
+          - timer 82 20 32
+          - hand-press 80 76 38
       - text: Press start.
         picture:
           - microwave-with-meal 42 40 80
@@ -507,6 +517,11 @@ tasks:
           - pizza-on-pan-side 50 72 72
           - oven-mitt 18 80 32 flip rotate=35 color=red
           - oven-mitt 82 80 32 rotate=-35 color=red
+      - text: Let the pizza cool before you eat.
+        picture:
+          - pizza-on-pan 42 66 62
+          - steam 38 19 32
+          - timer 80 24 36
 
   - key: make-tea
     title: Make tea
@@ -524,7 +539,7 @@ tasks:
         picture:
           - kettle 52 74 68 color=teal
           - faucet-running 50 31 58
-      - text: Switch on the kettle.
+      - text: Turn on the kettle.
         picture:
           - kettle-on-base 42 42 80 color=teal
           - hand-press 78 78 38 rotate=-20

@@ -309,7 +309,7 @@ tasks:
         picture:
           - pharmacy-storefront 67 58 64
           - figure-walk 22 58 80
-      - text: Say your name and show your ID.
+      - text: Show your ID.
         picture:
           - bust 76 42 52 partner outfit=doctor
           - pharmacy-counter 73 62 52
@@ -324,9 +324,9 @@ tasks:
         picture:
           - bust 24 69 62 face=talk
           - bust 77 69 62 partner outfit=doctor
-          - speech-bubble 52 22 44
+          - question-bubble 52 22 44
           - pill-bottle 0 0 26 held
-      - text: Pay and take your bag.
+      - text: Pay for your medicine.
         picture:
           - pharmacy-bag 30 46 76
           - hand-give 82 76 34

@@ -37,6 +37,7 @@ tasks:
         picture:
           - paper-shredder 42 40 86
           - hand-press 79 51 40
+          - appliance-power-button 82 17 28
 
   - key: make-copies
     title: Make copies
@@ -193,7 +194,7 @@ tasks:
       - paper 0 -10 56 held
       - hand-pinch 76 20 38
     steps:
-      - text: Fold the letter in three.
+      - text: Fold the letter in thirds.
         picture:
           - letter-trifold 42 54 80
           - arrow-curved 80 26 32
@@ -341,8 +342,9 @@ tasks:
           - emoji:computer-mouse 86 80 24
       - text: Look at one line on the paper.
         picture:
-          - paper 42 48 88
-          - hand-press 74 56 44
+          - paper 68 44 72
+          - bust 24 70 60 face=look
+          - gaze-line 38 36 20 rotate=-15
       - text: Type that line.
         picture:
           - office-keyboard 50 38 94

@@ -15,14 +15,14 @@ tasks:
       - watering-can 13 6 36 held rotate=25
       - water-sprinkle 83 54 20
     steps:
-      - text: Fill the watering can.
-        picture:
-          - faucet-running 42 35 68
-          - watering-can 49 73 72
       - text: Feel if the soil is dry.
         picture:
           - emoji:potted-plant 38 52 92
           - hand-point 68 44 48 rotate=-125
+      - text: Fill the watering can.
+        picture:
+          - faucet-running 42 35 68
+          - watering-can 49 73 72
       - text: Pour a little water on the soil.
         picture:
           - emoji:potted-plant 70 68 62
@@ -241,7 +241,7 @@ tasks:
           - waste-bag-open 38 70 58
           - litter-scoop 56 24 62 rotate=-20
           - arrow-down 82 60 26
-      - text: Tie the bag and throw it away.
+      - text: Throw the bag away.
         picture:
           - trash-can 46 72 54
           - trash-bag 46 26 46

@@ -292,10 +292,10 @@ tasks:
     synonyms: [customer service, aisle, directions, where is]
     person: nia
     picture:
-      - store-shelf 74 46 50
-      - figure-stand 15 62 72 partner
-      - figure-reach 46 56 84 outfit=apron
-      - question 15 14 22
+      - store-shelf 76 28 46
+      - bust 21 74 52 partner face=talk
+      - bust-point 64 72 56 outfit=apron
+      - question 22 28 32
     steps:
       - text: Ask, "Can I help you?"
         picture:
@@ -305,7 +305,7 @@ tasks:
           - question 0 0 26 held
       - text: Listen to what the customer needs.
         picture:
-          - bust-hand-at-ear 27 71 58 outfit=apron
+          - bust-listen 27 71 58 outfit=apron
           - bust 77 71 58 partner face=talk
           - speech-bubble 56 22 42 flip
           - can 0 0 26 held color=red
@@ -322,8 +322,8 @@ tasks:
         picture:
           - bust 25 71 58 face=talk outfit=apron
           - bust 76 71 58 partner outfit=apron
-          - speech-bubble 52 23 44
-          - question 0 0 26 held
+          - question-bubble 48 23 44
+          - can 0 0 26 held color=red
 
   - key: scan-items
     title: Scan items

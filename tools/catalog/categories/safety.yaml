@@ -182,9 +182,9 @@ tasks:
     synonyms: [smoke detector, fire alarm, battery, beep]
     person: marcus
     picture:
-      - smoke-alarm 38 38 72
-      - hand-press 58 64 56 rotate=10
-      - sound-waves 86 26 26
+      - smoke-alarm-on-ceiling 50 50 98
+      - hand-press 66 68 54 rotate=15
+      - sound-waves 88 40 22 rotate=35
     steps:
       - text: Tell everyone at home that you will test the alarm.
         picture:
@@ -257,8 +257,9 @@ tasks:
     person: kai
     picture:
       - street-corner 50 50 98
-      - bust-hand-at-hair 40 62 76 face=sad
-      - question 82 18 30
+      - bust-hold-wide 42 60 80 face=sad
+      - street-map 0 -2 48 held
+      - question 82 18 32
     steps:
       - text: Stop in a safe place, away from traffic.
         picture:
@@ -319,6 +320,10 @@ tasks:
           - bust 77 70 60 partner face=neutral
           - speech-bubble 52 23 46
           - hand-burned 0 0 34 held
+      - text: Call 911 if the burn is large or deep.
+        picture:
+          - smartphone-911 32 50 90
+          - hand-burned 78 52 42
       - text: Cover the burn loosely with a clean bandage.
         picture:
           - hand-with-gauze 48 60 92

@@ -48,15 +48,16 @@ tasks:
     synonyms: [yellow bus, bus stop, go to school, transportation]
     person: leo
     picture:
-      - school-bus 50 36 98
-      - figure-walk-with-backpack 62 70 58
+      - sidewalk 50 52 100
+      - school-bus 50 30 90
+      - figure-stand-with-backpack 66 68 52
     steps:
       - text: Wait on the sidewalk, away from the curb.
         picture:
           - sidewalk 50 52 100
           - bus-stop 74 46 88
           - figure-stand-with-backpack 42 50 82
-          - wall-clock 14 16 24
+          - timer 14 16 24
       - text: Stay back until the bus stops.
         picture:
           - school-curb 50 50 100
@@ -127,27 +128,30 @@ tasks:
         picture:
           - school-locker-row 64 48 70
           - figure-walk-with-backpack 26 58 80
-      - text: Turn right to your first number.
+      - text: Turn the dial right to your first number.
         picture:
-          - locker-dial 38 60 74
-          - hand-pinch 66 64 52
+          - locker-dial 38 62 72
+          - hand-pinch 66 66 52
           - arrow-circular 81 19 34
-      - text: Turn left, past your second number once.
+          - numeral-one 38 15 26
+      - text: Turn the dial left, past your second number once.
         picture:
-          - locker-dial 62 60 74
-          - hand-pinch 34 64 52 flip
+          - locker-dial 62 62 72
+          - hand-pinch 34 66 52 flip
           - arrow-circular 19 19 34 flip
+          - numeral-two 62 15 26
       - text: Stop on your second number.
         picture:
-          - locker-dial 46 54 86
-          - highlight-ring 46 22 32
-          - hand-pinch 72 60 52
-      - text: Turn right to your last number.
+          - locker-dial 38 62 72
+          - hand-pinch 66 66 52
+          - school-stop-sign 81 19 34
+          - numeral-two 38 15 26
+      - text: Turn the dial right to your third number.
         picture:
-          - locker-dial 38 60 74
-          - hand-pinch 66 64 52
-          - arrow-curved 52 15 28
-          - check 86 20 24
+          - locker-dial 38 62 72
+          - hand-pinch 66 66 52
+          - arrow-circular 81 19 34
+          - numeral-three 38 15 26
       - text: Lift the handle and pull.
         picture:
           - school-locker-open 40 50 88
@@ -275,8 +279,9 @@ tasks:
           - arrow-up 76 22 30
       - text: Read the directions.
         picture:
-          - bust-hold 50 50 100 face=down
-          - math-worksheet 0 -2 44 held
+          - math-worksheet 70 42 66
+          - bust 24 70 60 face=look
+          - gaze-line 38 30 22 rotate=-35
       - text: Answer one question at a time.
         picture:
           - math-worksheet 36 52 86
@@ -303,8 +308,8 @@ tasks:
           - arrow-up 90 40 30
       - text: Wait quietly.
         picture:
-          - bust-quiet 38 56 88
-          - timer 80 26 36
+          - figure-raise-hand-at-desk 46 52 92
+          - timer 80 22 36
       - text: Listen for the teacher to call on you.
         picture:
           - bust-raise-hand 24 72 56
@@ -382,8 +387,9 @@ tasks:
           - arrow-both 49 52 34
       - text: Wait quietly.
         picture:
-          - bust-quiet 38 56 88
-          - timer 80 26 36
+          - classmates-in-line 50 58 84
+          - figure-stand 22 63 70
+          - timer 16 15 26
 
   - key: walk-to-the-next-class
     title: Walk to the next class
@@ -435,9 +441,9 @@ tasks:
           - figure-raise-hand-at-desk 50 51 98
       - text: Ask to go to the restroom.
         picture:
-          - bust 28 65 70 face=talk
-          - speech-bubble 70 30 58
-          - emoji:toilet 0 0 36 held
+          - bust 28 67 66 face=talk
+          - question-bubble 57 26 50
+          - school-restroom-sign 0 0 30 held
       - text: Take the hall pass.
         picture:
           - hand-give 72 64 54
@@ -466,8 +472,9 @@ tasks:
     synonyms: [break card, calm corner, overwhelmed, rest, sensory]
     person: kai
     picture:
-      - bust-show 30 67 66 face=neutral
-      - break-card 16 -24 56 held face=calm
+      - bust-raise-hand 32 67 66 flip face=talk
+      - speech-bubble 69 31 60
+      - figure-on-beanbag 0 -4 44 held face=calm
     steps:
       - text: Get your break card.
         picture:
@@ -835,7 +842,7 @@ tasks:
           - sound-waves 80 42 28
       - text: Listen while your partner reads.
         picture:
-          - bust-hand-at-ear 24 68 64
+          - bust-listen 24 68 64
           - classmate-boy-bust 76 68 64
           - picture-book-open 76 85 40
           - speech-lines 56 19 34 flip
@@ -997,10 +1004,10 @@ tasks:
           - pencil-sharp 50 28 50 rotate=-8
       - text: Listen to the directions.
         picture:
-          - bust-hand-at-ear 24 70 60
+          - bust-listen 24 70 60
           - bust 77 68 64 partner face=talk
           - speech-bubble 52 20 38 flip
-          - test-sheet 0 0 22 held
+          - test-sheet 0 0 22 held flip
       - text: Read each question.
         picture:
           - bust-hold 50 50 100 face=down
@@ -1068,7 +1075,7 @@ tasks:
           - group-at-table 50 52 94
       - text: Listen to each person.
         picture:
-          - bust-hand-at-ear 25 68 64
+          - bust-listen 25 68 64
           - classmate-girl-bust 76 68 64
           - speech-lines 56 19 34 flip
       - text: Share your idea.
@@ -1155,7 +1162,7 @@ tasks:
           - ring-binder-filled 50 62 94
           - arrow-right 32 16 28
           - arrow-left 68 16 28
-      - text: Shut your binder.
+      - text: Close your binder.
         picture:
           - ring-binder 44 54 86
           - hand-flat 56 72 44
@@ -1251,10 +1258,10 @@ tasks:
     synonyms: [cafeteria, clean up, tray return, after lunch]
     person: kai
     picture:
-      - cafeteria-tray-stack 73 73 50
-      - figure-reach 30 52 92
-      - cafeteria-tray 16 -6 38 held
-      - arrow-down 90 38 22
+      - cafeteria-tray-stack 73 74 50
+      - figure-carry 33 52 94
+      - cafeteria-tray-used 14 -10 42 held
+      - arrow-down 90 42 24
     steps:
       - text: Put your trash on your tray.
         picture:
@@ -1449,7 +1456,7 @@ tasks:
           - emoji:thermometer 6 -10 28 held
       - text: Listen to what to do next.
         picture:
-          - bust-hand-at-ear 24 70 60
+          - bust-listen 24 70 60
           - bust 77 68 64 partner outfit=doctor face=talk
           - speech-lines 52 20 36 flip
 
@@ -1609,9 +1616,10 @@ tasks:
           - gaze-line 56 54 20 rotate=-30
       - text: Bend your knees.
         picture:
-          - figure-squat 42 48 100
-          - emoji:basketball 0 -8 28 held
-          - arrow-down 86 40 32
+          - basketball-hoop-on-pole 78 46 84
+          - figure-squat 36 54 88
+          - emoji:basketball 2 -10 26 held
+          - arrow-down 10 46 24
       - text: Push the ball up toward the hoop.
         picture:
           - basketball-hoop 78 23 42
@@ -1809,7 +1817,7 @@ tasks:
         picture:
           - bust 24 71 58 face=talk
           - bust 77 68 64 partner
-          - speech-bubble 46 22 42
+          - question-bubble 46 22 42
           - chalkboard-half-erased 0 0 28 held
       - text: Pick up the eraser.
         picture:
@@ -1903,7 +1911,7 @@ tasks:
           - bust 24 69 62
           - speech-talker 28 85 34
           - bust 77 68 64 partner face=talk
-          - speech-lines 54 19 34 flip
+          - timer 50 18 32
 
   - key: wait-for-pickup
     title: Wait for pickup
@@ -1916,7 +1924,7 @@ tasks:
       - school-curb 50 50 100
       - emoji:automobile 68 32 58
       - figure-stand-with-backpack 24 62 68
-      - wall-clock 16 15 26
+      - timer 16 15 26
     steps:
       - text: Get your coat and backpack.
         picture:
@@ -1933,7 +1941,7 @@ tasks:
           - sidewalk 50 52 100
           - figure-stand 62 46 88 partner
           - figure-stand-with-backpack 32 56 68
-          - wall-clock 87 16 22
+          - timer 87 16 22
       - text: Stay back until your car stops.
         picture:
           - school-curb 50 50 100

@@ -146,7 +146,7 @@ tasks:
           - question 36 20 26
       - text: Listen to their answer.
         picture:
-          - bust-hand-at-ear 26 69 62
+          - bust-listen 26 69 62
           - bust 78 69 62 partner face=talk
           - speech-lines 62 20 36 flip
 
@@ -198,10 +198,10 @@ tasks:
     synonyms: [apologize, apology, make up, forgive, mistake]
     person: ben
     picture:
-      - bust-hand-at-chest 27 66 68 face=sad
-      - bust 78 70 60 partner face=sad
-      - speech-bubble 56 20 38
-      - emoji:pensive-face 0 0 23 held
+      - bust-hand-at-chest 27 68 64 face=sad
+      - bust 77 70 60 partner
+      - speech-bubble 54 22 44
+      - emoji:pleading-face 0 0 28 held
     steps:
       - text: Take a slow breath.
         picture:
@@ -219,16 +219,16 @@ tasks:
           - emoji:pensive-face 0 0 26 held
       - text: Listen to how they feel.
         picture:
-          - bust-hand-at-ear 26 69 62 face=neutral
+          - bust-listen 26 69 62 face=neutral
           - bust 78 69 62 partner face=sad
           - speech-bubble 56 21 40 flip
           - emoji:crying-face 0 0 23 held
       - text: Ask how you can help.
         picture:
-          - bust-point 26 69 62 face=talk
-          - bust 78 69 62 partner
-          - speech-bubble 50 20 38
-          - question 0 0 22 held
+          - bust 24 69 62 face=talk
+          - bust 77 69 62 partner
+          - question-bubble 48 22 42
+          - hand-palm-up 0 0 30 held
 
   - key: make-a-birthday-card
     title: Make a birthday card

@@ -28,7 +28,7 @@ tasks:
           - sidewalk 50 52 100
           - bus-stop 70 46 88
           - figure-stand 38 50 82
-          - wall-clock 14 16 24
+          - timer 14 16 24
       - text: Check that it is your bus.
         picture:
           - city-bus 66 36 66
@@ -232,7 +232,7 @@ tasks:
           - sidewalk 50 52 100
           - emoji:house 28 54 52
           - figure-stand 66 52 80
-          - wall-clock 86 16 24
+          - timer 86 16 24
       - text: Check that it is your driver.
         picture:
           - ride-van 60 34 76

@@ -127,10 +127,10 @@ tasks:
     synonyms: [picking, picker, pick list, pull items]
     person: ben
     picture:
-      - warehouse-rack-gap 68 52 60 flip
-      - figure-reach 33 54 90 outfit=vest
-      - box-closed 9 3 22 held
-      - checklist 14 64 26
+      - warehouse-rack-gap 68 36 62 flip
+      - figure-reach 33 52 94 outfit=vest
+      - warehouse-tote 72 82 40
+      - checklist 15 64 30
     steps:
       - text: Look at the pick list.
         picture:

@@ -48,8 +48,9 @@ tasks:
     steps:
       - text: Check that your shift is over.
         picture:
-          - bust 28 66 68 face=look outfit=badge
-          - wall-clock 74 28 46
+          - bust 26 68 64 face=look outfit=badge
+          - wall-clock 60 22 40
+          - door-open 78 72 50
       - text: Go to the time clock.
         picture:
           - figure-walk 26 54 90
@@ -128,7 +129,7 @@ tasks:
         picture:
           - shift-schedule 46 42 84
           - hand-press 74 66 42
-      - text: Write it on your calendar.
+      - text: Write your shift on your calendar.
         picture:
           - wall-calendar 40 54 76
           - hand-pinch 80 44 36
@@ -142,10 +143,10 @@ tasks:
     synonyms: [break room, rest, snack, coffee break]
     person: grace
     picture:
-      - figure-sit-at-table 48 52 94 outfit=badge face=calm
-      - mug -8 -9 26 held color=red flip
-      - emoji:red-apple 15 -8 18 held
-      - timer 78 20 34
+      - couch 48 68 88 color=teal
+      - bust-hold 46 46 62 outfit=apron face=calm
+      - mug 1 -3 26 held color=red
+      - timer 83 19 32
     steps:
       - text: Tell your supervisor you are going on break.
         picture:
@@ -210,7 +211,7 @@ tasks:
           - question 76 26 26
       - text: Listen to the answer.
         picture:
-          - bust-hand-at-ear 28 70 60 outfit=apron
+          - bust-listen 28 70 60 outfit=apron
           - bust 77 70 60 partner outfit=badge face=talk
           - speech-lines 58 20 36 flip
 
@@ -313,13 +314,13 @@ tasks:
           - arrow-down 62 26 28
       - text: Listen to the person who is talking.
         picture:
-          - bust-hand-at-ear 28 70 60 outfit=badge
+          - bust-listen 28 70 60 outfit=badge
           - bust 77 70 60 partner outfit=badge face=talk
           - speech-lines 58 20 36 flip
       - text: Raise your hand to speak.
         picture:
           - bust-raise-hand 48 52 96 outfit=badge
-      - text: Write down your jobs.
+      - text: Write down your tasks.
         picture:
           - checklist 40 52 86
           - hand-pinch 78 44 36
@@ -497,7 +498,7 @@ tasks:
           - smartphone 42 48 90
           - volume-low 0 0 38 held
           - hand-press 56 76 40
-      - text: Check for the silent sign.
+      - text: Check that the sound is off.
         picture:
           - smartphone 46 50 94
           - phone-silent-icon 0 0 40 held
@@ -516,9 +517,10 @@ tasks:
     synonyms: [remove gloves, disposable gloves, dirty gloves, PPE]
     person: priya
     picture:
-      - used-glove-half-off 38 54 84
-      - hand-pinch 74 56 44 gloves=blue
-      - arrow-up 78 22 30
+      - hand-open 22 40 50
+      - trash-can 68 76 44
+      - used-glove 68 32 46
+      - arrow-curved 42 13 24
     steps:
       - text: Pinch the outside of one glove at the wrist.
         picture:
