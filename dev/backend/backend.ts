@@ -1,0 +1,89 @@
+import { type ChildProcess, execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { setTimeout as waitForDelay } from 'node:timers/promises';
+import type { BackendUrls } from '../demo/apiCaller';
+import { startInbox } from './inbox';
+
+const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
+const STARTUP_TIMEOUT_MS = 90_000;
+const POLL_INTERVAL_MS = 100;
+
+interface BackendOptions {
+  databaseUrl: string;
+  apiPort: number;
+  mediaDirectory: string;
+  watchesSource?: boolean;
+}
+
+export interface Backend extends BackendUrls {
+  stopBackend(): Promise<void>;
+}
+
+async function waitUntilHealthy(
+  apiUrl: string,
+  serverProcess: ChildProcess,
+): Promise<void> {
+  const deadline = Date.now() + STARTUP_TIMEOUT_MS;
+  while (serverProcess.exitCode === null && Date.now() < deadline) {
+    const response = await fetch(`${apiUrl}/health`).catch(() => null);
+    if (response?.ok) {
+      return;
+    }
+    await waitForDelay(POLL_INTERVAL_MS);
+  }
+  throw new Error(`The server did not start at ${apiUrl}.`);
+}
+
+/** Migrates the database, then starts the real server with a local SMTP inbox. */
+export async function startBackend({
+  databaseUrl,
+  apiPort,
+  mediaDirectory,
+  watchesSource,
+}: BackendOptions): Promise<Backend> {
+  const { smtpUrl, inboxUrl, stopInbox } = await startInbox();
+  const apiUrl = `http://localhost:${apiPort}`;
+  const processOptions = {
+    cwd: SERVER_DIRECTORY,
+    stdio: 'inherit',
+    env: {
+      LOG_LEVEL: 'warn',
+      ...process.env,
+      NODE_ENV: 'development',
+      DATABASE_URL: databaseUrl,
+      SMTP_URL: smtpUrl,
+      MAIL_FROM: 'Steplark <steplark@example.com>',
+      PUBLIC_URL: apiUrl,
+      MEDIA_DIRECTORY: mediaDirectory,
+      PORT: String(apiPort),
+      TRUST_PROXY: '1',
+    },
+  } as const;
+
+  execFileSync(
+    process.execPath,
+    ['--import=tsx', 'src/commands/migrate.ts'],
+    processOptions,
+  );
+  const watchFlags = watchesSource
+    ? ['--watch', '--watch-preserve-output']
+    : [];
+  const serverProcess = spawn(
+    process.execPath,
+    [...watchFlags, '--import=tsx', 'src/main.ts'],
+    processOptions,
+  );
+  process.on('exit', () => serverProcess.kill());
+  await waitUntilHealthy(apiUrl, serverProcess);
+
+  return {
+    apiUrl,
+    inboxUrl,
+    async stopBackend() {
+      serverProcess.kill();
+      await once(serverProcess, 'exit');
+      stopInbox();
+    },
+  };
+}

@@ -1,0 +1,72 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import pg from 'pg';
+
+const ENVIRONMENT_FILE = path.resolve(__dirname, '../../.env');
+const DEFAULT_DATABASE_URL =
+  'postgres://postgres:postgres@localhost:5432/steplark';
+
+export function getDatabaseUrl(): string {
+  if (existsSync(ENVIRONMENT_FILE)) {
+    process.loadEnvFile(ENVIRONMENT_FILE);
+  }
+  return process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
+}
+
+export function replaceDatabaseName(
+  databaseUrl: string,
+  databaseName: string,
+): string {
+  const url = new URL(databaseUrl);
+  url.pathname = `/${databaseName}`;
+  return url.href;
+}
+
+function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+async function runAdminQuery(
+  databaseUrl: string,
+  statement: string,
+  values: string[] = [],
+): Promise<pg.QueryResult> {
+  const client = new pg.Client({
+    connectionString: replaceDatabaseName(databaseUrl, 'postgres'),
+    connectionTimeoutMillis: 10_000,
+  });
+  await client.connect().catch(error => {
+    throw new Error(
+      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${error.message || error.code}). Set DATABASE_URL in .env.`,
+    );
+  });
+  try {
+    return await client.query(statement, values);
+  } finally {
+    await client.end();
+  }
+}
+
+export async function createDatabaseIfMissing(
+  databaseUrl: string,
+): Promise<void> {
+  const name = getDatabaseName(databaseUrl);
+  const { rowCount } = await runAdminQuery(
+    databaseUrl,
+    'SELECT FROM pg_database WHERE datname = $1',
+    [name],
+  );
+  if (rowCount === 0) {
+    await runAdminQuery(
+      databaseUrl,
+      `CREATE DATABASE ${pg.escapeIdentifier(name)}`,
+    );
+  }
+}
+
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  await runAdminQuery(
+    databaseUrl,
+    `DROP DATABASE ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`,
+  );
+}

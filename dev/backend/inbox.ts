@@ -1,0 +1,55 @@
+import { createServer } from 'node:http';
+import { buffer } from 'node:stream/consumers';
+import getPort from 'get-port';
+import PostalMime from 'postal-mime';
+import { SMTPServer } from 'smtp-server';
+import type { InboxMessage } from '../demo/inboxClient';
+
+const HOST = '127.0.0.1';
+
+interface Inbox {
+  smtpUrl: string;
+  /** Answers any request with the received messages as JSON, newest first. */
+  inboxUrl: string;
+  stopInbox(): void;
+}
+
+export async function startInbox(): Promise<Inbox> {
+  const messages: InboxMessage[] = [];
+  const smtpServer = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    async onData(stream, session, callback) {
+      const {
+        subject = '',
+        text = '',
+        html = '',
+      } = await PostalMime.parse(await buffer(stream));
+      messages.unshift({
+        id: session.id,
+        to: session.envelope.rcptTo[0]?.address ?? '',
+        subject,
+        text,
+        html,
+      });
+      callback();
+    },
+  });
+  const httpServer = createServer((_request, response) =>
+    response
+      .setHeader('Content-Type', 'application/json')
+      .end(JSON.stringify(messages)),
+  );
+
+  const [smtpPort, httpPort] = [await getPort(), await getPort()];
+  smtpServer.listen(smtpPort, HOST);
+  httpServer.listen(httpPort, HOST);
+  return {
+    smtpUrl: `smtp://${HOST}:${smtpPort}`,
+    inboxUrl: `http://${HOST}:${httpPort}`,
+    stopInbox() {
+      smtpServer.close();
+      httpServer.close();
+    },
+  };
+}

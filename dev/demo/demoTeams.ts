@@ -1,0 +1,94 @@
+import type { Fields, Team } from '../../src/domain/types';
+import { DEMO_LOGINS } from './demoLogins';
+import type { ItemPlan } from './rows';
+
+// Demo data. Every name in this file is made up.
+
+export interface DemoPerson extends Partial<Fields<'consumers'>> {
+  display_name: string;
+  items: ItemPlan[];
+  hasAlertsOff?: boolean;
+}
+
+export interface DemoTeam extends Pick<Team, 'name' | 'kind'> {
+  ownerEmail: string;
+  people: DemoPerson[];
+}
+
+const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
+
+const DINING_SHIFT: ItemPlan[] = [
+  { key: 'clock-in', daily_time: '09:00' },
+  { key: 'wash-hands' },
+  { key: 'wipe-tables' },
+  { key: 'sweep-the-floor' },
+  { key: 'eat-lunch', daily_time: '12:30' },
+];
+
+const STOCKROOM_SHIFT: ItemPlan[] = [
+  { key: 'clock-in', daily_time: '08:30' },
+  { key: 'stock-shelves' },
+  { key: 'eat-lunch', daily_time: '12:00' },
+  { key: 'empty-the-trash', daily_time: '14:00' },
+  { key: 'mop-the-floor' },
+];
+
+export const DEMO_FAMILY: DemoTeam = {
+  name: 'Demo family',
+  kind: 'family',
+  ownerEmail: DEMO_LOGINS.familyOwner.email,
+  people: [
+    {
+      display_name: 'Maya',
+      items: [
+        { key: 'make-the-bed' },
+        { key: 'take-medicine', daily_time: '08:00' },
+        { key: 'brush-teeth' },
+        {
+          key: 'catch-the-bus',
+          daily_time: '08:40',
+          weekdays: MONDAY_TO_FRIDAY,
+        },
+        { key: 'wash-clothes', weekdays: [6] },
+        { key: 'take-a-shower', daily_time: '19:45' },
+        ...[
+          'listen-to-music',
+          'walk-the-dog',
+          'paint',
+          'water-plants',
+          'call-family',
+          'do-a-puzzle',
+        ].map(key => ({ key, choosable: true })),
+      ],
+    },
+    {
+      display_name: 'Walter',
+      age_band: 'older_adult',
+      list_layout: 'one_at_a_time',
+      items: [
+        { key: 'get-dressed' },
+        { key: 'take-medicine', daily_time: '09:00' },
+        { key: 'drink-water', daily_time: '11:30' },
+        { key: 'eat-lunch', daily_time: '12:30' },
+        { key: 'take-medicine', daily_time: '20:00' },
+      ],
+    },
+  ],
+};
+
+export const DEMO_CREW: DemoTeam = {
+  name: 'Demo café',
+  kind: 'work',
+  ownerEmail: DEMO_LOGINS.crewOwner.email,
+  people: [
+    { display_name: 'Daniel', items: STOCKROOM_SHIFT, hasAlertsOff: true },
+    ...['Amir', 'Chloé', 'Hana', 'Luis', 'Rosa', 'Tom'].map(display_name => ({
+      display_name,
+      items: DINING_SHIFT,
+    })),
+    ...['Ben', 'Grace', 'Jamal', 'Noor', 'Zoë'].map(display_name => ({
+      display_name,
+      items: STOCKROOM_SHIFT,
+    })),
+  ],
+};

@@ -1,0 +1,49 @@
+import { DAY_MS } from '../../src/domain/time';
+import {
+  type ApiCaller,
+  type BackendUrls,
+  pairCaller,
+  reportDeviceStatus,
+  sendChanges,
+  signInCaller,
+} from './apiCaller';
+import { buildDemoHistory, HISTORY_DAY_COUNT } from './demoHistory';
+import { DEMO_CREW, DEMO_FAMILY, type DemoPerson } from './demoTeams';
+import { createConsumer, createItems, createTeam } from './rows';
+
+async function seedPerson(
+  urls: BackendUrls,
+  owner: ApiCaller,
+  teamId: string,
+  person: DemoPerson & { timezone: string },
+): Promise<void> {
+  const { items: itemPlans, hasAlertsOff, ...fields } = person;
+  const consumer = await createConsumer(owner, teamId, fields);
+  // The installation id is the consumer's id, so that a preview phone can replace this device.
+  const device = await pairCaller(urls, owner, consumer.id, consumer.id);
+  const items = await createItems(
+    device,
+    consumer,
+    itemPlans,
+    new Date(Date.now() - HISTORY_DAY_COUNT * DAY_MS),
+  );
+  await sendChanges(device, buildDemoHistory(device, consumer, items));
+  await reportDeviceStatus(device, { notifications_enabled: !hasAlertsOff });
+}
+
+/** Creates the demo teams through the public API, unless they exist. */
+export async function seedDemoData(
+  urls: BackendUrls,
+  timezone: string,
+): Promise<void> {
+  for (const team of [DEMO_FAMILY, DEMO_CREW]) {
+    const owner = await signInCaller(urls, team.ownerEmail);
+    const { rows } = await owner.sendRequest('get', '/sync', {});
+    if (!rows.teams) {
+      const teamId = await createTeam(owner, team);
+      for (const person of team.people) {
+        await seedPerson(urls, owner, teamId, { ...person, timezone });
+      }
+    }
+  }
+}

@@ -1,0 +1,52 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import {
+  type PhoneSwitches,
+  readSwitches,
+  subscribeToSwitches,
+  writeSwitches,
+} from '../phoneSwitches';
+import type { Phone } from './phones';
+
+const DELAY_MS = 3000;
+
+const SWITCH_LABELS: Record<keyof PhoneSwitches, string> = {
+  isOffline: 'Offline',
+  delayMs: 'Slow server',
+  isRefusing: 'Server refuses',
+  deniesNotifications: 'Deny notifications',
+  deniesExactAlarms: 'Deny exact alarms',
+};
+
+export function SwitchList({ phone }: { phone: Phone }): ReactNode {
+  const [switches, setSwitches] = useState(() => readSwitches(phone.name));
+  useEffect(
+    () =>
+      subscribeToSwitches(phone.name, () =>
+        setSwitches(readSwitches(phone.name)),
+      ),
+    [phone.name],
+  );
+
+  function toggleSwitch(name: keyof PhoneSwitches): void {
+    writeSwitches(phone.name, {
+      [name]:
+        name === 'delayMs' ? DELAY_MS - switches.delayMs : !switches[name],
+    });
+  }
+
+  return (
+    <fieldset>
+      <legend>{phone.label}</legend>
+      {(Object.keys(SWITCH_LABELS) as (keyof PhoneSwitches)[]).map(name => (
+        <label key={name}>
+          <input
+            type="checkbox"
+            checked={Boolean(switches[name])}
+            onChange={() => toggleSwitch(name)}
+          />
+          {SWITCH_LABELS[name]}
+        </label>
+      ))}
+    </fieldset>
+  );
+}

@@ -1,0 +1,86 @@
+import path from 'node:path';
+import { transformAsync } from '@babel/core';
+import type { InlineConfig, Plugin } from 'vite';
+import type { BackendUrls } from './demo/apiCaller';
+
+const ROOT_DIRECTORY = path.join(__dirname, 'preview');
+
+// The .web extensions let libraries load their own browser builds.
+const EXTENSIONS = [
+  '.web.js',
+  '.web.tsx',
+  '.web.ts',
+  '.mjs',
+  '.js',
+  '.ts',
+  '.tsx',
+  '.json',
+];
+// React Native libraries publish JSX in .js files.
+const MODULE_TYPES = { '.js': 'jsx' } as const;
+
+/** Compiles the worklets of animations and gestures, as babel.config.js does for the phone. */
+const workletsPlugin: Plugin = {
+  name: 'worklets',
+  enforce: 'pre',
+  transform: {
+    filter: {
+      id: /\.[jt]sx?$/,
+      code: /['"]worklet['"]|use(Animated\w+|DerivedValue)\(/,
+    },
+    async handler(code, filename) {
+      const result = await transformAsync(code, {
+        filename,
+        babelrc: false,
+        configFile: false,
+        parserOpts: {
+          plugins: filename.endsWith('.ts')
+            ? ['typescript']
+            : ['typescript', 'jsx'],
+        },
+        plugins: [
+          [
+            'react-native-worklets/plugin',
+            { omitNativeOnlyData: true, disableSourceMaps: true },
+          ],
+        ],
+      });
+      return result?.code;
+    },
+  },
+};
+
+export function createPreviewConfig({
+  apiUrl,
+  inboxUrl,
+}: BackendUrls): InlineConfig {
+  return {
+    configFile: false,
+    root: ROOT_DIRECTORY,
+    cacheDir: path.resolve(__dirname, '../.cache/vite'),
+    logLevel: 'error',
+    plugins: [workletsPlugin],
+    define: { global: 'globalThis', __DEV__: 'false', 'process.env': '{}' },
+    resolve: {
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+      extensions: EXTENSIONS,
+    },
+    experimental: { bundledDev: true },
+    server: {
+      proxy: {
+        '/api/': { target: apiUrl, rewrite: url => url.slice('/api'.length) },
+        '/inbox': inboxUrl,
+      },
+    },
+    build: {
+      assetsInlineLimit: 0,
+      reportCompressedSize: false,
+      rolldownOptions: {
+        input: ['index.html', 'phone.html'].map(page =>
+          path.join(ROOT_DIRECTORY, page),
+        ),
+        moduleTypes: MODULE_TYPES,
+      },
+    },
+  };
+}
