@@ -17,7 +17,8 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['./test/setup.ts'],
-  testTimeout: 60_000,
+  // With a cold cache, the first test of a file also transforms the modules that React Native loads lazily.
+  testTimeout: 180_000,
   transform: {
     '\\.mjs$': 'babel-jest',
     '\\.m4a$': '@react-native/jest-preset/jest/assetFileTransformer.js',

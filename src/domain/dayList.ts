@@ -17,7 +17,10 @@ export function compareItemPositions(
   return first.position - second.position || (first.id < second.id ? -1 : 1);
 }
 
-export function matchesRecurrence(item: ListItem, date: string): boolean {
+export function matchesRecurrence(
+  item: Pick<ListItem, 'on_date' | 'weekdays'>,
+  date: string,
+): boolean {
   if (item.on_date) {
     return item.on_date === date;
   }

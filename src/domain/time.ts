@@ -11,13 +11,22 @@ export interface LocalDateTime {
   time: string;
 }
 
+// Older phones throw for these recent zone names. Each equivalent has the same rules today.
+const ZONE_EQUIVALENTS: Record<string, string> = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Coyhaique': 'America/Punta_Arenas',
+  'America/Nuuk': 'America/Godthab',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
 const formattersByZone = new Map<string, Intl.DateTimeFormat>();
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
   const formatter =
     formattersByZone.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: ZONE_EQUIVALENTS[timeZone] ?? timeZone,
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',

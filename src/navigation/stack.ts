@@ -35,6 +35,16 @@ export type StackParams = {
   ListEditor: { consumerId: string };
   PairingCode: { consumerId: string };
   Preview: { consumerId: string };
+  /**
+   * Without `taskId` it creates a task, which is added to the list of `consumerId`. `itemId` is the
+   * item that switches to the copy of a built-in task.
+   */
+  TaskEditor: {
+    taskId?: string;
+    itemId?: string;
+    consumerId?: string;
+    title?: string;
+  };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 };
 

@@ -21,7 +21,7 @@ import {
   selectOrderedItemIds,
 } from '../selectors/listItems';
 import { selectRow } from '../selectors/rows';
-import type { AppThunk, RootState } from '../store';
+import type { AppThunk } from '../store';
 import { enqueueChanges } from './changes';
 
 export type ItemSchedule = Pick<

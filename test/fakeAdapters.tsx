@@ -1,0 +1,88 @@
+import { TextInput } from 'react-native';
+import { waitForDelay } from '../src/services/waiting';
+
+export const CLIP_DURATION_MS = 1500;
+
+function createEventSource() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emitEvent: value => listeners.forEach(listener => listener(value)),
+  };
+}
+
+function createFakeStorage() {
+  const values = new Map();
+  return {
+    values,
+    getAllKeys: async () => [...values.keys()],
+    getMany: async keys =>
+      Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
+    setMany: jest.fn(async entries =>
+      Object.entries(entries).forEach(([key, value]) => values.set(key, value)),
+    ),
+    removeMany: jest.fn(async keys => keys.forEach(key => values.delete(key))),
+  };
+}
+
+function createFakeKeychain() {
+  const values = new Map();
+  return {
+    readToken: async () => values.get('token') ?? null,
+    writeToken: async token => void values.set('token', token),
+    deleteToken: async () => values.clear(),
+  };
+}
+
+function createFakeNotifications() {
+  const scheduled = new Map();
+  return {
+    scheduled,
+    getPermissions: jest.fn(async () => ({
+      notificationsEnabled: true,
+      exactAlarmsEnabled: true,
+    })),
+    requestPermission: jest.fn(async () => {}),
+    openNotificationSettings: jest.fn(async () => {}),
+    openExactAlarmSettings: jest.fn(async () => {}),
+    scheduleNotification: async notification =>
+      void scheduled.set(notification.id, notification),
+    listNotificationIds: async () => [...scheduled.keys()],
+    cancelNotification: async id => void scheduled.delete(id),
+  };
+}
+
+function simulatePlayback(_source, { signal }) {
+  return waitForDelay(CLIP_DURATION_MS, signal);
+}
+
+/** Returns the adapters of one phone. Passing them to a second app instance simulates a restart. */
+export function createFakeAdapters(server) {
+  return {
+    server: {
+      url: 'https://steplark.example.com',
+      transport: server.transport,
+    },
+    deviceName: 'Test phone',
+    appState: { ...createEventSource(), isForeground: jest.fn(() => true) },
+    audio: { playAudio: jest.fn(simulatePlayback) },
+    clock: {
+      getTime: () => Date.now(),
+      getTimeZone: jest.fn(() => 'America/Chicago'),
+    },
+    crashReporter: { reportError: jest.fn(), setUserId: jest.fn() },
+    keychain: createFakeKeychain(),
+    links: createEventSource(),
+    network: createEventSource(),
+    notifications: createFakeNotifications(),
+    speech: { speakText: jest.fn(simulatePlayback) },
+    storage: createFakeStorage(),
+    DateTimePicker: ({ label, value, onChange }) => (
+      <TextInput aria-label={label} value={value} onChangeText={onChange} />
+    ),
+    KeepAwake: jest.fn(() => null),
+  };
+}

@@ -1,0 +1,118 @@
+import { applyOutboxEntries } from '../../src/domain/outboxOverlay';
+import { SECOND_MS } from '../../src/domain/time';
+
+function listTeamIds(server, caller) {
+  const memberships = server
+    .listLiveRows('memberships')
+    .filter(member => member.profile_id === caller.profile?.id);
+  return caller.teamId
+    ? [caller.teamId]
+    : memberships.map(member => member.team_id);
+}
+
+function listVisibleRows(server, caller, table) {
+  const teamIds = listTeamIds(server, caller);
+  return server.listLiveRows(table).filter(row => {
+    const consumerId = table === 'consumers' ? row.id : row.consumer_id;
+    return (
+      teamIds.includes(row.team_id ?? row.id) &&
+      (!caller.consumerId || !consumerId || consumerId === caller.consumerId)
+    );
+  });
+}
+
+function applyEntry(server, entry) {
+  if (server.entryErrorCode) {
+    return { status: 'rejected', error_code: server.entryErrorCode };
+  }
+  const row = server.tables[entry.table][entry.row_id];
+  const isSecondDone =
+    entry.table === 'completions' &&
+    entry.operation === 'create' &&
+    row?.deleted_at === null;
+  if (server.appliedEntryIds.has(entry.id) || isSecondDone) {
+    return { status: 'duplicate' };
+  }
+  if (entry.operation === 'update' && row?.deleted_at !== null) {
+    return { status: 'rejected', error_code: 'not_found' };
+  }
+  if (row && entry.updated_at < row.updated_at) {
+    return { status: 'stale' };
+  }
+  server.appliedEntryIds.add(entry.id);
+  server.replaceTable(
+    entry.table,
+    applyOutboxEntries(server.tables[entry.table], [entry]),
+  );
+  return { status: 'applied' };
+}
+
+function getTeamVersions(server, caller) {
+  return Object.fromEntries(
+    listTeamIds(server, caller).map(teamId => [teamId, server.version]),
+  );
+}
+
+export const SYNC_ROUTES = {
+  // Any change is answered with a snapshot.
+  async 'get /sync'(server, { caller, query, signal }) {
+    if (query.timeout_seconds && query.since === String(server.version)) {
+      await new Promise(resolve => {
+        server.changeListeners.push(resolve);
+        signal?.addEventListener('abort', resolve);
+        setTimeout(resolve, query.timeout_seconds * SECOND_MS);
+      });
+    }
+    const isSnapshot = query.since !== String(server.version);
+    const tables = isSnapshot ? Object.keys(server.tables) : [];
+    return {
+      cursor: String(server.version),
+      has_more: false,
+      is_snapshot: isSnapshot,
+      team_versions: getTeamVersions(server, caller),
+      revoked_team_ids: [],
+      rows: Object.fromEntries(
+        tables.map(table => [table, listVisibleRows(server, caller, table)]),
+      ),
+    };
+  },
+
+  'post /outbox'(server, { caller, body }) {
+    return {
+      results: body.entries.map(entry => ({
+        entry_id: entry.id,
+        ...applyEntry(server, entry),
+      })),
+      team_versions: getTeamVersions(server, caller),
+    };
+  },
+
+  'put /device-status'(server, { body }) {
+    server.deviceStatus = body;
+  },
+
+  'get /history'(
+    server,
+    { caller, query: { consumer_id, from = '0000', to = '9999' } },
+  ) {
+    const entries = listVisibleRows(server, caller, 'completions')
+      .filter(
+        row =>
+          (!consumer_id || row.consumer_id === consumer_id) &&
+          row.local_date >= from &&
+          row.local_date <= to,
+      )
+      .map(completion => {
+        const { title, image_ref, category } =
+          server.tables.tasks[completion.task_id];
+        return {
+          ...completion,
+          title,
+          image_ref,
+          category,
+          recorded_by_name: null,
+        };
+      });
+    return { entries, next_cursor: null };
+  },
+};
