@@ -1,0 +1,174 @@
+import { fetchLatestMessage, getLinkToken } from '../dev/demo/inboxClient';
+import { buildCreate, buildUpdates } from '../src/domain/changes';
+import { generateId } from '../src/domain/ids';
+import { createApiClient } from '../src/services/api/apiClient';
+import {
+  buildCompletion,
+  buildConsumer,
+  buildListItem,
+  buildTask,
+} from '../test/factories';
+import { InMemoryServer } from '../test/inMemoryServer/InMemoryServer';
+import { environment } from './support/environment';
+import { expect, test } from './support/fixtures';
+import { generateEmail } from './support/teams';
+
+// Screen tests rely on the in-memory server, so it must answer as the real one does.
+const SERVERS = {
+  'real server': () => ({
+    config: { url: environment.apiUrl },
+    readLinkToken: async email =>
+      getLinkToken(await fetchLatestMessage(environment.inboxUrl, email)),
+  }),
+  'in-memory server': () => {
+    const server = new InMemoryServer();
+    return {
+      config: { url: '', transport: server.transport },
+      readLinkToken: () => server.signInLinks.at(-1).token,
+    };
+  },
+};
+
+function buildEntry(change, fields = {}) {
+  return {
+    ...change,
+    id: generateId(),
+    updated_at: new Date().toISOString(),
+    ...fields,
+  };
+}
+
+async function sendEntries(api, entries) {
+  const { results } = await api.sendRequest('post', '/outbox', {
+    body: { installation_id: generateId(), entries },
+  });
+  return results.map(result => result.error_code ?? result.status);
+}
+
+async function createTeamWithItem({ config, readLinkToken }) {
+  const email = generateEmail();
+  const anonymousApi = createApiClient(config, async () => null);
+  await anonymousApi.sendRequest('post', '/auth/link', { body: { email } });
+  const linkToken = await readLinkToken(email);
+  const { token } = await anonymousApi.sendRequest('post', '/auth/verify', {
+    body: { token: linkToken },
+  });
+  const api = createApiClient(config, async () => token);
+
+  const team_id = generateId();
+  await api.sendRequest('post', '/teams', {
+    body: { id: team_id, name: 'Team', kind: 'family' },
+  });
+  const consumer = buildConsumer({ id: generateId(), team_id });
+  const task = buildTask('brush-teeth', {
+    id: generateId(),
+    team_id,
+    source: 'custom',
+  });
+  const item = buildListItem({
+    team_id,
+    consumer_id: consumer.id,
+    task_id: task.id,
+  });
+  const rows = { consumers: consumer, tasks: task, list_items: item };
+  await sendEntries(
+    api,
+    Object.entries(rows).map(([table, row]) =>
+      buildEntry(buildCreate(table, row, row)),
+    ),
+  );
+  return { api, config, linkToken, consumer, item };
+}
+
+for (const [serverName, connectServer] of Object.entries(SERVERS)) {
+  test.describe(serverName, () => {
+    test('a sign-in link works once', async () => {
+      const { api, linkToken } = await createTeamWithItem(connectServer());
+
+      await expect(
+        api.sendRequest('post', '/auth/verify', { body: { token: linkToken } }),
+      ).rejects.toMatchObject({ code: 'link_used' });
+    });
+
+    test('a paired device receives only its consumer', async () => {
+      const { api, config, consumer } =
+        await createTeamWithItem(connectServer());
+      const otherConsumer = { ...consumer, id: generateId() };
+      await sendEntries(api, [
+        buildEntry(buildCreate('consumers', otherConsumer, otherConsumer)),
+      ]);
+      const { code } = await api.sendRequest('post', '/pairing', {
+        body: { consumer_id: consumer.id },
+      });
+      const { token } = await api.sendRequest('post', '/pairing/redeem', {
+        body: { code, installation_id: generateId(), device_name: 'Phone' },
+      });
+
+      const { rows } = await createApiClient(
+        config,
+        async () => token,
+      ).sendRequest('get', '/sync', {});
+
+      expect(rows.consumers).toMatchObject([{ id: consumer.id }]);
+    });
+
+    test('a replayed entry is a duplicate', async () => {
+      const { api, item } = await createTeamWithItem(connectServer());
+      const entry = buildEntry(
+        buildUpdates('list_items', item, { daily_time: '08:00' })[0],
+      );
+      await sendEntries(api, [entry]);
+
+      expect(await sendEntries(api, [entry])).toEqual(['duplicate']);
+    });
+
+    test('an older update is stale', async () => {
+      const { api, item } = await createTeamWithItem(connectServer());
+      const [change] = buildUpdates('list_items', item, {
+        daily_time: '08:00',
+      });
+
+      expect(
+        await sendEntries(api, [
+          buildEntry(change, { updated_at: '2020-01-01T00:00:00.000Z' }),
+        ]),
+      ).toEqual(['stale']);
+    });
+
+    test('a second Done leaves one entry in the history', async () => {
+      const { api, item } = await createTeamWithItem(connectServer());
+      const completion = buildCompletion(item, {
+        team_id: item.team_id,
+        consumer_id: item.consumer_id,
+      });
+      const change = buildCreate('completions', completion, completion);
+      await sendEntries(api, [buildEntry(change), buildEntry(change)]);
+
+      const { entries } = await api.sendRequest('get', '/history', {
+        query: { team_id: item.team_id },
+      });
+
+      expect(entries).toMatchObject([
+        { id: completion.id, title: 'Brush teeth' },
+      ]);
+    });
+
+    test('a long poll returns a later change', async () => {
+      const { api, item } = await createTeamWithItem(connectServer());
+      const { cursor } = await api.sendRequest('get', '/sync', {});
+      const response = api.sendRequest('get', '/sync', {
+        query: { since: cursor, timeout_seconds: 10 },
+      });
+
+      await sendEntries(api, [
+        buildEntry(
+          buildUpdates('list_items', item, { daily_time: '08:00' })[0],
+        ),
+      ]);
+
+      expect((await response).rows.list_items).toMatchObject([
+        { daily_time: '08:00' },
+      ]);
+    });
+  });
+}

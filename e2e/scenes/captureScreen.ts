@@ -1,0 +1,34 @@
+const PHONE = { width: 390, height: 844 };
+const SMALL_PHONE = { width: 320, height: 568 };
+const TABLET = { width: 1024, height: 768 };
+const SETTLE_DELAY_MS = 350;
+
+const VARIANTS = {
+  'phone-light': { viewport: PHONE },
+  'phone-dark': { viewport: PHONE, colorScheme: 'dark' },
+  'phone-large-text': { viewport: PHONE, textScale: 2 },
+  'small-light': { viewport: SMALL_PHONE },
+  'small-dark': { viewport: SMALL_PHONE, colorScheme: 'dark' },
+  'tablet-light': { viewport: TABLET },
+  'tablet-dark': { viewport: TABLET, colorScheme: 'dark' },
+};
+
+async function applyVariant(
+  page,
+  { viewport, colorScheme = 'light', textScale = 1 },
+) {
+  await page.setViewportSize(viewport);
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(scale => window.phone.setTextScale(scale), textScale);
+}
+
+/** Writes screenshots/<variant>/<name>.png. VARIANTS=phone-light,small-dark limits the variants. */
+export async function captureScreen(page, name) {
+  for (const variantName of process.env.VARIANTS?.split(',') ??
+    Object.keys(VARIANTS)) {
+    await applyVariant(page, VARIANTS[variantName]);
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+    await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
+  }
+  await applyVariant(page, VARIANTS['phone-light']);
+}

@@ -1,0 +1,49 @@
+import { fetchLatestMessage } from '../../dev/demo/inboxClient';
+import { pressButton } from '../support/actions';
+import { environment } from '../support/environment';
+import { expect, test } from '../support/fixtures';
+import { generateEmail } from '../support/teams';
+import { captureScreen } from './captureScreen';
+
+test('signing in and pairing', async ({ openPhone }) => {
+  const page = await openPhone();
+  const email = generateEmail();
+  await captureScreen(page, 'setup-sign-in');
+  await page.getByLabel('E-mail address').fill('sam@example');
+  await pressButton(page, 'Send me a sign-in link');
+  await captureScreen(page, 'setup-sign-in-error');
+  await page.getByLabel('E-mail address').fill(email);
+  await pressButton(page, 'Send me a sign-in link');
+  await expect(page.getByText('Check your e-mail')).toBeVisible();
+  await captureScreen(page, 'setup-check-email');
+  const message = await fetchLatestMessage(environment.inboxUrl, email);
+  await page
+    .getByLabel('Code from the e-mail')
+    .fill(message.text.match(/\d{4} \d{4}/)[0]);
+  await pressButton(page, 'Sign in');
+  await expect(page.getByText('Who is it for?')).toBeVisible();
+  await captureScreen(page, 'setup-role-choice');
+  await pressButton(page, /^Support others/);
+  await page.getByLabel('Team name').fill('Our family');
+  await captureScreen(page, 'setup-new-team');
+  await pressButton(page, 'Create team');
+  await expect(page.getByText('Who do you support?')).toBeVisible();
+  await captureScreen(page, 'setup-home-empty');
+  await pressButton(page, 'Add person');
+  await page.getByLabel('Name').fill('Sam');
+  await page.getByLabel('Caregiver PIN').fill('2580');
+  await captureScreen(page, 'setup-add-person');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'setup-list-empty');
+  await pressButton(page, 'Pair a phone');
+  const code = await page.getByText(/^\d{3} \d{3}$/).innerText();
+  await captureScreen(page, 'setup-pairing-code');
+
+  const personPhone = await openPhone();
+  await pressButton(personPhone, /^I have a pairing code/);
+  await personPhone.getByLabel('Pairing code').fill(code.slice(0, 3));
+  await captureScreen(personPhone, 'setup-pairing');
+  await personPhone.getByLabel('Pairing code').fill(code);
+  await expect(personPhone.getByText('Turn on alerts for Sam')).toBeVisible();
+  await captureScreen(personPhone, 'setup-alerts');
+});
