@@ -3,6 +3,8 @@ import { pino } from 'pino';
 import { createApp } from './app.js';
 import { parseConfig } from './config.js';
 import { createPool } from './database/pool.js';
+import { JOBS } from './jobs.js';
+import { startJobs } from './jobs/scheduler.js';
 import { createSmtpMailer } from './mail/mailer.js';
 import { ChangeListener } from './sync/changeListener.js';
 
@@ -12,18 +14,20 @@ const pool = createPool(config.DATABASE_URL, logger);
 const changeListener = new ChangeListener(config.DATABASE_URL, logger);
 await changeListener.connect();
 
-const server = createApp({
+const services = {
   config,
   pool,
   logger,
   changeListener,
   mailer: createSmtpMailer(config),
   clock: { getTime: () => new Date() },
-}).listen(config.PORT);
+};
+const server = createApp(services).listen(config.PORT);
 await once(server, 'listening');
 logger.info({ port: config.PORT }, 'server listening');
+const stopJobs = startJobs(JOBS, services);
 
 await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
 server.close();
-await Promise.all([once(server, 'close'), changeListener.close()]);
+await Promise.all([once(server, 'close'), changeListener.close(), stopJobs()]);
 await pool.end();
