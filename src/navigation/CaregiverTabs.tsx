@@ -5,10 +5,12 @@ import {
 import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { FloatingTabBar } from '../components/FloatingTabBar/FloatingTabBar';
 import { CaregiverHomeScreen } from '../screens/CaregiverHome/CaregiverHomeScreen';
 import { LibraryScreen } from '../screens/Library/LibraryScreen';
+import { TeamScreen } from '../screens/Team/TeamScreen';
 import type { TabParams } from './stack';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -34,6 +36,11 @@ export function CaregiverTabs(): ReactNode {
         name="Library"
         component={LibraryScreen}
         options={createTabOptions(LayoutGrid)}
+      />
+      <Tabs.Screen
+        name="Team"
+        component={TeamScreen}
+        options={createTabOptions(Users)}
       />
     </Tabs.Navigator>
   );

@@ -5,9 +5,12 @@ import {
 } from '@react-navigation/native-stack';
 import type { DayItem } from '../redux/selectors/day';
 
+export type TeamSectionName = 'Today' | 'People' | 'Resources';
+
 export type TabParams = {
   Home: undefined;
   Library: undefined;
+  Team: { section?: TeamSectionName } | undefined;
 };
 
 /** The parameters of every screen. Each stack registers the screens that it allows. */
