@@ -78,6 +78,10 @@ export function createFakeAdapters(server) {
     links: createEventSource(),
     network: createEventSource(),
     notifications: createFakeNotifications(),
+    sharing: {
+      shareFile: jest.fn(async () => {}),
+      deleteSharedCopy: jest.fn(async () => {}),
+    },
     speech: { speakText: jest.fn(simulatePlayback) },
     storage: createFakeStorage(),
     DateTimePicker: ({ label, value, onChange }) => (

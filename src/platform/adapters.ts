@@ -2,6 +2,7 @@ import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 import type { PlannedNotification } from '../domain/notificationSchedule';
+import type { SharingAdapter } from './sharing';
 
 export type Unsubscribe = () => void;
 
@@ -114,6 +115,7 @@ export interface PlatformAdapters {
   links: LinkAdapter;
   network: NetworkAdapter;
   notifications: NotificationAdapter;
+  sharing: SharingAdapter;
   speech: SpeechAdapter;
   storage: StorageAdapter;
   /** The picker is open while it is mounted. */

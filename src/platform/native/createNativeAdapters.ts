@@ -11,6 +11,7 @@ import { keychain } from './keychain';
 import { createLinkAdapter } from './links';
 import { createNetworkAdapter } from './network';
 import { notifications } from './notifications';
+import { sharing } from './sharing';
 import { speech } from './speech';
 import { createStorageAdapter } from './storage';
 
@@ -27,6 +28,7 @@ export function createNativeAdapters(): PlatformAdapters {
     links: createLinkAdapter(),
     network: createNetworkAdapter(apiUrl),
     notifications,
+    sharing,
     speech,
     storage: createStorageAdapter(),
     DateTimePicker,

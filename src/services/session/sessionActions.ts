@@ -69,6 +69,7 @@ export async function pairDevice(
 
 /** Deletes the local copy, the Outbox, cached responses and the token from this phone. */
 export async function endSession({
+  adapters,
   store,
   tokenStore,
   queryClient,
@@ -76,6 +77,7 @@ export async function endSession({
   store.dispatch(clearLocalData());
   queryClient.removeQueries();
   await tokenStore.deleteToken();
+  await adapters.sharing.deleteSharedCopy();
 }
 
 /** Works offline too. A token that the server could not revoke is deleted here and expires there. */

@@ -8,6 +8,7 @@ import { audioAdapter, speechAdapter } from './audio';
 import { DateTimePicker } from './DateTimePicker';
 import { linkAdapter } from './links';
 import { createNotificationAdapter } from './notifications';
+import { sharingAdapter } from './sharing';
 
 /** Each `phoneName` has its own storage, keychain and switches. */
 export function createBrowserAdapters(phoneName: string): PlatformAdapters {
@@ -43,6 +44,7 @@ export function createBrowserAdapters(phoneName: string): PlatformAdapters {
         ),
     },
     notifications: createNotificationAdapter(phoneName),
+    sharing: sharingAdapter,
     speech: speechAdapter,
     storage: createAsyncStorage(`steplark-${phoneName}`),
     DateTimePicker,
