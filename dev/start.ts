@@ -1,6 +1,5 @@
 import { spawn } from 'node:child_process';
 import path from 'node:path';
-import { createServer } from 'vite';
 import { startBackend } from './backend/backend';
 import { createDatabaseIfMissing, getDatabaseUrl } from './backend/database';
 import { seedDemoData } from './demo/seedDemoData';
@@ -31,6 +30,8 @@ async function startDevelopment(): Promise<void> {
   );
   process.on('exit', () => metro.kill());
 
+  // Vite must load as an ES module, and tsx compiles a static import to require.
+  const { createServer } = await import('vite');
   const previewServer = await createServer(createPreviewConfig(backend));
   await previewServer.listen(PREVIEW_PORT);
   console.log(

@@ -3,7 +3,6 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import getPort from 'get-port';
-import { build, mergeConfig, preview } from 'vite';
 import type { BackendUrls } from '../demo/apiCaller';
 import { createPreviewConfig } from '../previewConfig';
 import { startBackend } from './backend';
@@ -34,6 +33,7 @@ export async function startTemporaryEnvironment(): Promise<TemporaryEnvironment>
     mediaDirectory: path.join(directory, 'media'),
   });
 
+  const { build, mergeConfig, preview } = await import('vite');
   const port = await getPort();
   const config = mergeConfig(createPreviewConfig(urls), {
     build: { outDir: path.join(directory, 'preview') },
