@@ -94,6 +94,7 @@ export function buildListItem({ taskKey = 'brush-teeth', ...fields } = {}) {
     weekdays: null,
     on_date: null,
     choosable: false,
+    recent_moves: [],
     ...fields,
   });
 }

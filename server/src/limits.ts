@@ -2,6 +2,7 @@ export const MAX_BODY_BYTES = 2 * 1024 * 1024;
 export const MAX_BATCH_ENTRIES = 1000;
 export const MAX_STEPS_PER_TASK = 50;
 export const MAX_ITEMS_PER_LIST = 500;
+export const MAX_RECENT_MOVES = 10;
 export const MAX_TEAMS_PER_ACCOUNT = 50;
 export const MAX_NAME_LENGTH = 60;
 export const MAX_SPOKEN_TEXT_LENGTH = 200;

@@ -1,11 +1,12 @@
-import type { OutboxEntry, Row, RowsById } from './types';
+import type { MoveEntry, OutboxEntry, Row, RowsById } from './types';
 
 type WritableTable = OutboxEntry['table'];
-type RowEntry = Exclude<OutboxEntry, { operation: 'reorder' }>;
+type RowEntry = Exclude<OutboxEntry, { operation: 'move' | 'reorder' }>;
 
 /** Values for the columns that the server sets, until it has. */
 const SERVER_COLUMN_DEFAULTS: Partial<Record<WritableTable, object>> = {
   consumers: { list_version: 0 },
+  list_items: { recent_moves: [] },
   tasks: { created_by_device_id: null },
 };
 
@@ -55,6 +56,29 @@ function applyReorder(
   });
 }
 
+/** Changes the item only. predictExceptionEntries returns the move's changes to its exceptions. */
+function applyMove(items: RowsById<'list_items'>, entry: MoveEntry): void {
+  const item = items[entry.row_id];
+  if (!item) {
+    return;
+  }
+  const move = entry.payload;
+  const changesOwner =
+    move.scope === 'permanent' && move.consumer_id !== item.consumer_id;
+  items[item.id] = {
+    ...item,
+    ...(changesOwner && {
+      consumer_id: move.consumer_id,
+      position: move.position,
+    }),
+    recent_moves: [
+      ...item.recent_moves,
+      { id: entry.id, is_overridden: false },
+    ],
+    updated_at: entry.updated_at,
+  };
+}
+
 /** Returns one table's server rows with its Outbox entries applied on top. */
 export function applyOutboxEntries(
   serverRows: RowsById,
@@ -71,6 +95,8 @@ export function applyOutboxEntries(
         entry.row_id,
         entry.payload.ordered_ids,
       );
+    } else if (entry.operation === 'move') {
+      applyMove(rows as RowsById<'list_items'>, entry);
     } else {
       applyRowEntry(rows as RowsById<WritableTable>, entry);
     }

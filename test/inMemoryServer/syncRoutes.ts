@@ -1,5 +1,6 @@
 import { applyOutboxEntries } from '../../src/domain/outboxOverlay';
 import { SECOND_MS } from '../../src/domain/time';
+import { findMoveErrorCode, prepareMove } from './moves';
 
 function listTeamIds(server, caller) {
   const memberships = server
@@ -12,11 +13,20 @@ function listTeamIds(server, caller) {
 
 function listVisibleRows(server, caller, table) {
   const teamIds = listTeamIds(server, caller);
+  const includedItemIds = server
+    .listLiveRows('schedule_exceptions')
+    .filter(
+      row => row.consumer_id === caller.consumerId && row.kind === 'include',
+    )
+    .map(row => row.list_item_id);
   return server.listLiveRows(table).filter(row => {
     const consumerId = table === 'consumers' ? row.id : row.consumer_id;
     return (
       teamIds.includes(row.team_id ?? row.id) &&
-      (!caller.consumerId || !consumerId || consumerId === caller.consumerId)
+      (!caller.consumerId ||
+        !consumerId ||
+        consumerId === caller.consumerId ||
+        includedItemIds.includes(row.id))
     );
   });
 }
@@ -38,6 +48,13 @@ function applyEntry(server, entry) {
   }
   if (row && entry.updated_at < row.updated_at) {
     return { status: 'stale' };
+  }
+  if (entry.operation === 'move') {
+    const errorCode = findMoveErrorCode(server, entry);
+    if (errorCode) {
+      return { status: 'rejected', error_code: errorCode };
+    }
+    prepareMove(server, entry);
   }
   server.appliedEntryIds.add(entry.id);
   server.replaceTable(

@@ -1,4 +1,5 @@
 import { ApiError } from '../http/errors.js';
+import { writeMove } from './moves/writer.js';
 import type { OutboxWrite } from './outboxWrite.js';
 import type {
   EntryOf,
@@ -32,6 +33,9 @@ function writeEntry(
     case 'consumers':
       return writeConsumer(write, entry);
     case 'list_items':
+      if (entry.operation === 'move') {
+        return writeMove(write, entry);
+      }
       return entry.operation === 'reorder'
         ? reorderListItems(write, entry)
         : writeListItem(write, entry);

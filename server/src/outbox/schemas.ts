@@ -1,7 +1,11 @@
 import { z } from 'zod';
 import { errorCodeSchema } from '../http/errors.js';
 import { idSchema, timestampSchema } from '../http/fields.js';
-import { MAX_BATCH_ENTRIES, MAX_ITEMS_PER_LIST } from '../limits.js';
+import {
+  MAX_BATCH_ENTRIES,
+  MAX_ITEMS_PER_LIST,
+  MAX_RECENT_MOVES,
+} from '../limits.js';
 import { FIELD_SCHEMAS } from '../sync/rows.js';
 import { teamVersionsSchema } from '../sync/schemas.js';
 
@@ -45,6 +49,34 @@ const {
   tasks,
 } = FIELD_SCHEMAS;
 
+const moveShape = {
+  consumer_id: idSchema.describe('The consumer who receives the item'),
+  known_move_ids: z
+    .array(idSchema)
+    .max(MAX_RECENT_MOVES)
+    .describe("The item's recent_moves in the author's local copy"),
+  ignores_absence: z
+    .boolean()
+    .describe(
+      'True for an Undo, which may return an item to an absent consumer',
+    ),
+};
+
+const moveSchema = z.union([
+  z.object({
+    ...moveShape,
+    scope: z.literal('day'),
+    day_timestamp: timestampSchema.describe(
+      "The move applies to each consumer's local date at this time",
+    ),
+  }),
+  z.object({
+    ...moveShape,
+    scope: z.literal('permanent'),
+    position: list_items.shape.position,
+  }),
+]);
+
 const outboxEntrySchema = z
   .union([
     createEntrySchema('completions', 'create', completions),
@@ -61,6 +93,7 @@ const outboxEntrySchema = z
       list_items.omit({ position: true }).partial(),
     ),
     createEntrySchema('list_items', 'delete', emptyPayloadSchema),
+    createEntrySchema('list_items', 'move', moveSchema),
     // The row_id of a reorder is the consumer's id.
     createEntrySchema(
       'list_items',

@@ -131,7 +131,14 @@ export const ROW_SCHEMAS = {
     })
     .meta({ id: 'Task' }),
   list_items: baseRowSchema
-    .extend(FIELD_SCHEMAS.list_items.shape)
+    .extend({
+      ...FIELD_SCHEMAS.list_items.shape,
+      recent_moves: z
+        .array(z.object({ id: idSchema, is_overridden: z.boolean() }))
+        .describe(
+          'The latest move entries, oldest first. One is overridden when a later move was made without knowing it',
+        ),
+    })
     .meta({ id: 'ListItem' }),
   schedule_exceptions: baseRowSchema
     .extend(FIELD_SCHEMAS.schedule_exceptions.shape)

@@ -2,7 +2,7 @@ import { getLastSyncTime } from '../../domain/deviceHealth';
 import { formatElapsedTime } from '../../domain/formatting';
 import type { Consumer, OutboxEntry } from '../../domain/types';
 import type { RootState } from '../store';
-import { selectQueuedEntries } from './outbox';
+import { selectOverlayEntries } from './outbox';
 import { selectConsumerRows, selectTable } from './rows';
 
 function affectsList(
@@ -39,7 +39,7 @@ export function selectIsListDelivered(
   const otherDevices = selectConsumerRows(state, 'devices', consumer.id).filter(
     device => device.installation_id !== state.installation.id,
   );
-  const hasQueuedChange = selectQueuedEntries(state).some(({ entry }) =>
+  const hasQueuedChange = selectOverlayEntries(state).some(entry =>
     affectsList(state, entry, consumer.id),
   );
   return otherDevices.every(

@@ -26,3 +26,13 @@ export const selectFailedEntries = createSelector(
         Date.parse(first.entry.updated_at),
     ),
 );
+
+/** Returns every change that shows on top of the local copy, in order. */
+export const selectOverlayEntries = createSelector(
+  [selectQueuedEntries],
+  queuedEntries =>
+    queuedEntries.flatMap(({ entry, predictedEntries = [] }) => [
+      entry,
+      ...predictedEntries,
+    ]),
+);

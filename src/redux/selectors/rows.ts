@@ -4,7 +4,7 @@ import { isLiveRow, TABLE_NAMES } from '../../domain/localCopy';
 import { applyOutboxEntries } from '../../domain/outboxOverlay';
 import type { Row, RowsById, TableName } from '../../domain/types';
 import type { RootState } from '../store';
-import { selectQueuedEntries } from './outbox';
+import { selectOverlayEntries } from './outbox';
 
 type ConsumerTable =
   'absences' | 'completions' | 'devices' | 'list_items' | 'schedule_exceptions';
@@ -15,11 +15,8 @@ const NO_ROWS: never[] = [];
 function createTableSelector(table: TableName): TableSelector {
   // The result keeps its identity when only other tables' entries change.
   const selectEntries = createSelector(
-    [selectQueuedEntries],
-    queuedEntries =>
-      queuedEntries
-        .map(queued => queued.entry)
-        .filter(entry => entry.table === table),
+    [selectOverlayEntries],
+    entries => entries.filter(entry => entry.table === table),
     {
       memoize: lruMemoize,
       memoizeOptions: { resultEqualityCheck: shallowEqual },

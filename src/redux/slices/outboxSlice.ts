@@ -1,9 +1,20 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { ApiSchemas, OutboxEntry } from '../../domain/types';
+import { isMoveInEffect } from '../../domain/moves';
+import { DAY_MS } from '../../domain/time';
+import type {
+  ApiSchemas,
+  MoveEntry,
+  OutboxEntry,
+  Tables,
+} from '../../domain/types';
 import { completeSync } from '../actions';
+
+const APPLIED_MOVE_RETENTION_MS = 7 * DAY_MS;
 
 export interface QueuedEntry {
   entry: OutboxEntry;
+  /** The changes that the server is expected to make to other rows. They are shown, never sent. */
+  predictedEntries?: OutboxEntry[];
   sequence: number;
   /**
    * The team version that contains the entry, or null while it is unsent. An accepted entry stays
@@ -18,12 +29,52 @@ export interface FailedEntry {
 }
 
 export interface OutboxState {
-  /** Both are keyed by entry id. */
+  /** Each collection is keyed by entry id. */
   queue: Record<string, QueuedEntry>;
   failures: Record<string, FailedEntry>;
+  /** This phone's recent moves, which a concurrent move can still override. */
+  appliedMoves: Record<string, MoveEntry>;
 }
 
-const initialState: OutboxState = { queue: {}, failures: {} };
+const initialState: OutboxState = { queue: {}, failures: {}, appliedMoves: {} };
+
+type NewEntry = Pick<QueuedEntry, 'entry' | 'predictedEntries'>;
+
+function appendEntries(state: OutboxState, newEntries: NewEntry[]): void {
+  let sequence = Object.values(state.queue).reduce(
+    (highest, queued) => Math.max(highest, queued.sequence),
+    0,
+  );
+  for (const newEntry of newEntries) {
+    sequence += 1;
+    state.queue[newEntry.entry.id] = {
+      ...newEntry,
+      sequence,
+      acceptedVersion: null,
+    };
+  }
+}
+
+/** Flags each applied move that lost to a concurrent one, as if it had arrived second. */
+function flagOverriddenMoves(
+  state: OutboxState,
+  tables: Tables,
+  now: number,
+): void {
+  for (const entry of Object.values(state.appliedMoves)) {
+    const move = tables.list_items[entry.row_id]?.recent_moves.find(
+      ({ id }) => id === entry.id,
+    );
+    if (move?.is_overridden && !isMoveInEffect(tables, entry)) {
+      state.failures[entry.id] = { entry, cause: 'stale' };
+    }
+    const isExpired =
+      now - Date.parse(entry.updated_at) > APPLIED_MOVE_RETENTION_MS;
+    if (!move || isExpired || state.failures[entry.id]) {
+      delete state.appliedMoves[entry.id];
+    }
+  }
+}
 
 function removeSyncedEntries(
   state: OutboxState,
@@ -35,6 +86,9 @@ function removeSyncedEntries(
       acceptedVersion <= (syncedVersions[entry.team_id] ?? 0)
     ) {
       delete state.queue[entry.id];
+      if (entry.operation === 'move') {
+        state.appliedMoves[entry.id] = entry;
+      }
     }
   }
 }
@@ -44,14 +98,13 @@ export const outboxSlice = createSlice({
   initialState,
   reducers: {
     enqueueEntries(state, { payload: entries }: PayloadAction<OutboxEntry[]>) {
-      let sequence = Object.values(state.queue).reduce(
-        (highest, queued) => Math.max(highest, queued.sequence),
-        0,
+      appendEntries(
+        state,
+        entries.map(entry => ({ entry })),
       );
-      for (const entry of entries) {
-        sequence += 1;
-        state.queue[entry.id] = { entry, sequence, acceptedVersion: null };
-      }
+    },
+    enqueueMoves(state, { payload: moves }: PayloadAction<NewEntry[]>) {
+      appendEntries(state, moves);
     },
     applyOutboxResponse(
       state,
@@ -84,6 +137,7 @@ export const outboxSlice = createSlice({
   extraReducers: builder => {
     builder.addCase(completeSync, (state, { payload }) => {
       removeSyncedEntries(state, payload.teamVersions);
+      flagOverriddenMoves(state, payload.tables, payload.time);
       for (const { entry } of [
         ...Object.values(state.queue),
         ...Object.values(state.failures),
@@ -97,5 +151,9 @@ export const outboxSlice = createSlice({
   },
 });
 
-export const { enqueueEntries, applyOutboxResponse, dismissFailures } =
-  outboxSlice.actions;
+export const {
+  enqueueEntries,
+  enqueueMoves,
+  applyOutboxResponse,
+  dismissFailures,
+} = outboxSlice.actions;

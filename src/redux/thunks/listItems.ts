@@ -93,7 +93,7 @@ export function removeListItem(
 
 /** Revives a removed item under its own id, so that it keeps its completions. */
 export function restoreListItem(item: ListItem): AppThunk {
-  const { id, team_id, updated_at, deleted_at, ...fields } = item;
+  const { id, team_id, updated_at, deleted_at, recent_moves, ...fields } = item;
   return enqueueChanges([buildCreate('list_items', { id, team_id }, fields)]);
 }
 

@@ -4,7 +4,8 @@ import {
   formatRecurrence,
   formatTime,
 } from '../../domain/formatting';
-import type { Fields, OutboxEntry } from '../../domain/types';
+import { getLocalDateTime } from '../../domain/time';
+import type { Fields, MoveEntry, OutboxEntry } from '../../domain/types';
 import { selectLocalDateTime } from '../../redux/selectors/day';
 import { selectRow, selectTable } from '../../redux/selectors/rows';
 import type { RootState } from '../../redux/store';
@@ -54,6 +55,20 @@ function describeItemFields(
     .join(', ');
 }
 
+function describeMoveScope(
+  state: RootState,
+  move: MoveEntry['payload'],
+): string {
+  if (move.scope === 'permanent') {
+    return 'From now on';
+  }
+  const { date } = getLocalDateTime(
+    Date.parse(move.day_timestamp),
+    state.runtime.timeZone,
+  );
+  return `${formatDate(date, getToday(state))} only`;
+}
+
 function describeItemChange(
   state: RootState,
   entry: EntryOf<'list_items'>,
@@ -66,6 +81,8 @@ function describeItemChange(
       return `Change ${getTaskTitle(state, item?.task_id)}: ${describeItemFields(state, entry.payload)}`;
     case 'delete':
       return `Remove ${getTaskTitle(state, item?.task_id)} from ${getPersonName(state, item?.consumer_id)}'s list`;
+    case 'move':
+      return `Move ${getTaskTitle(state, item?.task_id)} to ${getPersonName(state, entry.payload.consumer_id)} (${describeMoveScope(state, entry.payload)})`;
     case 'reorder':
       return `Reorder ${getPersonName(state, entry.row_id)}'s list`;
   }

@@ -15,6 +15,7 @@ export function convertToCollections(state: RootState): Collections {
     ...localCopy,
     outbox: outbox.queue,
     outbox_failures: outbox.failures,
+    outbox_applied_moves: outbox.appliedMoves,
     drafts,
     slices,
     format: { version: FORMAT_VERSION },
@@ -44,6 +45,7 @@ export function convertToState(
     outbox: {
       queue: collections.outbox ?? {},
       failures: collections.outbox_failures ?? {},
+      appliedMoves: collections.outbox_applied_moves ?? {},
     },
     drafts: collections.drafts ?? {},
   };

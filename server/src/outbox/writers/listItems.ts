@@ -7,7 +7,7 @@ import type { EntryOf, EntryStatus } from '../schemas.js';
 import { closeRevision, getEffectiveDate, openRevision } from './revisions.js';
 import { findRow, getLiveRow, saveRow } from './rows.js';
 
-async function assertListCapacity(
+export async function assertListCapacity(
   write: OutboxWrite,
   consumerId: string,
 ): Promise<void> {

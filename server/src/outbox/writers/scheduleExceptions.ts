@@ -1,8 +1,22 @@
 import { ApiError } from '../../http/errors.js';
+import type { Row } from '../../sync/rows.js';
 import { assertDerivedId } from '../derivedIds.js';
+import { isIncludedForOtherConsumer } from '../moves/queries.js';
 import { assertConsumerAccess, type OutboxWrite } from '../outboxWrite.js';
 import type { EntryOf, EntryStatus } from '../schemas.js';
 import { findRow, getLiveRow, saveRow } from './rows.js';
+
+/** Only another move may end the exclusion of a moved item. Otherwise the item would be on two lists. */
+async function isMoveExclusion(
+  write: OutboxWrite,
+  exception: Row<'schedule_exceptions'> | undefined,
+): Promise<boolean> {
+  return (
+    exception?.kind === 'exclude' &&
+    exception.deleted_at === null &&
+    isIncludedForOtherConsumer(write, exception)
+  );
+}
 
 async function createException(
   write: OutboxWrite,
@@ -29,6 +43,9 @@ async function createException(
   if (existingRow?.kind === kind && existingRow.deleted_at === null) {
     return 'duplicate';
   }
+  if (await isMoveExclusion(write, existingRow)) {
+    return 'stale';
+  }
   write.changedConsumerIds.add(consumer_id);
   return saveRow(write, entry, existingRow);
 }
@@ -40,6 +57,9 @@ async function deleteException(
   const existingRow = await findRow(write, 'schedule_exceptions', entry.row_id);
   if (existingRow) {
     assertConsumerAccess(write, existingRow.consumer_id);
+    if (await isMoveExclusion(write, existingRow)) {
+      return 'stale';
+    }
     write.changedConsumerIds.add(existingRow.consumer_id);
   }
   return saveRow(write, entry, existingRow);

@@ -1,0 +1,153 @@
+import { ApiError } from '../../http/errors.js';
+import type { Row } from '../../sync/rows.js';
+import { getLocalDate } from '../../time.js';
+import type { NewException, PersonDay, ZonedRow } from './queries.js';
+
+// The app predicts these plans in src/domain/moves.ts. A contract test keeps the two equal.
+
+export interface MoveContext {
+  item: Row<'list_items'>;
+  /** Each person's day of the move is their local date at this time. */
+  dayTime: Date;
+  now: Date;
+  owner: Row<'consumers'>;
+  target: Row<'consumers'>;
+  isTargetAbsent: boolean;
+  exceptions: ZonedRow<'schedule_exceptions'>[];
+  completions: ZonedRow<'completions'>[];
+}
+
+export interface MovePlan {
+  removedExceptions: Row<'schedule_exceptions'>[];
+  newExceptions: NewException[];
+}
+
+export function getPersonDay(
+  consumer: Row<'consumers'>,
+  time: Date,
+): PersonDay {
+  return {
+    consumer_id: consumer.id,
+    local_date: getLocalDate(time, consumer.timezone),
+  };
+}
+
+function filterByTime<DatedRow extends ZonedRow>(
+  rows: DatedRow[],
+  time: Date,
+): DatedRow[] {
+  return rows.filter(
+    row => row.local_date === getLocalDate(time, row.timezone),
+  );
+}
+
+function isScheduled(item: Row<'list_items'>, date: string): boolean {
+  const isoWeekday = new Date(date).getUTCDay() || 7;
+  const matchesRecurrence = item.on_date
+    ? item.on_date === date
+    : (item.weekdays?.includes(isoWeekday) ?? true);
+  return matchesRecurrence && !item.choosable;
+}
+
+function buildException(
+  { consumer_id, local_date }: PersonDay,
+  kind: NewException['kind'],
+): NewException {
+  return { consumer_id, local_date, kind };
+}
+
+/** Returns the exceptions that put `item` on the assignee's list alone. */
+function buildDayExceptions(
+  item: Row<'list_items'>,
+  ownerDay: PersonDay,
+  assigneeDay: PersonDay,
+): NewException[] {
+  const inclusion = buildException(assigneeDay, 'include');
+  if (assigneeDay.consumer_id !== ownerDay.consumer_id) {
+    return [buildException(ownerDay, 'exclude'), inclusion];
+  }
+  return isScheduled(item, ownerDay.local_date) ? [] : [inclusion];
+}
+
+/** Returns the day's completion, preferring the target's own. */
+function findCompletion({
+  completions,
+  dayTime,
+  target,
+}: MoveContext): PersonDay | undefined {
+  const dayCompletions = filterByTime(completions, dayTime);
+  return (
+    dayCompletions.find(row => row.consumer_id === target.id) ??
+    dayCompletions[0]
+  );
+}
+
+/** Returns the day of the person whose list has the item before the move. */
+function findAssigneeDay({
+  item,
+  owner,
+  exceptions,
+  dayTime,
+}: MoveContext): PersonDay | undefined {
+  const dayExceptions = filterByTime(exceptions, dayTime);
+  const ownerDay = getPersonDay(owner, dayTime);
+  const isOnOwnerList =
+    isScheduled(item, ownerDay.local_date) &&
+    !dayExceptions.some(row => row.consumer_id === owner.id);
+  return isOnOwnerList
+    ? ownerDay
+    : dayExceptions.find(row => row.kind === 'include');
+}
+
+export function planDayMove(context: MoveContext): MovePlan {
+  const { item, owner, target, dayTime, now } = context;
+  const removedExceptions = filterByTime(context.exceptions, dayTime);
+  const hasDayEnded = [owner, target, ...removedExceptions].some(
+    ({ timezone }) =>
+      getLocalDate(dayTime, timezone) < getLocalDate(now, timezone),
+  );
+  if (hasDayEnded) {
+    throw new ApiError(
+      'day_ended',
+      `day_timestamp ${dayTime.toISOString()} is on a past local date`,
+    );
+  }
+  const targetDay = getPersonDay(target, dayTime);
+  if (context.isTargetAbsent) {
+    throw new ApiError(
+      'consumer_absent',
+      `consumer ${target.id} is absent on ${targetDay.local_date}`,
+    );
+  }
+  const completion = findCompletion(context);
+  if (completion && completion.consumer_id !== target.id) {
+    throw new ApiError(
+      'item_completed',
+      `list item ${item.id} has a completion on ${completion.local_date}`,
+    );
+  }
+  return {
+    removedExceptions,
+    newExceptions: buildDayExceptions(
+      item,
+      getPersonDay(owner, dayTime),
+      targetDay,
+    ),
+  };
+}
+
+/** Today's occurrence stays on its list when it is completed or the target is absent. */
+export function planPermanentMove(context: MoveContext): MovePlan {
+  const { item, target, now } = context;
+  const assigneeDay =
+    findCompletion(context) ??
+    (context.isTargetAbsent ? findAssigneeDay(context) : undefined);
+  return {
+    removedExceptions: context.exceptions.filter(
+      row => row.local_date >= getLocalDate(now, row.timezone),
+    ),
+    newExceptions: assigneeDay
+      ? buildDayExceptions(item, getPersonDay(target, now), assigneeDay)
+      : [],
+  };
+}
