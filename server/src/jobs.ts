@@ -1,4 +1,5 @@
 import { expiredRecordsJob } from './jobs/expiredRecords.js';
 import type { Job } from './jobs/scheduler.js';
+import { missedItemsJob } from './missedItems/job.js';
 
-export const JOBS: Job[] = [expiredRecordsJob];
+export const JOBS: Job[] = [expiredRecordsJob, missedItemsJob];

@@ -3,6 +3,7 @@ import { deviceRoutes } from './devices/routes.js';
 import { healthRoutes } from './health/routes.js';
 import { historyRoutes } from './history/routes.js';
 import type { Route } from './http/route.js';
+import { missedItemRoutes } from './missedItems/routes.js';
 import { outboxRoutes } from './outbox/routes.js';
 import { pairingRoutes } from './pairing/routes.js';
 import { syncRoutes } from './sync/routes.js';
@@ -13,6 +14,7 @@ export const ROUTES: Route[] = [
   ...deviceRoutes,
   ...healthRoutes,
   ...historyRoutes,
+  ...missedItemRoutes,
   ...outboxRoutes,
   ...pairingRoutes,
   ...syncRoutes,

@@ -1,9 +1,7 @@
 import { authenticateAccount } from '../auth/callers.js';
-import { ApiError } from '../http/errors.js';
 import { consumeRateLimit, limitFailures } from '../http/rateLimits.js';
 import { defineRoute } from '../http/route.js';
-import { assertRole, EDITOR_ROLES } from '../teams/access.js';
-import { findConsumerTeamId } from '../teams/queries.js';
+import { assertConsumerRole, EDITOR_ROLES } from '../teams/access.js';
 import {
   CODE_LIFETIME_SECONDS,
   issuePairingCode,
@@ -25,14 +23,12 @@ export const pairingRoutes = [
     body: pairingRequestSchema,
     result: pairingCodeSchema,
     async handle({ caller, body }, services) {
-      const teamId = await findConsumerTeamId(services.pool, body.consumer_id);
-      if (!teamId) {
-        throw new ApiError(
-          'not_found',
-          `consumer ${body.consumer_id} does not exist`,
-        );
-      }
-      await assertRole(services.pool, caller, teamId, EDITOR_ROLES);
+      await assertConsumerRole(
+        services.pool,
+        caller,
+        body.consumer_id,
+        EDITOR_ROLES,
+      );
       await consumeRateLimit(services.pool, {
         name: 'pairing_codes_per_account',
         key: caller.profileId,

@@ -1,7 +1,7 @@
 import type { AccountCaller, Caller } from '../auth/callers.js';
 import type { Database } from '../database/pool.js';
 import { ApiError } from '../http/errors.js';
-import { findRole } from './queries.js';
+import { findConsumerTeamId, findRole } from './queries.js';
 import type { Role } from './schemas.js';
 
 export const EDITOR_ROLES: Role[] = ['owner', 'caregiver', 'coach'];
@@ -20,6 +20,19 @@ export async function assertRole(
       `role in the team must be one of: ${allowedRoles.join(', ')}`,
     );
   }
+}
+
+export async function assertConsumerRole(
+  database: Database,
+  caller: AccountCaller,
+  consumerId: string,
+  allowedRoles: Role[],
+): Promise<void> {
+  const teamId = await findConsumerTeamId(database, consumerId);
+  if (!teamId) {
+    throw new ApiError('not_found', `consumer ${consumerId} does not exist`);
+  }
+  await assertRole(database, caller, teamId, allowedRoles);
 }
 
 /** A member reads the whole team. A paired device must name its own consumer. */

@@ -50,13 +50,13 @@ export async function openRevision(
 ): Promise<void> {
   await write.database.query(
     `INSERT INTO list_item_revisions
-       (list_item_id, consumer_id, task_id, daily_time, weekdays, on_date, choosable, valid_from)
-     SELECT id, consumer_id, task_id, daily_time, weekdays, on_date, choosable,
+       (list_item_id, consumer_id, task_id, daily_time, weekdays, on_date, choosable, created_at, valid_from)
+     SELECT id, consumer_id, task_id, daily_time, weekdays, on_date, choosable, $3,
        greatest($2, (
          SELECT max(valid_to) FROM list_item_revisions
          WHERE list_item_id = $1 AND consumer_id = list_items.consumer_id
        ))
      FROM list_items WHERE id = $1`,
-    [itemId, startDate],
+    [itemId, startDate, write.now],
   );
 }
