@@ -1,6 +1,8 @@
 import dayjs from 'dayjs';
 import { addDays, DAY_MS, getLocalDateTime, HOUR_MS, MINUTE_MS } from './time';
-import type { ListItem } from './types';
+import type { ListItem, Task } from './types';
+
+const MAX_LISTED_NAMES = 3;
 
 export const WEEKDAY_NAMES = [
   'Monday',
@@ -113,4 +115,38 @@ export function formatList(words: string[]): string {
   return words.length < 2
     ? words.join('')
     : `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`;
+}
+
+/** Returns "today", "tomorrow" or "on Fri, Jan 15", for use inside a sentence. */
+export function formatDatePhrase(date: string, today: string): string {
+  const label = formatDate(date, today);
+  return Math.abs(dayjs(date).diff(today, 'day')) <= 1
+    ? label.toLowerCase()
+    : `on ${label}`;
+}
+
+export function formatAbsences(
+  firstDate: string,
+  absenceCount: number,
+  today: string,
+): string {
+  const label = `Day off ${formatDatePhrase(firstDate, today)}`;
+  return absenceCount > 1 ? `${label}, and ${absenceCount - 1} more` : label;
+}
+
+/** Returns the title of a single item, or a count such as "3 items". */
+export function formatItemSummary(
+  items: { task: Pick<Task, 'title'> }[],
+): string {
+  const [firstItem] = items;
+  return firstItem && items.length === 1
+    ? firstItem.task.title
+    : `${items.length} items`;
+}
+
+/** Returns "Rosa and Tom", or a count such as "9 people" when there are too many to name. */
+export function formatNames(people: { display_name: string }[]): string {
+  return people.length > MAX_LISTED_NAMES
+    ? `${people.length} people`
+    : formatList(people.map(person => person.display_name));
 }

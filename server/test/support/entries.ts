@@ -129,3 +129,34 @@ export function buildAbsenceEntry(consumerId, localDate = START_DATE) {
     deriveId(consumerId, localDate),
   );
 }
+
+function buildMove(item, target, fields) {
+  return {
+    id: randomUUID(),
+    table: 'list_items',
+    operation: 'move',
+    row_id: item.id,
+    payload: {
+      consumer_id: target.id,
+      known_move_ids: [],
+      ignores_absence: false,
+      ...fields,
+    },
+  };
+}
+
+export function buildDayMove(item, target, fields = {}) {
+  return buildMove(item, target, {
+    scope: 'day',
+    day_timestamp: START_TIME,
+    ...fields,
+  });
+}
+
+export function buildPermanentMove(item, target, fields = {}) {
+  return buildMove(item, target, {
+    scope: 'permanent',
+    position: 0,
+    ...fields,
+  });
+}

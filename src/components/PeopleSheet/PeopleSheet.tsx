@@ -3,14 +3,16 @@ import type { Consumer } from '../../domain/types';
 import { useAppSelector } from '../../redux/hooks';
 import { selectTeamConsumers } from '../../redux/selectors/session';
 import { AppText } from '../AppText/AppText';
-import { Avatar } from '../Avatar/Avatar';
 import { BottomSheet } from '../BottomSheet/BottomSheet';
 import { Button } from '../Button/Button';
 import { SelectableRow } from '../SelectableRow/SelectableRow';
+import { PersonOption } from './PersonOption';
 
 interface PeopleSheetProps {
   title: string;
   confirmLabel: string;
+  /** Returns false for a person who is not offered. */
+  filterConsumer?(consumer: Consumer): boolean;
   onConfirm(consumers: Consumer[]): void;
   onClose(): void;
 }
@@ -19,14 +21,22 @@ interface PeopleSheetProps {
 export function PeopleSheet({
   title,
   confirmLabel,
+  filterConsumer = () => true,
   onConfirm,
   onClose,
 }: PeopleSheetProps): ReactNode {
-  const consumers = useAppSelector(selectTeamConsumers);
+  const consumers = useAppSelector(selectTeamConsumers).filter(filterConsumer);
   const [selection, setSelection] = useState<Record<string, boolean>>({});
   const selectedConsumers = consumers.filter(
     consumer => selection[consumer.id],
   );
+  const isAllSelected = selectedConsumers.length === consumers.length;
+
+  function toggleAll(): void {
+    setSelection(
+      Object.fromEntries(consumers.map(({ id }) => [id, !isAllSelected])),
+    );
+  }
 
   function confirmSelection(): void {
     onClose();
@@ -45,14 +55,25 @@ export function PeopleSheet({
         />
       }
     >
-      {consumers.map(({ id, display_name }) => (
+      {consumers.length > 2 && (
         <SelectableRow
-          key={id}
           role="checkbox"
-          leading={<Avatar name={display_name} />}
-          title={display_name}
-          isSelected={selection[id] ?? false}
-          onPress={() => setSelection({ ...selection, [id]: !selection[id] })}
+          title="Everyone"
+          isSelected={isAllSelected}
+          onPress={toggleAll}
+        />
+      )}
+      {consumers.map(consumer => (
+        <PersonOption
+          key={consumer.id}
+          consumer={consumer}
+          isSelected={selection[consumer.id] ?? false}
+          onPress={() =>
+            setSelection({
+              ...selection,
+              [consumer.id]: !selection[consumer.id],
+            })
+          }
         />
       ))}
       {consumers.length === 0 && (

@@ -19,3 +19,7 @@ export function showToast(message: string, action?: ToastAction): void {
     visibilityTime: action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
   });
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

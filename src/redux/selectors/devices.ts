@@ -1,35 +1,45 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { getLastSyncTime } from '../../domain/deviceHealth';
 import { formatElapsedTime } from '../../domain/formatting';
 import type { Consumer, OutboxEntry } from '../../domain/types';
 import type { RootState } from '../store';
 import { selectOverlayEntries } from './outbox';
-import { selectConsumerRows, selectTable } from './rows';
+import { selectConsumerRows, selectRows, selectTable } from './rows';
 
-function affectsList(
+function listAffectedConsumerIds(
   state: RootState,
   entry: OutboxEntry,
-  consumerId: string,
-): boolean {
+): string[] {
   if (entry.table === 'completions') {
-    return false;
+    return [];
+  }
+  if (entry.table === 'consumers' || entry.operation === 'reorder') {
+    return [entry.row_id];
   }
   if (entry.table === 'tasks') {
-    return selectConsumerRows(state, 'list_items', consumerId).some(
-      item => item.task_id === entry.row_id,
-    );
+    return selectRows(state, 'list_items')
+      .filter(item => item.task_id === entry.row_id)
+      .map(item => item.consumer_id);
   }
   // The server's row names the previous person of a reassigned item.
   const rows = [
     selectTable(state, entry.table)[entry.row_id],
     state.localCopy[entry.table][entry.row_id],
   ];
-  return (
-    entry.row_id === consumerId ||
-    rows.some(
-      row => row && 'consumer_id' in row && row.consumer_id === consumerId,
-    )
+  return rows.flatMap(row =>
+    row && 'consumer_id' in row ? (row.consumer_id ?? []) : [],
   );
 }
+
+/** Computed once per state, not once per person. */
+const selectQueuedConsumerIds = lruMemoize(
+  (state: RootState) =>
+    new Set(
+      selectOverlayEntries(state).flatMap(entry =>
+        listAffectedConsumerIds(state, entry),
+      ),
+    ),
+);
 
 /** Returns true when every other phone of the person has stored the latest change to their list. */
 export function selectIsListDelivered(
@@ -39,12 +49,22 @@ export function selectIsListDelivered(
   const otherDevices = selectConsumerRows(state, 'devices', consumer.id).filter(
     device => device.installation_id !== state.installation.id,
   );
-  const hasQueuedChange = selectOverlayEntries(state).some(entry =>
-    affectsList(state, entry, consumer.id),
-  );
+  const hasQueuedChange = selectQueuedConsumerIds(state).has(consumer.id);
   return otherDevices.every(
     device => !hasQueuedChange && device.list_version >= consumer.list_version,
   );
+}
+
+export type DeliveryStatus = 'delivered' | 'pending' | 'no_device';
+
+export function selectDeliveryStatus(
+  state: RootState,
+  consumer: Consumer,
+): DeliveryStatus {
+  if (selectConsumerRows(state, 'devices', consumer.id).length === 0) {
+    return 'no_device';
+  }
+  return selectIsListDelivered(state, consumer) ? 'delivered' : 'pending';
 }
 
 /** Returns a line about the person's phones, or null when they have none. */

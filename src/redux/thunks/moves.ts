@@ -147,27 +147,24 @@ function undoReassignment(
       buildPermanentMove(item, item.consumer_id, item.position),
     );
     dispatch(applyMoves(moves, { isUndo: true }));
-    dispatch(
-      restoreOccurrences(
-        clearedExceptions.filter(row => row.kind === 'include'),
-      ),
+    const inclusions = clearedExceptions.filter(row => row.kind === 'include');
+    dispatch(restoreOccurrences(inclusions));
+    // Restoring an inclusion also restores its owner's exclusion. The remaining exclusions are skips.
+    const skips = clearedExceptions.filter(
+      row =>
+        !inclusions.some(
+          ({ list_item_id, local_date }) =>
+            list_item_id === row.list_item_id && local_date === row.local_date,
+        ),
     );
-    for (const {
-      team_id,
-      list_item_id,
-      consumer_id,
-      local_date,
-      kind,
-    } of clearedExceptions) {
-      if (kind === 'exclude') {
-        dispatch(
-          setScheduleException(
-            team_id,
-            { list_item_id, consumer_id, local_date },
-            kind,
-          ),
-        );
-      }
+    for (const { team_id, list_item_id, consumer_id, local_date } of skips) {
+      dispatch(
+        setScheduleException(
+          team_id,
+          { list_item_id, consumer_id, local_date },
+          'exclude',
+        ),
+      );
     }
   };
 }

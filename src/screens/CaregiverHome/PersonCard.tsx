@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
@@ -9,12 +10,14 @@ import { Pill } from '../../components/Pill/Pill';
 import { ProgressRing } from '../../components/ProgressRing/ProgressRing';
 import { TalkingPicturesButton } from '../../components/TalkingPicturesButton/TalkingPicturesButton';
 import { Touchable } from '../../components/Touchable/Touchable';
-import { formatTime } from '../../domain/formatting';
+import { formatAbsences, formatTime } from '../../domain/formatting';
 import type { Consumer } from '../../domain/types';
 import { useAppSelector } from '../../redux/hooks';
+import { selectAbsenceDates } from '../../redux/selectors/assignments';
 import {
   type DayItem,
   selectDayItems,
+  selectToday,
   selectZoneSuffix,
 } from '../../redux/selectors/day';
 import { PhoneStatus } from './PhoneStatus';
@@ -44,6 +47,11 @@ export const PersonCard = memo(function PersonCard({
   const usesThisPhone = useAppSelector(
     state => state.session.phoneUse[consumer.id],
   );
+  const today = useAppSelector(state => selectToday(state, consumer));
+  const absenceDates = useAppSelector(state =>
+    selectAbsenceDates(state, consumer),
+  );
+  const futureAbsenceDates = absenceDates.filter(date => date > today);
   const overdueItems = dayItems.filter(dayItem => dayItem.isOverdue);
 
   return (
@@ -59,7 +67,7 @@ export const PersonCard = memo(function PersonCard({
           <View style={styles.texts}>
             <AppText variant="largeLabel">{consumer.display_name}</AppText>
             <AppText variant="caption" color="mutedText">
-              {describeDay(dayItems)}
+              {absenceDates.includes(today) ? 'Day off' : describeDay(dayItems)}
             </AppText>
           </View>
           {dayItems.length > 0 && (
@@ -82,6 +90,16 @@ export const PersonCard = memo(function PersonCard({
           <Pill
             tone="danger"
             label={`and ${overdueItems.length - MAX_OVERDUE_PILLS} more`}
+          />
+        )}
+        {futureAbsenceDates[0] && (
+          <Pill
+            icon={CalendarOff}
+            label={formatAbsences(
+              futureAbsenceDates[0],
+              futureAbsenceDates.length,
+              today,
+            )}
           />
         )}
         <PhoneStatus consumer={consumer} />

@@ -9,15 +9,17 @@ import {
   dismissFailures,
   type FailedEntry,
 } from '../../redux/slices/outboxSlice';
-import { ERROR_MESSAGES } from '../../services/api/errorMessages';
+import { describeCause } from './describeCause';
 import { describeChange } from './describeChange';
 
 export function FailedChangeCard({
-  failure: { entry, cause },
+  failure,
 }: {
   failure: FailedEntry;
 }): ReactNode {
   const dispatch = useAppDispatch();
+  const { entry } = failure;
+  const causeMessage = useAppSelector(state => describeCause(state, failure));
   const description = useAppSelector(state => describeChange(state, entry));
   const elapsedTime = useAppSelector(state =>
     formatElapsedTime(Date.parse(entry.updated_at), state.runtime.minute),
@@ -33,11 +35,7 @@ export function FailedChangeCard({
       <Banner
         tone="warning"
         icon={TriangleAlert}
-        message={
-          cause === 'stale'
-            ? 'Someone else changed this after you, so their change was kept.'
-            : ERROR_MESSAGES[cause]
-        }
+        message={causeMessage}
         action={{
           label: 'Dismiss',
           onPress: () => dispatch(dismissFailures([entry.id])),

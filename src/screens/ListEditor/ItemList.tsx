@@ -34,12 +34,15 @@ interface ItemListProps {
   filter: ListFilter;
   /** Absent for a viewer. */
   onOpenItem?(itemId: string): void;
+  /** Absent for a viewer and on a paired device. */
+  onOpenDayOff?(): void;
 }
 
 export function ItemList({
   editorItems,
   filter,
   onOpenItem,
+  onOpenDayOff,
 }: ItemListProps): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -70,7 +73,7 @@ export function ItemList({
       )}
       onReorder={handleReorder}
       contentContainerStyle={[styles.content, padding]}
-      ListHeaderComponent={ListStatus}
+      ListHeaderComponent={<ListStatus onOpenDayOff={onOpenDayOff} />}
       ListEmptyComponent={
         <EmptyState
           illustration={listIllustration}

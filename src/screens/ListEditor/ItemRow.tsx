@@ -1,3 +1,4 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
@@ -18,7 +19,12 @@ import {
   formatTimestamp,
 } from '../../domain/formatting';
 import type { Consumer } from '../../domain/types';
-import type { EditorItem } from './editorItems';
+import { useAppSelector } from '../../redux/hooks';
+import {
+  type EditorItem,
+  selectAssigneeName,
+  selectOwnerName,
+} from './editorItems';
 import { useStyles } from './ItemRow.styles';
 
 interface ItemRowProps {
@@ -30,6 +36,7 @@ interface ItemRowProps {
 function getStatusPill(
   { item, completion, isOverdue, isSkippedToday, isOnToday }: EditorItem,
   consumer: Consumer,
+  assigneeName: string | undefined,
 ): PillProps | null {
   if (completion) {
     return {
@@ -37,6 +44,9 @@ function getStatusPill(
       icon: Check,
       label: `Done ${formatTimestamp(completion.completed_at, consumer.timezone)}`,
     };
+  }
+  if (assigneeName) {
+    return { icon: ArrowRightLeft, label: `With ${assigneeName} today` };
   }
   if (isSkippedToday) {
     return { icon: SkipForward, label: 'Skipped today' };
@@ -65,10 +75,14 @@ export const ItemRow = memo(function ItemRow({
   const styles = useStyles();
   const consumer = useConsumer();
   const { item, task, occurrence, isOwn } = editorItem;
-  const pill = getStatusPill(editorItem, consumer);
+  const assigneeName = useAppSelector(state =>
+    selectAssigneeName(state, editorItem),
+  );
+  const ownerName = useAppSelector(state => selectOwnerName(state, editorItem));
+  const pill = getStatusPill(editorItem, consumer, assigneeName);
   const recurrence = isOwn
     ? formatRecurrence(item, occurrence.local_date)
-    : 'Just today';
+    : `Just today, from ${ownerName}'s list`;
   const Content = onOpen ? Touchable : View;
 
   return (

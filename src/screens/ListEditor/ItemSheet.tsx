@@ -1,8 +1,10 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Hand from 'lucide-react-native/icons/hand';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
 import { AppText } from '../../components/AppText/AppText';
+import { Banner } from '../../components/Banner/Banner';
 import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
 import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
@@ -10,9 +12,11 @@ import { Icon } from '../../components/Icon/Icon';
 import { SwitchRow } from '../../components/SwitchRow/SwitchRow';
 import { TaskPicture } from '../../components/TaskPicture/TaskPicture';
 import { showToast } from '../../components/ToastHost/showToast';
+import { TransferButtons } from '../../components/TransferButtons/TransferButtons';
 import { useConsumer } from '../../context/ConsumerContext';
 import { pickChangedFields } from '../../domain/changes';
-import { useAppDispatch } from '../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectTeamConsumers } from '../../redux/selectors/session';
 import {
   getItemSchedule,
   type ItemSchedule,
@@ -21,16 +25,24 @@ import {
   setScheduleException,
   updateListItem,
 } from '../../redux/thunks/listItems';
+import { restoreOccurrences } from '../../redux/thunks/moves';
 import { AlertTimeField } from './AlertTimeField';
-import type { EditorItem } from './editorItems';
+import {
+  type EditorItem,
+  selectAssigneeName,
+  selectOwnerName,
+} from './editorItems';
 import { PositionRow } from './PositionRow';
 import { RecurrenceField } from './RecurrenceField';
 
 export function ItemSheet({
   editorItem,
+  onTransfer,
   onClose,
 }: {
   editorItem: EditorItem;
+  /** Receives the ids of the people whose lists a move or a copy changed. */
+  onTransfer(consumerIds: string[]): void;
   onClose(): void;
 }): ReactNode {
   const dispatch = useAppDispatch();
@@ -46,14 +58,28 @@ export function ItemSheet({
   } = editorItem;
   const [initialSchedule] = useState(() => getItemSchedule(item));
   const [schedule, setSchedule] = useState(initialSchedule);
-  const [skipsToday, setSkipsToday] = useState(isSkippedToday);
+  const [skipChoice, setSkipChoice] = useState<boolean | null>(null);
+  const skipsToday = skipChoice ?? isSkippedToday;
   const updateSchedule = (fields: Partial<ItemSchedule>): void =>
     setSchedule(current => ({ ...current, ...fields }));
+  const assigneeName = useAppSelector(state =>
+    selectAssigneeName(state, editorItem),
+  );
+  const ownerName = useAppSelector(state => selectOwnerName(state, editorItem));
+  const hasOtherPeople = useAppSelector(
+    state => selectTeamConsumers(state).length > 1,
+  );
+  const changedFields = pickChangedFields(initialSchedule, schedule);
+
+  /** The schedule in the sheet is the one that is moved or copied, so it is saved too. */
+  function handleTransfer(consumerIds: string[]): void {
+    dispatch(updateListItem(item, changedFields));
+    onTransfer(consumerIds);
+    onClose();
+  }
 
   function saveItem(): void {
-    dispatch(
-      updateListItem(item, pickChangedFields(initialSchedule, schedule)),
-    );
+    dispatch(updateListItem(item, changedFields));
     if (skipsToday !== isSkippedToday) {
       dispatch(
         setScheduleException(
@@ -94,6 +120,17 @@ export function ItemSheet({
         </ButtonRow>
       }
     >
+      {assigneeName && (
+        <Banner
+          tone="neutral"
+          icon={ArrowRightLeft}
+          message={`With ${assigneeName} today`}
+          action={{
+            label: 'Bring back',
+            onPress: () => dispatch(restoreOccurrences([occurrence])),
+          }}
+        />
+      )}
       {isOwn ? (
         <>
           <AlertTimeField
@@ -116,16 +153,24 @@ export function ItemSheet({
         </>
       ) : (
         <AppText color="mutedText">
-          This item is from someone else's list, just for today.
+          This item is from {ownerName}'s list, just for today.
         </AppText>
       )}
-      {(isSkippedToday || (isOnToday && !completion)) && (
+      {!assigneeName && (isSkippedToday || (isOnToday && !completion)) && (
         <SwitchRow
           leading={<Icon icon={SkipForward} />}
           title="Skip today"
           description="No card and no alert today"
           value={skipsToday}
-          onChange={setSkipsToday}
+          onChange={setSkipChoice}
+        />
+      )}
+      {hasOtherPeople && (
+        <TransferButtons
+          dayItems={[{ ...editorItem, item: { ...item, ...changedFields } }]}
+          allowsDayMove={isOnToday && !completion}
+          moveVariant="secondary"
+          onTransfer={handleTransfer}
         />
       )}
     </BottomSheet>

@@ -5,6 +5,9 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import { ChipGroup } from '../../components/ChipGroup/ChipGroup';
+import { DayOffSheet } from '../../components/DayOffSheet/DayOffSheet';
+import { DeliveryBanner } from '../../components/DeliveryBanner/DeliveryBanner';
+import { useChangedConsumers } from '../../components/DeliveryBanner/useChangedConsumers';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
@@ -13,7 +16,10 @@ import type { Option } from '../../constants/options';
 import { useConsumer } from '../../context/ConsumerContext';
 import type { ScreenProps } from '../../navigation/stack';
 import { useAppSelector } from '../../redux/hooks';
-import { selectCanEdit } from '../../redux/selectors/session';
+import {
+  selectCanEdit,
+  selectIsPairedDevice,
+} from '../../redux/selectors/session';
 import { type ListFilter, selectEditorItems } from './editorItems';
 import { ItemList } from './ItemList';
 import { ItemSheet } from './ItemSheet';
@@ -30,11 +36,14 @@ export function ListEditorScreen({
 }: ScreenProps<'ListEditor'>): ReactNode {
   const consumer = useConsumer();
   const canEdit = useAppSelector(selectCanEdit);
+  const isPairedDevice = useAppSelector(selectIsPairedDevice);
+  const changedConsumers = useChangedConsumers();
   const editorItems = useAppSelector(state =>
     selectEditorItems(state, consumer),
   );
   const [filter, setFilter] = useState<ListFilter>('all');
   const [openItemId, setOpenItemId] = useState<string | null>(null);
+  const [isDayOffOpen, setIsDayOffOpen] = useState(false);
   const openItem = editorItems.find(({ item }) => item.id === openItemId);
 
   return (
@@ -67,6 +76,7 @@ export function ListEditorScreen({
               onChange={setFilter}
             />
           )}
+          <DeliveryBanner changedConsumers={changedConsumers} />
         </>
       }
       footer={
@@ -86,9 +96,23 @@ export function ListEditorScreen({
         editorItems={editorItems}
         filter={filter}
         onOpenItem={canEdit ? setOpenItemId : undefined}
+        onOpenDayOff={
+          canEdit && !isPairedDevice ? () => setIsDayOffOpen(true) : undefined
+        }
       />
       {openItem && (
-        <ItemSheet editorItem={openItem} onClose={() => setOpenItemId(null)} />
+        <ItemSheet
+          editorItem={openItem}
+          onTransfer={changedConsumers.addIds}
+          onClose={() => setOpenItemId(null)}
+        />
+      )}
+      {isDayOffOpen && (
+        <DayOffSheet
+          consumer={consumer}
+          onChange={changedConsumers.addIds}
+          onClose={() => setIsDayOffOpen(false)}
+        />
       )}
     </Screen>
   );

@@ -7,4 +7,11 @@ export const useStyles = createStylesHook(() => ({
     paddingTop: SPACING.tiny,
     paddingBottom: SPACING.gap,
   },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.gap,
+  },
+  texts: { flexGrow: 1, flexBasis: 150, gap: SPACING.tiny },
 }));

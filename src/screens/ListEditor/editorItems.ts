@@ -1,12 +1,15 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { compareItemPositions, filterByDay } from '../../domain/dayList';
+import { selectDayAssignee } from '../../redux/selectors/assignments';
 import {
   type DayItem,
   selectDayItems,
   selectPersonRows,
   selectToday,
 } from '../../redux/selectors/day';
+import { selectRow } from '../../redux/selectors/rows';
 import { selectTasksById } from '../../redux/selectors/tasks';
+import type { RootState } from '../../redux/store';
 
 export type ListFilter = 'all' | 'today' | 'choices';
 
@@ -21,7 +24,7 @@ export interface EditorItem extends DayItem {
 export const selectEditorItems = createSelector(
   [selectPersonRows, selectDayItems, selectTasksById, selectToday],
   (
-    { consumer, items, exceptions },
+    { consumer, items, exceptions, completions },
     dayItems,
     tasksById,
     today,
@@ -29,6 +32,7 @@ export const selectEditorItems = createSelector(
     const exclusions = filterByDay(exceptions, consumer.id, today).filter(
       exception => exception.kind === 'exclude',
     );
+    const dayCompletions = filterByDay(completions, consumer.id, today);
     return [...items].sort(compareItemPositions).flatMap(item => {
       const task = tasksById[item.task_id];
       const dayItem = dayItems.find(candidate => candidate.item.id === item.id);
@@ -44,7 +48,7 @@ export const selectEditorItems = createSelector(
           consumer_id: consumer.id,
           local_date: today,
         },
-        completion: dayItem?.completion,
+        completion: dayCompletions.find(row => row.list_item_id === item.id),
         isOverdue: dayItem?.isOverdue ?? false,
         isOnToday: dayItem !== undefined,
         isSkippedToday: exclusions.some(
@@ -63,4 +67,25 @@ export function matchesListFilter(
   return { all: isOwn, today: isOnToday, choices: isOwn && item.choosable }[
     filter
   ];
+}
+
+/** Returns the name of the person who has the item today instead of its owner. */
+export function selectAssigneeName(
+  state: RootState,
+  { isSkippedToday, occurrence }: EditorItem,
+): string | undefined {
+  return isSkippedToday
+    ? selectDayAssignee(state, occurrence)?.display_name
+    : undefined;
+}
+
+/** A paired device has no row for the owner of an included item. */
+export function selectOwnerName(
+  state: RootState,
+  { item }: EditorItem,
+): string {
+  return (
+    selectRow(state, 'consumers', item.consumer_id)?.display_name ??
+    'someone else'
+  );
 }

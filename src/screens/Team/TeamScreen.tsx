@@ -8,6 +8,7 @@ import { useTeam } from '../../context/TeamContext';
 import type { TabParams, TeamSectionName } from '../../navigation/stack';
 import { useAppSelector } from '../../redux/hooks';
 import { selectIsPairedDevice } from '../../redux/selectors/session';
+import { CrewBoard } from '../CrewBoard/CrewBoard';
 import { PeopleSection } from './PeopleSection';
 
 interface TeamSection {
@@ -17,6 +18,7 @@ interface TeamSection {
 }
 
 const SECTIONS: [TeamSection, ...TeamSection[]] = [
+  { name: 'Today', Component: CrewBoard },
   { name: 'People', Component: PeopleSection },
 ];
 

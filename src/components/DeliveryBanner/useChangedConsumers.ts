@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useAppSelector } from '../../redux/hooks';
+
+export interface ChangedConsumers {
+  ids: string[];
+  /** True when an Outbox entry has failed since the last change. */
+  hasNewFailure: boolean;
+  addIds(consumerIds: string[]): void;
+  clearIds(): void;
+}
+
+/** Collects the people whose lists were changed on a screen, for its DeliveryBanner. */
+export function useChangedConsumers(): ChangedConsumers {
+  const failures = useAppSelector(state => state.outbox.failures);
+  const [ids, setIds] = useState<string[]>([]);
+  const [knownFailures, setKnownFailures] = useState(failures);
+  const [hasNewFailure, setHasNewFailure] = useState(false);
+  if (failures !== knownFailures) {
+    setKnownFailures(failures);
+    if (Object.keys(failures).some(entryId => !knownFailures[entryId])) {
+      setHasNewFailure(true);
+    }
+  }
+  return {
+    ids,
+    hasNewFailure,
+    addIds(consumerIds) {
+      setIds([...new Set([...(hasNewFailure ? [] : ids), ...consumerIds])]);
+      setHasNewFailure(false);
+    },
+    clearIds: () => setIds([]),
+  };
+}

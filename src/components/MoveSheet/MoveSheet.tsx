@@ -1,0 +1,161 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import { type ReactNode, useState } from 'react';
+import { shallowEqual } from 'react-redux';
+import type { Option } from '../../constants/options';
+import { formatItemSummary } from '../../domain/formatting';
+import type { Consumer } from '../../domain/types';
+import { createArrayEquality } from '../../redux/equality';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import type { DayItem } from '../../redux/selectors/day';
+import {
+  moveOccurrences,
+  type MoveScope,
+  reassignItems,
+} from '../../redux/thunks/moves';
+import { AppText } from '../AppText/AppText';
+import { Avatar } from '../Avatar/Avatar';
+import { BottomSheet } from '../BottomSheet/BottomSheet';
+import { Button } from '../Button/Button';
+import { ButtonRow } from '../ButtonRow/ButtonRow';
+import { ChipGroup } from '../ChipGroup/ChipGroup';
+import { SelectableRow } from '../SelectableRow/SelectableRow';
+import { showToast } from '../ToastHost/showToast';
+import {
+  filterMovedItems,
+  type MoveTarget,
+  selectMoveTargets,
+} from './moveTargets';
+
+const SCOPE_OPTIONS: Option<MoveScope>[] = [
+  { value: 'day', label: 'Just today' },
+  { value: 'permanent', label: 'From now on' },
+];
+
+const areTargetsEqual = createArrayEquality<MoveTarget>(shallowEqual);
+
+interface MoveSheetProps {
+  dayItems: DayItem[];
+  /** Without it, the caregiver chooses the scope. */
+  fixedScope?: MoveScope;
+  /** The date of `dayItems`, when it is not today. */
+  futureDate?: string;
+  /** Adds a button that closes the sheet without a move. */
+  dismissLabel?: string;
+  /** Shown above the people. */
+  children?: ReactNode;
+  /** Receives the ids of the people whose lists changed. The parent decides whether to close the sheet. */
+  onMove(consumerIds: string[]): void;
+  onClose(): void;
+}
+
+function describeReassignment(dayItems: DayItem[]): string {
+  return [
+    'Moves from now on, with times and alerts.',
+    dayItems.some(({ completion }) => completion) &&
+      'What is already done today starts tomorrow.',
+    dayItems.some(({ item }) => item.choosable) &&
+      'A choice shows under Choose until picked.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export function MoveSheet({
+  dayItems,
+  fixedScope,
+  futureDate,
+  dismissLabel,
+  children,
+  onMove,
+  onClose,
+}: MoveSheetProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const [chosenScope, setChosenScope] = useState<MoveScope>('day');
+  const [targetId, setTargetId] = useState<string | null>(null);
+  const scope = fixedScope ?? chosenScope;
+  const request = { dayItems, scope, futureDate };
+  const targets = useAppSelector(
+    state => selectMoveTargets(state, request),
+    areTargetsEqual,
+  );
+  const target = targets.find(
+    ({ consumer, isDisabled }) => consumer.id === targetId && !isDisabled,
+  )?.consumer;
+
+  function moveItems({ id, display_name }: Consumer): void {
+    const movedItems = filterMovedItems(request, id);
+    const undoMove = dispatch(
+      scope === 'day'
+        ? moveOccurrences(
+            movedItems.map(({ occurrence }) => occurrence),
+            id,
+          )
+        : reassignItems(
+            movedItems.map(({ item }) => item),
+            id,
+          ),
+    );
+    const dayLabel = futureDate ? 'for that day' : 'for today';
+    showToast(
+      `${formatItemSummary(movedItems)} moved to ${display_name} ${scope === 'day' ? dayLabel : 'from now on'}`,
+      { label: 'Undo', onPress: () => dispatch(undoMove) },
+    );
+    setTargetId(null);
+    onMove([id, ...movedItems.map(({ occurrence }) => occurrence.consumer_id)]);
+  }
+
+  return (
+    <BottomSheet
+      title={`Move ${formatItemSummary(dayItems)} to…`}
+      onClose={onClose}
+      footer={
+        <>
+          {!fixedScope && (
+            <ChipGroup
+              label="How long"
+              options={SCOPE_OPTIONS}
+              value={scope}
+              onChange={setChosenScope}
+            />
+          )}
+          <ButtonRow>
+            {dismissLabel && (
+              <Button
+                variant="outline"
+                label={dismissLabel}
+                onPress={onClose}
+              />
+            )}
+            <Button
+              icon={ArrowRightLeft}
+              label={
+                target ? `Move to ${target.display_name}` : 'Choose a person'
+              }
+              disabled={!target}
+              onPress={target && (() => moveItems(target))}
+            />
+          </ButtonRow>
+        </>
+      }
+    >
+      {children}
+      {scope === 'permanent' && (
+        <AppText variant="caption" color="mutedText">
+          {describeReassignment(dayItems)}
+        </AppText>
+      )}
+      {targets.map(({ consumer, description, isDisabled }) => (
+        <SelectableRow
+          key={consumer.id}
+          role="radio"
+          leading={<Avatar name={consumer.display_name} />}
+          title={consumer.display_name}
+          description={description}
+          disabled={isDisabled}
+          isSelected={consumer.id === target?.id}
+          onPress={() => setTargetId(consumer.id)}
+        />
+      ))}
+    </BottomSheet>
+  );
+}

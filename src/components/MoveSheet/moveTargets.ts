@@ -1,0 +1,137 @@
+import { MAX_ITEMS_PER_LIST } from '../../constants/limits';
+import { formatCount } from '../../domain/formatting';
+import type { Consumer } from '../../domain/types';
+import {
+  selectAbsenceDates,
+  selectUnfinishedItems,
+} from '../../redux/selectors/assignments';
+import { type DayItem, selectToday } from '../../redux/selectors/day';
+import { selectOwnItems } from '../../redux/selectors/listItems';
+import { selectConsumerRows } from '../../redux/selectors/rows';
+import { selectTeamConsumers } from '../../redux/selectors/session';
+import type { RootState } from '../../redux/store';
+import type { MoveScope } from '../../redux/thunks/moves';
+
+export interface MoveRequest {
+  dayItems: DayItem[];
+  scope: MoveScope;
+  /** The date of the items, when it is not today. */
+  futureDate?: string;
+}
+
+export interface MoveTarget {
+  consumer: Consumer;
+  unfinishedCount: number;
+  familiarCount: number;
+  isAbsent: boolean;
+  isDisabled: boolean;
+  description: string;
+}
+
+/** Omits the items that the move would leave where they are. */
+export function filterMovedItems(
+  { dayItems, scope }: MoveRequest,
+  targetId: string,
+): DayItem[] {
+  return dayItems.filter(
+    ({ item, occurrence }) =>
+      occurrence.consumer_id !== targetId ||
+      (scope === 'permanent' && item.consumer_id !== targetId),
+  );
+}
+
+function describeLoad(
+  unfinishedCount: number,
+  futureDate: string | undefined,
+): string {
+  if (futureDate) {
+    return unfinishedCount === 0
+      ? 'Nothing that day'
+      : `${formatCount(unfinishedCount, 'item')} that day`;
+  }
+  return unfinishedCount === 0
+    ? 'Nothing left'
+    : `${unfinishedCount} left today`;
+}
+
+/** Counts the items whose task the person has completed within the days that the local copy keeps. */
+function countFamiliarItems(
+  state: RootState,
+  consumerId: string,
+  dayItems: DayItem[],
+): number {
+  const completedTaskIds = new Set(
+    selectConsumerRows(state, 'completions', consumerId).map(
+      row => row.task_id,
+    ),
+  );
+  return dayItems.filter(({ task }) => completedTaskIds.has(task.id)).length;
+}
+
+function describeExperience(familiarCount: number, itemCount: number): string {
+  if (familiarCount < itemCount) {
+    return `has done ${familiarCount} of them`;
+  }
+  return `has done ${['it', 'both'][itemCount - 1] ?? 'all'} before`;
+}
+
+function buildMoveTarget(
+  state: RootState,
+  request: MoveRequest,
+  consumer: Consumer,
+): MoveTarget {
+  const { dayItems, scope, futureDate } = request;
+  const date = futureDate ?? selectToday(state, consumer);
+  const unfinishedCount = selectUnfinishedItems(state, consumer, date).length;
+  const isAbsent = selectAbsenceDates(state, consumer).includes(date);
+  const familiarCount = countFamiliarItems(state, consumer.id, dayItems);
+  const target = { consumer, unfinishedCount, familiarCount, isAbsent };
+  const addedCount = dayItems.filter(
+    ({ item }) => item.consumer_id !== consumer.id,
+  ).length;
+
+  if (
+    scope === 'permanent' &&
+    selectOwnItems(state, consumer.id).length + addedCount > MAX_ITEMS_PER_LIST
+  ) {
+    return {
+      ...target,
+      isDisabled: true,
+      description: `No room: a list can have up to ${MAX_ITEMS_PER_LIST} items`,
+    };
+  }
+  if (isAbsent) {
+    return scope === 'day'
+      ? { ...target, isDisabled: true, description: 'Day off' }
+      : {
+          ...target,
+          isDisabled: false,
+          description: 'Day off · starts tomorrow',
+        };
+  }
+  const details = [
+    describeLoad(unfinishedCount, futureDate),
+    familiarCount > 0 && describeExperience(familiarCount, dayItems.length),
+  ];
+  return {
+    ...target,
+    isDisabled: false,
+    description: details.filter(Boolean).join(' · '),
+  };
+}
+
+/** Returns the people who could receive the items, by ascending load. Absent people are last. */
+export function selectMoveTargets(
+  state: RootState,
+  request: MoveRequest,
+): MoveTarget[] {
+  return selectTeamConsumers(state)
+    .filter(consumer => filterMovedItems(request, consumer.id).length > 0)
+    .map(consumer => buildMoveTarget(state, request, consumer))
+    .sort(
+      (first, second) =>
+        Number(first.isAbsent) - Number(second.isAbsent) ||
+        first.unfinishedCount - second.unfinishedCount ||
+        second.familiarCount - first.familiarCount,
+    );
+}

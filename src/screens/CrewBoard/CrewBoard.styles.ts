@@ -1,0 +1,36 @@
+import { SPACING } from '../../constants/tokens';
+import { createStylesHook } from '../../hooks/createStylesHook';
+
+export const useStyles = createStylesHook(({ colors }) => ({
+  listHeader: { gap: SPACING.gap },
+  pills: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+  },
+  card: { gap: SPACING.small, paddingVertical: 10 },
+  cardHeader: { minHeight: 48, justifyContent: 'center', gap: SPACING.small },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  texts: { flex: 1 },
+  items: {
+    gap: 6,
+    paddingTop: SPACING.tiny,
+    borderTopWidth: 1,
+    borderTopColor: colors.outline,
+  },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  selectionBar: {
+    gap: 0,
+    paddingTop: 0,
+    paddingHorizontal: SPACING.gap,
+    paddingBottom: SPACING.gap,
+    marginBottom: SPACING.small,
+    boxShadow: `0 0 20px ${colors.strongShadow}`,
+  },
+}));

@@ -1,0 +1,102 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText/AppText';
+import { Avatar } from '../../components/Avatar/Avatar';
+import { DeviceProblemPill } from '../../components/DeviceProblemPill/DeviceProblemPill';
+import { Icon } from '../../components/Icon/Icon';
+import { Pill } from '../../components/Pill/Pill';
+import { ProgressRing } from '../../components/ProgressRing/ProgressRing';
+import { formatCount, formatItemSummary } from '../../domain/formatting';
+import type { Consumer } from '../../domain/types';
+import { useAppSelector } from '../../redux/hooks';
+import { selectIsAbsentToday } from '../../redux/selectors/assignments';
+import type { DayItem } from '../../redux/selectors/day';
+import { selectDeliveryStatus } from '../../redux/selectors/devices';
+import { selectDeviceProblems } from './boardSelectors';
+import { useStyles } from './CrewBoard.styles';
+
+interface PersonSummaryProps {
+  consumer: Consumer;
+  dayItems: DayItem[];
+  isExpanded: boolean;
+}
+
+function describeDay(dayItems: DayItem[], isAbsent: boolean): string {
+  const unfinishedItems = dayItems.filter(({ completion }) => !completion);
+  const unfinishedCount = unfinishedItems.length;
+  if (isAbsent) {
+    return unfinishedCount === 0
+      ? 'Day off'
+      : `Day off · ${formatCount(unfinishedCount, 'item')} not covered`;
+  }
+  if (dayItems.length === 0) {
+    return 'Nothing on the list today';
+  }
+  const titles = unfinishedItems.map(({ task }) => task.title).join(', ');
+  return unfinishedCount === 0
+    ? 'All done'
+    : `${unfinishedCount} left: ${titles}`;
+}
+
+export function PersonSummary({
+  consumer,
+  dayItems,
+  isExpanded,
+}: PersonSummaryProps): ReactNode {
+  const styles = useStyles();
+  const isAbsent = useAppSelector(state =>
+    selectIsAbsentToday(state, consumer),
+  );
+  const isDeliveryPending = useAppSelector(
+    state => selectDeliveryStatus(state, consumer) === 'pending',
+  );
+  const problems = useAppSelector(state =>
+    selectDeviceProblems(state, consumer),
+  );
+  const overdueItems = dayItems.filter(dayItem => dayItem.isOverdue);
+  const hasPills =
+    overdueItems.length > 0 || problems.length > 0 || isDeliveryPending;
+
+  return (
+    <>
+      <View style={styles.row}>
+        <Avatar name={consumer.display_name} size={44} />
+        <View style={styles.texts}>
+          <AppText variant="largeLabel">{consumer.display_name}</AppText>
+          <AppText variant="caption" color="mutedText" numberOfLines={2}>
+            {describeDay(dayItems, isAbsent)}
+          </AppText>
+        </View>
+        {!isAbsent && dayItems.length > 0 && (
+          <ProgressRing
+            doneCount={dayItems.filter(({ completion }) => completion).length}
+            totalCount={dayItems.length}
+            size={56}
+          />
+        )}
+        <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="mutedText" />
+      </View>
+      {hasPills && (
+        <View style={styles.pills}>
+          {overdueItems.length > 0 && (
+            <Pill
+              tone="danger"
+              icon={BellRing}
+              label={`Overdue: ${formatItemSummary(overdueItems)}`}
+            />
+          )}
+          {problems.map(problem => (
+            <DeviceProblemPill key={problem.kind} problem={problem} />
+          ))}
+          {isDeliveryPending && (
+            <Pill icon={Clock} label="Change not on the phone yet" />
+          )}
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import { createSelector } from '@reduxjs/toolkit';
+import {
+  type DeviceProblem,
+  listDeviceProblems,
+} from '../../domain/deviceHealth';
+import type { Occurrence } from '../../domain/ids';
+import type { Consumer } from '../../domain/types';
+import { createArrayEquality } from '../../redux/equality';
+import {
+  selectIsAbsentToday,
+  selectUnfinishedItems,
+} from '../../redux/selectors/assignments';
+import {
+  areDayItemsEqual,
+  type DayItem,
+  selectDayItems,
+  selectToday,
+} from '../../redux/selectors/day';
+import { selectConsumerRows } from '../../redux/selectors/rows';
+import { selectTeamConsumers } from '../../redux/selectors/session';
+import type { RootState } from '../../redux/store';
+
+const ORDERED_STATUSES = [
+  'overdue',
+  'alert_problem',
+  'not_synced',
+  'no_device',
+  'absent',
+  'normal',
+] as const;
+
+type BoardStatus = (typeof ORDERED_STATUSES)[number];
+
+export const areDayItemListsEqual = createArrayEquality(areDayItemsEqual);
+
+export function getSelectionKey({
+  consumer_id,
+  list_item_id,
+  local_date,
+}: Occurrence): string {
+  return `${consumer_id}:${list_item_id}:${local_date}`;
+}
+
+export const selectDeviceProblems = createSelector(
+  [
+    (_state: RootState, consumer: Consumer) => consumer,
+    (state: RootState, { id }: Consumer) =>
+      selectConsumerRows(state, 'devices', id),
+    (state: RootState) => state.runtime,
+  ],
+  (consumer, devices, { minute }): DeviceProblem[] =>
+    listDeviceProblems(consumer, devices, minute),
+);
+
+/** Returns today's list. For an absent person it returns the items that nobody has taken. */
+export function selectBoardItems(
+  state: RootState,
+  consumer: Consumer,
+): DayItem[] {
+  return selectIsAbsentToday(state, consumer)
+    ? selectUnfinishedItems(state, consumer, selectToday(state, consumer))
+    : selectDayItems(state, consumer);
+}
+
+function selectBoardStatus(state: RootState, consumer: Consumer): BoardStatus {
+  if (selectIsAbsentToday(state, consumer)) {
+    return 'absent';
+  }
+  if (selectDayItems(state, consumer).some(dayItem => dayItem.isOverdue)) {
+    return 'overdue';
+  }
+  const [problem] = selectDeviceProblems(state, consumer);
+  if (!problem) {
+    return 'normal';
+  }
+  return problem.kind === 'not_synced' || problem.kind === 'no_device'
+    ? problem.kind
+    : 'alert_problem';
+}
+
+/** Returns the team's people, those who need attention first, then by name. */
+export function selectBoardConsumers(state: RootState): Consumer[] {
+  return selectTeamConsumers(state)
+    .map(consumer => ({
+      consumer,
+      rank: ORDERED_STATUSES.indexOf(selectBoardStatus(state, consumer)),
+    }))
+    .sort((first, second) => first.rank - second.rank)
+    .map(({ consumer }) => consumer);
+}
+
+export function selectBoardCounts(state: RootState): {
+  attentionCount: number;
+  absentCount: number;
+  doneCount: number;
+  totalCount: number;
+} {
+  const consumers = selectTeamConsumers(state);
+  const statuses = consumers.map(consumer =>
+    selectBoardStatus(state, consumer),
+  );
+  const dayItems = consumers.flatMap(consumer =>
+    selectDayItems(state, consumer),
+  );
+  return {
+    attentionCount: statuses.filter(
+      status => status !== 'absent' && status !== 'normal',
+    ).length,
+    absentCount: statuses.filter(status => status === 'absent').length,
+    doneCount: dayItems.filter(dayItem => dayItem.completion).length,
+    totalCount: dayItems.length,
+  };
+}
