@@ -6,6 +6,7 @@ import {
   buildDayMove,
   buildDelete,
   buildExceptionEntry,
+  buildUpdate,
 } from '../support/entries.js';
 import { clock } from '../support/testServer.js';
 import { createCrew, fillList, listExceptions } from './crew.js';
@@ -184,4 +185,27 @@ test("deleting the owner's exclusion of a moved item is stale", async () => {
   expect(
     await coach.sendEntry(buildDelete('schedule_exceptions', row_id)),
   ).toMatchObject({ status: 'stale' });
+});
+
+test('a moved item returns to its owner when the target is removed', async () => {
+  const { coach, rosa, item } = await createCrew();
+  await coach.applyEntry(buildDayMove(item, rosa));
+
+  await coach.applyEntry(buildDelete('consumers', rosa.id));
+
+  expect(await listExceptions(item)).toEqual([]);
+});
+
+test("an edit of a moved item changes the target's list_version", async () => {
+  const { coach, rosa, item } = await createCrew();
+  await coach.applyEntry(buildDayMove(item, rosa));
+
+  await coach.applyEntry(
+    buildUpdate('list_items', item.id, { daily_time: '11:00' }),
+  );
+
+  const { rows, team_versions } = await coach.readPage();
+  expect(rows.consumers.find(row => row.id === rosa.id).list_version).toBe(
+    team_versions[coach.teamId],
+  );
 });

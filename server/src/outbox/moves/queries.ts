@@ -108,3 +108,28 @@ export async function replaceExceptions(
     ],
   );
 }
+
+/** Ends the exclusions of the unfinished items that were moved to `consumer` for today or later. Returns their owners' ids. */
+export async function returnIncludedItems(
+  write: TeamWrite,
+  consumer: Row<'consumers'>,
+): Promise<string[]> {
+  const { rows } = await write.database.query<{ consumer_id: string }>(
+    `UPDATE schedule_exceptions SET deleted_at = $3, sync_version = $4
+     WHERE kind = 'exclude' AND deleted_at IS NULL AND (list_item_id, local_date) IN (
+       SELECT list_item_id, local_date FROM schedule_exceptions
+       WHERE consumer_id = $1 AND local_date >= $2 AND kind = 'include' AND deleted_at IS NULL
+       EXCEPT
+       SELECT list_item_id, local_date FROM completions
+       WHERE consumer_id = $1 AND local_date >= $2 AND deleted_at IS NULL
+     )
+     RETURNING consumer_id`,
+    [
+      consumer.id,
+      getLocalDate(write.now, consumer.timezone),
+      write.now,
+      write.syncVersion,
+    ],
+  );
+  return rows.map(row => row.consumer_id);
+}

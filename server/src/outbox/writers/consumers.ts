@@ -1,4 +1,5 @@
 import { ApiError } from '../../http/errors.js';
+import { returnIncludedItems } from '../moves/queries.js';
 import {
   assertAccountCaller,
   assertConsumerAccess,
@@ -54,7 +55,9 @@ export async function writeConsumer(
   }
 
   const status = await saveRow(write, entry, existingRow);
-  if (status === 'applied' && entry.operation === 'delete') {
+  if (status === 'applied' && entry.operation === 'delete' && existingRow) {
+    const ownerIds = await returnIncludedItems(write, existingRow);
+    ownerIds.forEach(ownerId => write.changedConsumerIds.add(ownerId));
     await eraseConsumerData(write, entry.row_id);
   } else if (status === 'applied') {
     write.changedConsumerIds.add(entry.row_id);

@@ -2,6 +2,7 @@ import { getSingleRow } from '../../database/results.js';
 import { ApiError } from '../../http/errors.js';
 import { MAX_ITEMS_PER_LIST } from '../../limits.js';
 import type { Row } from '../../sync/rows.js';
+import { selectZonedRows } from '../moves/queries.js';
 import { assertConsumerAccess, type OutboxWrite } from '../outboxWrite.js';
 import type { EntryOf, EntryStatus } from '../schemas.js';
 import { closeRevision, getEffectiveDate, openRevision } from './revisions.js';
@@ -86,6 +87,14 @@ export async function endAssignment(
     await getEffectiveDate(write, consumer, updatedAt),
   );
   write.changedConsumerIds.add(consumer.id);
+  const exceptions = await selectZonedRows(
+    write,
+    'schedule_exceptions',
+    item.id,
+  );
+  exceptions
+    .filter(row => row.kind === 'include')
+    .forEach(row => write.changedConsumerIds.add(row.consumer_id));
 }
 
 export async function writeListItem(
