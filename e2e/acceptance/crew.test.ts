@@ -34,7 +34,7 @@ test("acceptance check 9: a reassigned item joins the other person's list and it
 
   await openTab(coachPhone, /Team|Crew/);
   await coachPhone.getByRole('checkbox', { name: 'Sweep the floor' }).click();
-  await pressButton(coachPhone, 'Move to…');
+  await pressButton(coachPhone, 'Move 1');
   await coachPhone.getByRole('radio', { name: /^Rosa/ }).click();
   await coachPhone.getByRole('radio', { name: 'From now on' }).click();
   await pressButton(coachPhone, 'Move to Rosa');

@@ -32,7 +32,7 @@ async function openMoveSheet(rows) {
   await pressControl('tab', /Team/);
   await pressButton(/Maya/);
   await pressButton('Select all left');
-  await pressButton('Move to…');
+  await pressButton(/^Move \d+$/);
   return app;
 }
 
@@ -53,7 +53,7 @@ test('6 taps from Caregiver home move everything that a worker has left today', 
     ['tab', /Team/],
     ['button', /Maya/],
     ['button', 'Select all left'],
-    ['button', 'Move to…'],
+    ['button', 'Move 2'],
     ['radio', /Rosa/],
     ['button', 'Move to Rosa'],
   ];
@@ -131,7 +131,7 @@ test('a person who has an item for today can receive it from now on', async () =
   await pressControl('tab', /Team/);
   await pressButton(/Rosa/);
   await pressControl('checkbox', /From Maya's list/);
-  await pressButton('Move to…');
+  await pressButton(/^Move \d+$/);
   await pressControl('radio', 'From now on');
 
   await moveToRosa();

@@ -128,9 +128,7 @@ export function MoveSheet({
             )}
             <Button
               icon={ArrowRightLeft}
-              label={
-                target ? `Move to ${target.display_name}` : 'Choose a person'
-              }
+              label={target ? `Move to ${target.display_name}` : 'Move'}
               disabled={!target}
               onPress={target && (() => moveItems(target))}
             />

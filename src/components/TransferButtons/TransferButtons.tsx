@@ -2,7 +2,7 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Copy from 'lucide-react-native/icons/copy';
 import { type ReactNode, useState } from 'react';
 import type { DayItem } from '../../redux/selectors/day';
-import { Button, type ButtonProps } from '../Button/Button';
+import { Button } from '../Button/Button';
 import { ButtonRow } from '../ButtonRow/ButtonRow';
 import { CopySheet } from '../CopySheet/CopySheet';
 import { MoveSheet } from '../MoveSheet/MoveSheet';
@@ -11,7 +11,8 @@ interface TransferButtonsProps {
   dayItems: DayItem[];
   /** False when an item is finished or not on today's list. */
   allowsDayMove: boolean;
-  moveVariant?: ButtonProps['variant'];
+  /** Fits one narrow row: no icons, and Move is the primary button with the item count. */
+  isCompact?: boolean;
   /** Receives the ids of the people whose lists changed. */
   onTransfer(consumerIds: string[]): void;
 }
@@ -20,7 +21,7 @@ interface TransferButtonsProps {
 export function TransferButtons({
   dayItems,
   allowsDayMove,
-  moveVariant,
+  isCompact,
   onTransfer,
 }: TransferButtonsProps): ReactNode {
   // The kind of move sheet is fixed when it opens: a later completion must not make a day move permanent.
@@ -39,14 +40,14 @@ export function TransferButtons({
       <ButtonRow>
         <Button
           variant="secondary"
-          icon={Copy}
-          label="Copy to…"
+          icon={isCompact ? undefined : Copy}
+          label={isCompact ? 'Copy' : 'Copy to…'}
           onPress={() => setOpenSheet('copy')}
         />
         <Button
-          variant={moveVariant}
-          icon={ArrowRightLeft}
-          label="Move to…"
+          variant={isCompact ? 'primary' : 'secondary'}
+          icon={isCompact ? undefined : ArrowRightLeft}
+          label={isCompact ? `Move ${dayItems.length}` : 'Move to…'}
           onPress={() => setOpenSheet(allowsDayMove ? 'move' : 'permanentMove')}
         />
       </ButtonRow>

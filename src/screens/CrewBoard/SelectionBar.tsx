@@ -1,8 +1,8 @@
+import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText/AppText';
-import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
+import { IconButton } from '../../components/IconButton/IconButton';
 import { hideToast } from '../../components/ToastHost/showToast';
 import { TransferButtons } from '../../components/TransferButtons/TransferButtons';
 import type { DayItem } from '../../redux/selectors/day';
@@ -24,17 +24,20 @@ export function SelectionBar({
   useEffect(hideToast, []);
   return (
     <Card style={styles.selectionBar}>
-      <View style={styles.actions}>
-        <AppText variant="label" aria-live="polite">
-          {dayItems.length} selected
-        </AppText>
-        <Button variant="text" label="Clear" onPress={onClear} />
-      </View>
-      <TransferButtons
-        dayItems={dayItems}
-        allowsDayMove={dayItems.every(({ completion }) => !completion)}
-        onTransfer={onTransfer}
+      <IconButton
+        variant="plain"
+        icon={X}
+        label="Clear selection"
+        onPress={onClear}
       />
+      <View style={styles.selectionButtons}>
+        <TransferButtons
+          isCompact
+          dayItems={dayItems}
+          allowsDayMove={dayItems.every(({ completion }) => !completion)}
+          onTransfer={onTransfer}
+        />
+      </View>
     </Card>
   );
 }

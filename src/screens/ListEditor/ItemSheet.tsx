@@ -169,7 +169,7 @@ export function ItemSheet({
         <TransferButtons
           dayItems={[{ ...editorItem, item: { ...item, ...changedFields } }]}
           allowsDayMove={isOnToday && !completion}
-          moveVariant="secondary"
+
           onTransfer={handleTransfer}
         />
       )}
