@@ -1,6 +1,36 @@
 export const DEMO_PIN = '1234';
 
+export interface DemoLogin {
+  email: string;
+  /** Made up. */
+  displayName: string;
+  label: string;
+}
+
 export const DEMO_LOGINS = {
-  familyOwner: { email: 'family@example.com', label: 'Family: owner' },
-  crewOwner: { email: 'crew@example.com', label: 'Crew: owner' },
-};
+  familyOwner: {
+    email: 'family@example.com',
+    displayName: 'Elena Brooks',
+    label: 'Family: owner',
+  },
+  familyCaregiver: {
+    email: 'caregiver@example.com',
+    displayName: 'Marcus Hale',
+    label: 'Family: caregiver',
+  },
+  crewOwner: {
+    email: 'crew@example.com',
+    displayName: 'Dana Okafor',
+    label: 'Crew: owner',
+  },
+  crewCoach: {
+    email: 'coach@example.com',
+    displayName: 'Priya Raman',
+    label: 'Crew: coach',
+  },
+  viewer: {
+    email: 'viewer@example.com',
+    displayName: 'Owen Lindqvist',
+    label: 'Both teams: viewer',
+  },
+} satisfies Record<string, DemoLogin>;

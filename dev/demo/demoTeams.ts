@@ -1,5 +1,5 @@
-import type { Fields, Team } from '../../src/domain/types';
-import { DEMO_LOGINS } from './demoLogins';
+import type { AssignableRole, Fields, Team } from '../../src/domain/types';
+import { DEMO_LOGINS, type DemoLogin } from './demoLogins';
 import type { ItemPlan } from './rows';
 
 // Demo data. Every name in this file is made up.
@@ -11,7 +11,8 @@ export interface DemoPerson extends Partial<Fields<'consumers'>> {
 }
 
 export interface DemoTeam extends Pick<Team, 'name' | 'kind'> {
-  ownerEmail: string;
+  owner: DemoLogin;
+  members: { login: DemoLogin; role: AssignableRole }[];
   people: DemoPerson[];
 }
 
@@ -36,7 +37,11 @@ const STOCKROOM_SHIFT: ItemPlan[] = [
 export const DEMO_FAMILY: DemoTeam = {
   name: 'Demo family',
   kind: 'family',
-  ownerEmail: DEMO_LOGINS.familyOwner.email,
+  owner: DEMO_LOGINS.familyOwner,
+  members: [
+    { login: DEMO_LOGINS.familyCaregiver, role: 'caregiver' },
+    { login: DEMO_LOGINS.viewer, role: 'viewer' },
+  ],
   people: [
     {
       display_name: 'Maya',
@@ -79,7 +84,11 @@ export const DEMO_FAMILY: DemoTeam = {
 export const DEMO_CREW: DemoTeam = {
   name: 'Demo café',
   kind: 'work',
-  ownerEmail: DEMO_LOGINS.crewOwner.email,
+  owner: DEMO_LOGINS.crewOwner,
+  members: [
+    { login: DEMO_LOGINS.crewCoach, role: 'coach' },
+    { login: DEMO_LOGINS.viewer, role: 'viewer' },
+  ],
   people: [
     { display_name: 'Daniel', items: STOCKROOM_SHIFT, hasAlertsOff: true },
     ...['Amir', 'Chloé', 'Hana', 'Luis', 'Rosa', 'Tom'].map(display_name => ({

@@ -8,7 +8,9 @@ import {
   signInCaller,
 } from './apiCaller';
 import { buildDemoHistory, HISTORY_DAY_COUNT } from './demoHistory';
+import type { DemoLogin } from './demoLogins';
 import { DEMO_CREW, DEMO_FAMILY, type DemoPerson } from './demoTeams';
+import { addMember } from './members';
 import { createConsumer, createItems, createTeam } from './rows';
 
 async function seedPerson(
@@ -31,16 +33,33 @@ async function seedPerson(
   await reportDeviceStatus(device, { notifications_enabled: !hasAlertsOff });
 }
 
+async function setDisplayName(
+  account: ApiCaller,
+  login: DemoLogin,
+): Promise<void> {
+  await account.sendRequest('patch', '/account', {
+    body: { display_name: login.displayName },
+  });
+}
+
 /** Creates the demo teams through the public API, unless they exist. */
 export async function seedDemoData(
   urls: BackendUrls,
   timezone: string,
 ): Promise<void> {
   for (const team of [DEMO_FAMILY, DEMO_CREW]) {
-    const owner = await signInCaller(urls, team.ownerEmail);
+    const owner = await signInCaller(urls, team.owner.email);
     const { rows } = await owner.sendRequest('get', '/sync', {});
     if (!rows.teams) {
       const teamId = await createTeam(owner, team);
+      await setDisplayName(owner, team.owner);
+      for (const { login, role } of team.members) {
+        const member = await addMember(urls, owner, teamId, {
+          email: login.email,
+          role,
+        });
+        await setDisplayName(member, login);
+      }
       for (const person of team.people) {
         await seedPerson(urls, owner, teamId, { ...person, timezone });
       }

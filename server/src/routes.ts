@@ -1,8 +1,10 @@
+import { accountRoutes } from './account/routes.js';
 import { authRoutes } from './auth/routes.js';
 import { deviceRoutes } from './devices/routes.js';
 import { healthRoutes } from './health/routes.js';
 import { historyRoutes } from './history/routes.js';
 import type { Route } from './http/route.js';
+import { invitationRoutes } from './invitations/routes.js';
 import { missedItemRoutes } from './missedItems/routes.js';
 import { outboxRoutes } from './outbox/routes.js';
 import { pairingRoutes } from './pairing/routes.js';
@@ -10,10 +12,12 @@ import { syncRoutes } from './sync/routes.js';
 import { teamRoutes } from './teams/routes.js';
 
 export const ROUTES: Route[] = [
+  ...accountRoutes,
   ...authRoutes,
   ...deviceRoutes,
   ...healthRoutes,
   ...historyRoutes,
+  ...invitationRoutes,
   ...missedItemRoutes,
   ...outboxRoutes,
   ...pairingRoutes,

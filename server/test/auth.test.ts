@@ -135,7 +135,10 @@ describe('session', () => {
   test('ends on sign-out', async () => {
     const client = createApiClient((await signInUser()).token);
 
-    await client.delete('/auth/session').expect(204);
+    await client
+      .delete('/auth/session')
+      .query({ installation_id: crypto.randomUUID() })
+      .expect(204);
 
     expect((await client.get('/sync')).status).toBe(401);
   });

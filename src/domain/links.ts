@@ -1,10 +1,10 @@
 export interface AppLink {
-  kind: 'sign-in';
+  kind: 'sign-in' | 'invitation';
   token: string;
 }
 
 // React Native's URL class parses the path of HTTP(S) URLs only.
-const LINK_PATTERN = /\/(sign-in)\/?\?(?:.*&)?token=([\w-]+)/;
+const LINK_PATTERN = /\/(sign-in|invitation)\/?\?(?:.*&)?token=([\w-]+)/;
 
 /** Parses `steplark://<kind>?token=…` and its HTTPS form. */
 export function parseAppLink(url: string): AppLink | null {

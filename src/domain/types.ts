@@ -3,9 +3,11 @@ import type { components } from '../services/api/schema.generated';
 export type ApiSchemas = components['schemas'];
 
 export type Absence = ApiSchemas['Absence'];
+export type AssignableRole = ApiSchemas['AssignableRole'];
 export type Completion = ApiSchemas['Completion'];
 export type Consumer = ApiSchemas['Consumer'];
 export type Device = ApiSchemas['Device'];
+export type Invitation = ApiSchemas['Invitation'];
 export type ListItem = ApiSchemas['ListItem'];
 export type Membership = ApiSchemas['Membership'];
 export type Profile = ApiSchemas['Profile'];

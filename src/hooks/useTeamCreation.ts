@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { generateId } from '../domain/ids';
 import type { Team } from '../domain/types';
-import { setActiveTeam } from '../redux/slices/sessionSlice';
+import { openTeam } from '../services/session/teamActions';
 
 interface TeamCreation extends Pick<Team, 'name' | 'kind'> {
   /** Runs also when the sync has delivered the team first and the screen has closed. */
@@ -16,14 +16,15 @@ export function useTeamCreation(): UseMutationResult<
   Error,
   TeamCreation
 > {
-  const { api, store, sync } = useServices();
+  const services = useServices();
   const [id] = useState(generateId);
   return useMutation({
     async mutationFn({ name, kind, onCreated }) {
-      await api.sendRequest('post', '/teams', { body: { id, name, kind } });
-      store.dispatch(setActiveTeam(id));
+      await services.api.sendRequest('post', '/teams', {
+        body: { id, name, kind },
+      });
       onCreated?.(id);
-      sync.restart();
+      await openTeam(services, id);
     },
   });
 }

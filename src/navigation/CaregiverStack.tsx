@@ -6,9 +6,12 @@ import { AddPersonScreen } from '../screens/AddPerson/AddPersonScreen';
 import { EditPersonScreen } from '../screens/EditPerson/EditPersonScreen';
 import { FailedChangesScreen } from '../screens/FailedChanges/FailedChangesScreen';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
+import { InviteScreen } from '../screens/Invite/InviteScreen';
 import { AddTasksScreen } from '../screens/Library/AddTasksScreen';
 import { ListEditorScreen } from '../screens/ListEditor/ListEditorScreen';
+import { NewTeamScreen } from '../screens/NewTeam/NewTeamScreen';
 import { PairingCodeScreen } from '../screens/PairingCode/PairingCodeScreen';
+import { PersonScreen } from '../screens/Person/PersonScreen';
 import { CaregiverTabs } from './CaregiverTabs';
 import { ConsumerBoundary } from './ConsumerBoundary';
 import { PreviewStack } from './PreviewStack';
@@ -51,14 +54,21 @@ export function CaregiverStack(): ReactNode {
         />
         <Stack.Screen name="FailedChanges" component={FailedChangesScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="Invite" component={InviteScreen} />
         <Stack.Screen
           name="ListEditor"
           component={ListEditorScreen}
           layout={renderConsumerLayout}
         />
+        <Stack.Screen name="NewTeam" component={NewTeamScreen} />
         <Stack.Screen
           name="PairingCode"
           component={PairingCodeScreen}
+          layout={renderConsumerLayout}
+        />
+        <Stack.Screen
+          name="Person"
+          component={PersonScreen}
           layout={renderConsumerLayout}
         />
         <Stack.Screen

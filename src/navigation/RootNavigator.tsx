@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
 import { useTheme } from '../context/ThemeContext';
+import { useRemovedTeamNotice } from '../hooks/useRemovedTeamNotice';
 import { useAppSelector } from '../redux/hooks';
 import {
   selectActiveTeam,
@@ -12,10 +13,12 @@ import { AlertSetupScreen } from '../screens/AlertSetup/AlertSetupScreen';
 import { FirstSyncScreen } from '../screens/FirstSync/FirstSyncScreen';
 import { CaregiverStack } from './CaregiverStack';
 import { ConsumerMode } from './ConsumerStack';
+import { InvitationStack } from './InvitationStack';
 import { SetupStack } from './SetupStack';
 import { SignInStack } from './SignInStack';
 
 const FLOWS = {
+  invitation: InvitationStack,
   signIn: SignInStack,
   firstSync: FirstSyncScreen,
   setup: SetupStack,
@@ -25,6 +28,13 @@ const FLOWS = {
 };
 
 function selectFlowName(state: RootState): keyof typeof FLOWS {
+  // In consumer mode a link waits until a caregiver passes the Mode gate.
+  if (
+    state.runtime.pendingLink?.kind === 'invitation' &&
+    !selectModeConsumer(state)
+  ) {
+    return 'invitation';
+  }
   if (!state.session.identity) {
     return 'signIn';
   }
@@ -47,6 +57,11 @@ function selectFlowName(state: RootState): keyof typeof FLOWS {
 export function RootNavigator(): ReactNode {
   const { colors, isDark } = useTheme();
   const flowName = useAppSelector(selectFlowName);
+  // Each team has its own history too, so that no screen keeps an id of the previous team.
+  const historyKey = useAppSelector(state =>
+    flowName === 'caregiver' ? selectActiveTeam(state)?.id : flowName,
+  );
+  useRemovedTeamNotice();
   const Flow = FLOWS[flowName];
   const theme = useMemo(
     () => ({
@@ -57,7 +72,7 @@ export function RootNavigator(): ReactNode {
     [colors, isDark],
   );
   return (
-    <NavigationContainer key={flowName} theme={theme}>
+    <NavigationContainer key={historyKey} theme={theme}>
       <Flow />
     </NavigationContainer>
   );

@@ -17,6 +17,7 @@ export type TabParams = {
 export type StackParams = {
   // Signing in and setting up
   CheckEmail: { email: string };
+  Invitation: undefined;
   NewTeam: undefined;
   Pairing: undefined;
   RoleChoice: undefined;
@@ -35,8 +36,10 @@ export type StackParams = {
   EditPerson: { consumerId: string };
   FailedChanges: undefined;
   History: { consumerId?: string } | undefined;
+  Invite: undefined;
   ListEditor: { consumerId: string };
   PairingCode: { consumerId: string };
+  Person: { consumerId: string };
   Preview: { consumerId: string };
   /**
    * Without `taskId` it creates a task, which is added to the list of `consumerId`. `itemId` is the

@@ -31,7 +31,7 @@ function redeemProof({ signInLinks }, proof) {
   return redeemSecret(link, proof.token ? 'link' : 'code').email;
 }
 
-function issueToken(server, caller) {
+export function issueToken(server, caller) {
   const token = generateId();
   server.callersByToken.set(token, caller);
   return token;

@@ -24,7 +24,7 @@ async function signInPhone(email: string): Promise<void> {
 }
 
 async function pairPhone(team: DemoTeam, person: DemoPerson): Promise<void> {
-  const owner = await signInCaller(BACKEND_URLS, team.ownerEmail);
+  const owner = await signInCaller(BACKEND_URLS, team.owner.email);
   const { rows } = await owner.sendRequest('get', '/sync', {});
   const consumer = rows.consumers?.find(
     ({ display_name }) => display_name === person.display_name,

@@ -69,6 +69,32 @@ export async function findOrCreateProfile(
   );
 }
 
+/** Returns undefined when the address already has a profile. */
+export async function insertProfile(
+  database: Database,
+  profile: Omit<Profile, 'id'>,
+  now: Date,
+): Promise<Profile | undefined> {
+  const { rows } = await database.query<Profile>(
+    `INSERT INTO profiles (email, display_name, created_at) VALUES ($1, $2, $3)
+     ON CONFLICT (email) DO NOTHING
+     RETURNING id, email, display_name`,
+    [profile.email, profile.display_name, now],
+  );
+  return rows[0];
+}
+
+export async function findProfileId(
+  database: Database,
+  email: string,
+): Promise<string | undefined> {
+  const { rows } = await database.query<{ id: string }>(
+    'SELECT id FROM profiles WHERE email = $1',
+    [email],
+  );
+  return rows[0]?.id;
+}
+
 export async function isCaregiverOfConsumer(
   database: Database,
   email: string,

@@ -2,23 +2,21 @@ import { ApiError } from '../http/errors.js';
 import { consumeRateLimit } from '../http/rateLimits.js';
 import { defineRoute } from '../http/route.js';
 import { renderHtml } from '../mail/template.js';
-import { authenticateAccount } from './callers.js';
+import { authenticateCaller } from './callers.js';
 import { buildSignInPage } from './content.js';
 import { parseEmail } from './email.js';
 import { redeemSignInProof, sendSignInLink } from './links.js';
-import {
-  deleteSession,
-  findOrCreateProfile,
-  isCaregiverOfConsumer,
-} from './queries.js';
+import { findOrCreateProfile, isCaregiverOfConsumer } from './queries.js';
 import {
   caregiverCheckSchema,
   linkRequestSchema,
   linkTokenSchema,
   sessionSchema,
   signInProofSchema,
+  signOutQuerySchema,
 } from './schemas.js';
 import { createSession } from './sessions.js';
+import { signOutCaller } from './signOut.js';
 
 export const authRoutes = [
   defineRoute({
@@ -90,10 +88,11 @@ export const authRoutes = [
   defineRoute({
     method: 'delete',
     path: '/auth/session',
-    summary: 'Sign out',
-    authenticate: authenticateAccount,
-    async handle({ caller }, { pool }) {
-      await deleteSession(pool, caller.tokenHash);
+    summary: 'Sign out, and remove the phone from the people who use it',
+    authenticate: authenticateCaller,
+    query: signOutQuerySchema,
+    handle({ caller, query }, services) {
+      return signOutCaller(services, caller, query.installation_id);
     },
   }),
 ];

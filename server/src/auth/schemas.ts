@@ -29,5 +29,8 @@ export const caregiverCheckSchema = z.object({
   proof: signInProofSchema,
 });
 
+export const signOutQuerySchema = z.object({ installation_id: idSchema });
+
+export type AccountSession = z.infer<typeof sessionSchema>;
 export type SignInProof = z.infer<typeof signInProofSchema>;
 export type Profile = z.infer<typeof profileSchema>;

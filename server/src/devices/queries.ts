@@ -93,3 +93,39 @@ export async function isInstallationUsedBy(
   );
   return rows.length > 0;
 }
+
+export async function findDeviceTeamId(
+  database: Database,
+  deviceId: string,
+): Promise<string | undefined> {
+  const { rows } = await database.query<{ team_id: string }>(
+    'SELECT team_id FROM devices WHERE id = $1',
+    [deviceId],
+  );
+  return rows[0]?.team_id;
+}
+
+/** The tombstone keeps token_hash, so that a paired phone is told `access_revoked`. */
+export async function deleteDevice(
+  write: TeamWrite,
+  deviceId: string,
+): Promise<void> {
+  await write.database.query(
+    'UPDATE devices SET deleted_at = $2, sync_version = $3 WHERE id = $1 AND deleted_at IS NULL',
+    [deviceId, write.now, write.syncVersion],
+  );
+}
+
+/** Without `installationId`, deletes the rows of every phone of the account. */
+export async function deleteAccountDevices(
+  write: TeamWrite,
+  profileId: string,
+  installationId?: string,
+): Promise<void> {
+  await write.database.query(
+    `UPDATE devices SET deleted_at = $4, sync_version = $5
+     WHERE team_id = $1 AND profile_id = $2 AND deleted_at IS NULL
+       AND ($3::uuid IS NULL OR installation_id = $3)`,
+    [write.teamId, profileId, installationId, write.now, write.syncVersion],
+  );
+}

@@ -1,12 +1,16 @@
-import { authenticateCaller } from '../auth/callers.js';
+import { authenticateAccount, authenticateCaller } from '../auth/callers.js';
+import { ApiError } from '../http/errors.js';
 import { defineRoute } from '../http/route.js';
 import { runTeamWrite } from '../sync/teamWrites.js';
+import { EDITOR_ROLES, runMemberWrite } from '../teams/access.js';
 import {
+  deleteDevice,
+  findDeviceTeamId,
   listInstallationTeamIds,
   replaceAccountDevices,
   updateDeviceStatus,
 } from './queries.js';
-import { deviceStatusSchema } from './schemas.js';
+import { deviceParamsSchema, deviceStatusSchema } from './schemas.js';
 
 export const deviceRoutes = [
   defineRoute({
@@ -37,6 +41,27 @@ export const deviceRoutes = [
           await updateDeviceStatus(write, deviceIds, body);
         });
       }
+    },
+  }),
+
+  defineRoute({
+    method: 'delete',
+    path: '/devices/:device_id',
+    summary:
+      'Revoke a paired phone. A signed-in phone is unlisted until it next reports its status',
+    authenticate: authenticateAccount,
+    params: deviceParamsSchema,
+    async handle({ caller, params }, services) {
+      const teamId = await findDeviceTeamId(services.pool, params.device_id);
+      if (!teamId) {
+        throw new ApiError(
+          'not_found',
+          `device ${params.device_id} does not exist`,
+        );
+      }
+      await runMemberWrite(services, caller, teamId, EDITOR_ROLES, write =>
+        deleteDevice(write, params.device_id),
+      );
     },
   }),
 ];

@@ -3,6 +3,8 @@ import { dateSchema, idSchema, nameSchema } from '../http/fields.js';
 
 const MAX_CONSUMERS_PER_DEVICE = 100;
 
+export const deviceParamsSchema = z.object({ device_id: idSchema });
+
 export const deviceStatusSchema = z
   .object({
     installation_id: idSchema,

@@ -7,6 +7,8 @@ const WINDOW_SECONDS = 15 * 60;
 
 /** The attempts allowed per key in one window. */
 export const RATE_LIMITS = {
+  invitations_per_account: 50,
+  invitations_per_email: 5,
   link_requests_per_email: 10,
   link_requests_per_ip: 100,
   sign_in_failures_per_email: 10,

@@ -77,7 +77,7 @@ const moveSchema = z.union([
   }),
 ]);
 
-const outboxEntrySchema = z
+export const outboxEntrySchema = z
   .union([
     createEntrySchema('completions', 'create', completions),
     // device_id names the completion to remove, so that an Undo never removes another phone's Done.

@@ -1,6 +1,8 @@
 import type { AccountCaller, Caller } from '../auth/callers.js';
 import type { Database } from '../database/pool.js';
 import { ApiError } from '../http/errors.js';
+import type { Services } from '../services.js';
+import { runTeamWrite, type TeamWrite } from '../sync/teamWrites.js';
 import { findConsumerTeamId, findRole } from './queries.js';
 import type { Role } from './schemas.js';
 
@@ -52,4 +54,18 @@ export async function assertReadAccess(
       `device token is limited to consumer ${caller.consumerId}`,
     );
   }
+}
+
+/** Checks the role under the team's lock, so that it cannot change before the write commits. */
+export function runMemberWrite<Result>(
+  services: Services,
+  caller: AccountCaller,
+  teamId: string,
+  allowedRoles: Role[],
+  callback: (write: TeamWrite) => Promise<Result>,
+): Promise<Result> {
+  return runTeamWrite(services, teamId, async write => {
+    await assertRole(write.database, caller, teamId, allowedRoles);
+    return callback(write);
+  });
 }

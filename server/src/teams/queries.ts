@@ -1,4 +1,5 @@
 import type { Database } from '../database/pool.js';
+import { getSingleRow } from '../database/results.js';
 import type { TeamWrite } from '../sync/teamWrites.js';
 import type { NewTeam, Role } from './schemas.js';
 
@@ -61,4 +62,44 @@ export async function findConsumerTeamId(
     [consumerId],
   );
   return rows[0]?.team_id;
+}
+
+export async function deleteMembership(
+  write: TeamWrite,
+  profileId: string,
+): Promise<void> {
+  await write.database.query(
+    `UPDATE memberships SET deleted_at = $3, updated_at = $3, sync_version = $4
+     WHERE team_id = $1 AND profile_id = $2`,
+    [write.teamId, profileId, write.now, write.syncVersion],
+  );
+}
+
+export async function markConsumersChanged(write: TeamWrite): Promise<void> {
+  await write.database.query(
+    'UPDATE consumers SET sync_version = $2 WHERE team_id = $1 AND deleted_at IS NULL',
+    [write.teamId, write.syncVersion],
+  );
+}
+
+export async function updateTeamName(
+  write: TeamWrite,
+  name: string,
+): Promise<void> {
+  await write.database.query('UPDATE teams SET name = $2 WHERE id = $1', [
+    write.teamId,
+    name,
+  ]);
+}
+
+export async function updateTeamOwner(
+  write: TeamWrite,
+  ownerId: string,
+): Promise<Pick<NewTeam, 'kind'>> {
+  return getSingleRow(
+    await write.database.query(
+      'UPDATE teams SET owner_id = $2 WHERE id = $1 RETURNING kind',
+      [write.teamId, ownerId],
+    ),
+  );
 }

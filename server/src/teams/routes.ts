@@ -2,10 +2,22 @@ import { authenticateAccount } from '../auth/callers.js';
 import { runTransaction } from '../database/transaction.js';
 import { defineRoute } from '../http/route.js';
 import { beginTeamWrite } from '../sync/teamWrites.js';
-import { assertRole } from './access.js';
-import { addMember } from './members.js';
-import { insertTeam } from './queries.js';
-import { newTeamSchema } from './schemas.js';
+import { ALL_ROLES, assertRole, runMemberWrite } from './access.js';
+import {
+  addMember,
+  changeRole,
+  removeMember,
+  transferOwnership,
+} from './members.js';
+import { insertTeam, updateTeamName } from './queries.js';
+import {
+  memberParamsSchema,
+  memberUpdateSchema,
+  newOwnerSchema,
+  newTeamSchema,
+  teamParamsSchema,
+  teamUpdateSchema,
+} from './schemas.js';
 
 export const teamRoutes = [
   defineRoute({
@@ -28,6 +40,78 @@ export const teamRoutes = [
           await assertRole(database, caller, body.id, ['owner']);
         }
       });
+    },
+  }),
+
+  defineRoute({
+    method: 'patch',
+    path: '/teams/:team_id',
+    summary: 'Rename a team',
+    authenticate: authenticateAccount,
+    params: teamParamsSchema,
+    body: teamUpdateSchema,
+    handle({ caller, params, body }, services) {
+      return runMemberWrite(
+        services,
+        caller,
+        params.team_id,
+        ['owner'],
+        write => updateTeamName(write, body.name),
+      );
+    },
+  }),
+
+  defineRoute({
+    method: 'put',
+    path: '/teams/:team_id/owner',
+    summary: 'Transfer a team to another of its members',
+    authenticate: authenticateAccount,
+    params: teamParamsSchema,
+    body: newOwnerSchema,
+    handle({ caller, params, body }, services) {
+      return runMemberWrite(
+        services,
+        caller,
+        params.team_id,
+        ['owner'],
+        write => transferOwnership(write, caller.profileId, body.profile_id),
+      );
+    },
+  }),
+
+  defineRoute({
+    method: 'patch',
+    path: '/teams/:team_id/members/:profile_id',
+    summary: "Change a member's role",
+    authenticate: authenticateAccount,
+    params: memberParamsSchema,
+    body: memberUpdateSchema,
+    handle({ caller, params, body }, services) {
+      return runMemberWrite(
+        services,
+        caller,
+        params.team_id,
+        ['owner'],
+        write => changeRole(write, params.profile_id, body.role),
+      );
+    },
+  }),
+
+  defineRoute({
+    method: 'delete',
+    path: '/teams/:team_id/members/:profile_id',
+    summary: 'Remove a member, or leave a team',
+    authenticate: authenticateAccount,
+    params: memberParamsSchema,
+    handle({ caller, params }, services) {
+      const isLeaving = params.profile_id === caller.profileId;
+      return runMemberWrite(
+        services,
+        caller,
+        params.team_id,
+        isLeaving ? ALL_ROLES : ['owner'],
+        write => removeMember(write, params.profile_id),
+      );
     },
   }),
 ];

@@ -9,4 +9,6 @@ export const useStyles = createStylesHook(() => ({
     gap: SPACING.gap,
   },
   titles: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
+  title: { flexShrink: 1 },
 }));

@@ -1,8 +1,11 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../AppText/AppText';
+import { Icon } from '../Icon/Icon';
 import { IconButton } from '../IconButton/IconButton';
+import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './ScreenHeader.styles';
 
 interface ScreenHeaderProps {
@@ -10,6 +13,8 @@ interface ScreenHeaderProps {
   /** A line above the title. */
   overline?: string;
   onBack?(): void;
+  /** Makes the titles a button that opens a menu. */
+  menu?: { label: string; onOpen(): void };
   /** Buttons at the end of the row. */
   children?: ReactNode;
 }
@@ -18,32 +23,50 @@ export function ScreenHeader({
   title,
   overline,
   onBack,
+  menu,
   children,
 }: ScreenHeaderProps): ReactNode {
   const styles = useStyles();
-  return (
-    <View style={styles.header}>
-      {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
-      <View style={styles.titles}>
-        {overline && (
-          <AppText
-            variant="caption"
-            color="mutedText"
-            numberOfLines={1}
-            maxScale={1.3}
-          >
-            {overline}
-          </AppText>
-        )}
+  const titles = (
+    <>
+      {overline && (
+        <AppText
+          variant="caption"
+          color="mutedText"
+          numberOfLines={1}
+          maxScale={1.3}
+        >
+          {overline}
+        </AppText>
+      )}
+      <View style={styles.titleRow}>
         <AppText
           role="heading"
+          style={styles.title}
           variant={onBack ? 'section' : 'title'}
           numberOfLines={2}
           maxScale={1.3}
         >
           {title}
         </AppText>
+        {menu && <Icon icon={ChevronDown} color="mutedText" />}
       </View>
+    </>
+  );
+  return (
+    <View style={styles.header}>
+      {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
+      {menu ? (
+        <Touchable
+          aria-label={menu.label}
+          onPress={menu.onOpen}
+          style={styles.titles}
+        >
+          {titles}
+        </Touchable>
+      ) : (
+        <View style={styles.titles}>{titles}</View>
+      )}
       {children}
     </View>
   );

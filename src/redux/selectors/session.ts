@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { Consumer, Role, Team } from '../../domain/types';
+import type { Consumer, Membership, Role, Team } from '../../domain/types';
 import type { RootState } from '../store';
 import { selectRow, selectRows } from './rows';
 
@@ -14,20 +14,32 @@ export function selectActiveTeam(state: RootState): Team | undefined {
   );
 }
 
-/** Returns the account's role in the active team. A paired device has none. */
-export function selectRole(state: RootState): Role | undefined {
+/** Returns the account's membership of a team, by default the active one. */
+export function selectOwnMembership(
+  state: RootState,
+  teamId = selectActiveTeam(state)?.id,
+): Membership | undefined {
   const { identity } = state.session;
-  const teamId = selectActiveTeam(state)?.id;
   return selectRows(state, 'memberships').find(
     membership =>
       membership.team_id === teamId &&
       identity?.kind === 'account' &&
       membership.profile_id === identity.profile.id,
-  )?.role;
+  );
+}
+
+/** Returns the account's role in the active team. A paired device has none. */
+export function selectRole(state: RootState): Role | undefined {
+  return selectOwnMembership(state)?.role;
 }
 
 export function selectCanEdit(state: RootState): boolean {
   return selectRole(state) !== 'viewer';
+}
+
+/** Returns true for a member who may add people, pair phones and invite. */
+export function selectCanManagePeople(state: RootState): boolean {
+  return selectCanEdit(state) && !selectIsPairedDevice(state);
 }
 
 /** Returns the people of the active team, ordered by name. */

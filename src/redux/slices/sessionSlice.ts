@@ -33,6 +33,11 @@ export const sessionSlice = createSlice({
         state.phoneUse = { [identity.consumerId]: true };
       }
     },
+    updateProfile({ identity }, { payload: profile }: PayloadAction<Profile>) {
+      if (identity?.kind === 'account' && identity.profile.id === profile.id) {
+        identity.profile = profile;
+      }
+    },
     setActiveTeam(state, { payload: teamId }: PayloadAction<string>) {
       state.activeTeamId = teamId;
     },
@@ -53,6 +58,7 @@ export const sessionSlice = createSlice({
 
 export const {
   setIdentity,
+  updateProfile,
   setActiveTeam,
   setPhoneUse,
   completeAlertSetup,

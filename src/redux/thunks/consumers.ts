@@ -1,5 +1,6 @@
 import {
   buildCreate,
+  buildDelete,
   buildUpdates,
   type UpdateFields,
 } from '../../domain/changes';
@@ -22,6 +23,10 @@ export function createConsumer(
     );
     return id;
   };
+}
+
+export function deleteConsumer(consumer: Consumer): AppThunk {
+  return enqueueChanges([buildDelete('consumers', consumer)]);
 }
 
 export function updateConsumer(

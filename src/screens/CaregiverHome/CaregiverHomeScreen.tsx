@@ -6,18 +6,18 @@ import peopleIllustration from '../../../assets/illustrations/people.png';
 import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { IconButton } from '../../components/IconButton/IconButton';
+import { ReceivedInvitations } from '../../components/ReceivedInvitations/ReceivedInvitations';
 import { Screen } from '../../components/Screen/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { ScreenList } from '../../components/ScreenList/ScreenList';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { SyncBanner } from '../../components/SyncBanner/SyncBanner';
+import { TeamHeader } from '../../components/TeamHeader/TeamHeader';
 import { useTeam } from '../../context/TeamContext';
 import { getDayPeriod } from '../../domain/formatting';
 import { useAppSelector } from '../../redux/hooks';
 import { selectLocalDateTime } from '../../redux/selectors/day';
 import {
-  selectCanEdit,
-  selectIsPairedDevice,
+  selectCanManagePeople,
   selectTeamConsumers,
 } from '../../redux/selectors/session';
 import { PersonCard } from './PersonCard';
@@ -32,9 +32,7 @@ export function CaregiverHomeScreen(): ReactNode {
   const navigation = useNavigation();
   const team = useTeam();
   const consumers = useAppSelector(selectTeamConsumers);
-  const canAddPeople = useAppSelector(
-    state => selectCanEdit(state) && !selectIsPairedDevice(state),
-  );
+  const canAddPeople = useAppSelector(selectCanManagePeople);
   const dayPeriod = useAppSelector(state =>
     getDayPeriod(selectLocalDateTime(state, state.runtime.timeZone).time),
   );
@@ -50,7 +48,7 @@ export function CaregiverHomeScreen(): ReactNode {
       scrolling="custom"
       width="wide"
       header={
-        <ScreenHeader
+        <TeamHeader
           overline={`Good ${dayPeriod === 'night' ? 'evening' : dayPeriod}`}
           title={team.name}
         >
@@ -59,7 +57,7 @@ export function CaregiverHomeScreen(): ReactNode {
             label="History"
             onPress={() => navigation.navigate('History')}
           />
-        </ScreenHeader>
+        </TeamHeader>
       }
     >
       <ScreenList
@@ -71,6 +69,7 @@ export function CaregiverHomeScreen(): ReactNode {
         ListHeaderComponent={
           <>
             <SyncBanner />
+            <ReceivedInvitations />
             {consumers.length > 0 && (
               <>
                 <SummaryCard consumers={consumers} />

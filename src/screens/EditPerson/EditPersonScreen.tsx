@@ -1,5 +1,4 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
@@ -7,6 +6,8 @@ import { DiscardGuard } from '../../components/DiscardGuard/DiscardGuard';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { NewPinSheet } from '../../components/NewPinSheet/NewPinSheet';
 import { PersonForm } from '../../components/PersonForm/PersonForm';
+import { PersonPhones } from '../../components/PersonPhones/PersonPhones';
+import { RemovePersonButton } from '../../components/RemovePersonButton/RemovePersonButton';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
@@ -16,8 +17,7 @@ import { pickChangedFields } from '../../domain/changes';
 import type { Consumer } from '../../domain/types';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import type { ScreenProps } from '../../navigation/stack';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { selectIsPairedDevice } from '../../redux/selectors/session';
+import { useAppDispatch } from '../../redux/hooks';
 import { deleteDraft } from '../../redux/slices/draftsSlice';
 import { updateConsumer } from '../../redux/thunks/consumers';
 import { PresentationFields } from './PresentationFields';
@@ -46,7 +46,6 @@ export function EditPersonScreen({
 }: ScreenProps<'EditPerson'>): ReactNode {
   const dispatch = useAppDispatch();
   const consumer = useConsumer();
-  const isPairedDevice = useAppSelector(selectIsPairedDevice);
   const [isChangingPin, setIsChangingPin] = useState(false);
   const [initialValues] = useState(() => buildFormValues(consumer));
   const draftKey = `person:${consumer.id}`;
@@ -77,24 +76,15 @@ export function EditPersonScreen({
       <PersonForm control={control} />
       <SectionHeader title="Talking Pictures" />
       <PresentationFields control={control} />
-      <SectionHeader title="Phone and PIN" />
       <Card>
-        {!isPairedDevice && (
-          <ListRow
-            icon={Smartphone}
-            title="Pair a phone"
-            description="Get a 6-digit code"
-            onPress={() =>
-              navigation.navigate('PairingCode', { consumerId: consumer.id })
-            }
-          />
-        )}
         <ListRow
           icon={KeyRound}
           title="Change PIN"
           onPress={() => setIsChangingPin(true)}
         />
       </Card>
+      <PersonPhones />
+      <RemovePersonButton onRemoved={() => dispatch(deleteDraft(draftKey))} />
       {isChangingPin && (
         <NewPinSheet
           consumer={consumer}

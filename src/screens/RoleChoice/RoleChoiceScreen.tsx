@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import myselfIllustration from '../../../assets/illustrations/myself.png';
 import supportIllustration from '../../../assets/illustrations/support.png';
 import { Button } from '../../components/Button/Button';
+import { ReceivedInvitations } from '../../components/ReceivedInvitations/ReceivedInvitations';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { useServices } from '../../context/ServicesContext';
@@ -19,6 +20,7 @@ export function RoleChoiceScreen({
         <ScreenHeader overline="Welcome to Steplark" title="Who is it for?" />
       }
     >
+      <ReceivedInvitations />
       <RoleCard
         illustration={supportIllustration}
         title="Support others"

@@ -1,28 +1,31 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Avatar } from '../../components/Avatar/Avatar';
-import { Card } from '../../components/Card/Card';
-import { ListRow } from '../../components/ListRow/ListRow';
+import { View } from 'react-native';
 import { Screen } from '../../components/Screen/Screen';
+import { SyncBanner } from '../../components/SyncBanner/SyncBanner';
 import { useAppSelector } from '../../redux/hooks';
-import { selectTeamConsumers } from '../../redux/selectors/session';
+import { selectCanManagePeople } from '../../redux/selectors/session';
+import { MemberList } from './MemberList';
+import { PersonList } from './PersonList';
+import { SentInvitationList } from './SentInvitationList';
+import { TeamActions } from './TeamActions';
+import { useStyles } from './PeopleSection.styles';
 
 export function PeopleSection({ header }: { header: ReactNode }): ReactNode {
-  const navigation = useNavigation();
-  const consumers = useAppSelector(selectTeamConsumers);
+  const styles = useStyles();
+  const canInvite = useAppSelector(selectCanManagePeople);
   return (
-    <Screen header={header}>
-      {consumers.map(consumer => (
-        <Card key={consumer.id}>
-          <ListRow
-            title={consumer.display_name}
-            leading={<Avatar name={consumer.display_name} />}
-            onPress={() =>
-              navigation.navigate('ListEditor', { consumerId: consumer.id })
-            }
-          />
-        </Card>
-      ))}
+    <Screen header={header} width="wide">
+      <SyncBanner />
+      <View style={styles.columns}>
+        <View style={styles.column}>
+          <MemberList />
+          {canInvite && <SentInvitationList />}
+        </View>
+        <View style={styles.column}>
+          <PersonList />
+          <TeamActions />
+        </View>
+      </View>
     </Screen>
   );
 }

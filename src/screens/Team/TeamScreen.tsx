@@ -3,12 +3,13 @@ import type { ComponentType, ReactNode } from 'react';
 import { CaregiverPhoneNotice } from '../../components/CaregiverPhoneNotice/CaregiverPhoneNotice';
 import { Chip } from '../../components/Chip/Chip';
 import { ChipBar } from '../../components/ChipBar/ChipBar';
-import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { TeamHeader } from '../../components/TeamHeader/TeamHeader';
 import { useTeam } from '../../context/TeamContext';
 import type { TabParams, TeamSectionName } from '../../navigation/stack';
 import { useAppSelector } from '../../redux/hooks';
 import { selectIsPairedDevice } from '../../redux/selectors/session';
 import { CrewBoard } from '../CrewBoard/CrewBoard';
+import { InviteButton } from './InviteButton';
 import { PeopleSection } from './PeopleSection';
 
 interface TeamSection {
@@ -44,7 +45,9 @@ export function TeamScreen({
     <section.Component
       header={
         <>
-          <ScreenHeader overline={team.name} title={title} />
+          <TeamHeader overline={team.name} title={title}>
+            <InviteButton />
+          </TeamHeader>
           <ChipBar>
             {SECTIONS.map(({ name }) => (
               <Chip

@@ -1,7 +1,11 @@
 import type { ApiSchemas } from '../../domain/types';
 import { clearLocalData } from '../../redux/actions';
 import { selectUnsentEntries } from '../../redux/selectors/outbox';
-import { type Identity, setIdentity } from '../../redux/slices/sessionSlice';
+import {
+  type Identity,
+  setIdentity,
+  updateProfile,
+} from '../../redux/slices/sessionSlice';
 import { UserError } from '../api/errorMessages';
 import type { CoreServices } from '../coreServices';
 
@@ -48,6 +52,29 @@ export async function signInWithProof(
   await startSession(services, token, { kind: 'account', profile });
 }
 
+/** Creates the account of an invited address, which joins the team. */
+export async function signUpWithInvitation(
+  services: CoreServices,
+  signUp: ApiSchemas['InvitationSignUp'],
+): Promise<void> {
+  const { token, profile } = await services.api.sendRequest(
+    'post',
+    '/invitations/sign-up',
+    { body: signUp },
+  );
+  await startSession(services, token, { kind: 'account', profile });
+}
+
+export async function changeDisplayName(
+  { api, store }: CoreServices,
+  displayName: string,
+): Promise<void> {
+  const profile = await api.sendRequest('patch', '/account', {
+    body: { display_name: displayName },
+  });
+  store.dispatch(updateProfile(profile));
+}
+
 export async function pairDevice(
   services: CoreServices,
   code: string,
@@ -84,6 +111,7 @@ export async function endSession({
 export async function signOutUser(services: CoreServices): Promise<void> {
   await Promise.allSettled([
     services.api.sendRequest('delete', '/auth/session', {
+      query: { installation_id: services.store.getState().installation.id },
       timeoutMs: SIGN_OUT_TIMEOUT_MS,
     }),
   ]);

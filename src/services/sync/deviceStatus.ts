@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../../domain/time';
 import type { ApiSchemas } from '../../domain/types';
 import type { Unsubscribe } from '../../platform/adapters';
+import { selectRows } from '../../redux/selectors/rows';
 import { selectPhoneUsers } from '../../redux/selectors/session';
 import type { RootState } from '../../redux/store';
 import { watchState } from '../../redux/watchState';
@@ -22,7 +23,15 @@ function buildStatus(
 ): ApiSchemas['DeviceStatus'] | null {
   const { alertPermissions, alertsEndDate } = state.runtime;
   const hasPhoneUseAnswer = Object.keys(state.session.phoneUse).length > 0;
-  if (!hasPhoneUseAnswer || !alertPermissions || !state.sync.cursor) {
+  // A sign-out without a connection leaves device rows, which the next session's report removes.
+  const isListed = selectRows(state, 'devices').some(
+    device => device.installation_id === state.installation.id,
+  );
+  if (
+    !(hasPhoneUseAnswer || isListed) ||
+    !alertPermissions ||
+    !state.sync.cursor
+  ) {
     return null;
   }
   return {

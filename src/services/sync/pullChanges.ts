@@ -3,6 +3,7 @@ import { SECOND_MS } from '../../domain/time';
 import type { SyncPage } from '../../domain/types';
 import { completeSync } from '../../redux/actions';
 import type { CoreServices } from '../coreServices';
+import { deleteRemovedTeamData } from '../session/removedTeams';
 
 const TRANSFER_TIMEOUT_MS = 20_000;
 
@@ -14,9 +15,10 @@ interface PullOptions {
 
 /** Reads every page of changes and applies them together, so the local copy is never half updated. */
 export async function pullChanges(
-  { api, store, adapters }: CoreServices,
+  services: CoreServices,
   { timeoutSeconds = 0, signal }: PullOptions = {},
 ): Promise<void> {
+  const { api, store, adapters } = services;
   const initialState = store.getState();
 
   function fetchPage(cursor: string | null): Promise<SyncPage> {
@@ -52,4 +54,5 @@ export async function pullChanges(
       time,
     }),
   );
+  deleteRemovedTeamData(services, state.localCopy);
 }

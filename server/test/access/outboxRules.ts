@@ -1,0 +1,206 @@
+import { deriveId } from '../../src/outbox/derivedIds.js';
+import {
+  buildAbsenceEntry,
+  buildCompletionEntry,
+  buildConsumerEntry,
+  buildDelete,
+  buildExceptionEntry,
+  buildItemEntry,
+  buildReorder,
+  buildTaskEntry,
+  buildUpdate,
+} from '../support/entries.js';
+import { CONSUMER_WRITERS, DEVICES, EDITORS, NOBODY } from './fixture.js';
+
+// A rule is as in routeRules.ts, with buildEntry(fixture) in place of send.
+
+/** Returns a rule for the fixture's rows, and one that refuses the same entry for the rows of `foreignTeam`. */
+function buildRowRules(action, allowed, buildEntry) {
+  return [
+    { action, allowed, buildEntry },
+    {
+      action: `${action} in another team`,
+      allowed: NOBODY,
+      buildEntry: ({ foreignTeam }) => buildEntry(foreignTeam),
+    },
+  ];
+}
+
+function getReference(item, field) {
+  return { [field]: field === 'list_item_id' ? item.id : item[field] };
+}
+
+/** Returns rules in which one of `fields` names a row of another team, or the task or item of another consumer. */
+function buildReferenceRules(fields, buildEntry) {
+  return [
+    ...fields.map(field => ({
+      action: `name another team's ${field}`,
+      allowed: NOBODY,
+      buildEntry: ({ item, foreignTeam }) =>
+        buildEntry(item, getReference(foreignTeam.item, field)),
+    })),
+    ...fields
+      .filter(field => field !== 'consumer_id')
+      .map(field => ({
+        action: `name another consumer's ${field}`,
+        allowed: EDITORS,
+        buildEntry: ({ item, otherItem }) =>
+          buildEntry(item, getReference(otherItem, field)),
+      })),
+  ];
+}
+
+function buildItemCopy({ consumer_id, task_id }, fields) {
+  return buildItemEntry({ consumer_id, task_id, ...fields });
+}
+
+export const OUTBOX_RULES = {
+  'create consumers': [
+    {
+      action: 'add a consumer',
+      allowed: EDITORS,
+      buildEntry: () => buildConsumerEntry(),
+    },
+    ...buildRowRules('overwrite a consumer', EDITORS, ({ consumer }) => ({
+      ...buildConsumerEntry(),
+      row_id: consumer.id,
+    })),
+  ],
+  'update consumers': buildRowRules(
+    'edit a consumer',
+    CONSUMER_WRITERS,
+    ({ consumer }) =>
+      buildUpdate('consumers', consumer.id, { pin_hash: 'other' }),
+  ),
+  'delete consumers': buildRowRules(
+    'remove a consumer',
+    EDITORS,
+    ({ consumer }) => buildDelete('consumers', consumer.id),
+  ),
+
+  'create tasks': [
+    {
+      action: 'add a task',
+      allowed: [...EDITORS, ...DEVICES],
+      buildEntry: () => buildTaskEntry(),
+    },
+    {
+      action: "take the id of another team's built-in task",
+      allowed: NOBODY,
+      buildEntry: ({ foreignTeam }) =>
+        buildTaskEntry({}, deriveId(foreignTeam.teamId, 'brush-teeth')),
+    },
+    ...buildRowRules('overwrite a task', EDITORS, ({ item }) =>
+      buildTaskEntry({}, item.task_id),
+    ),
+  ],
+  'update tasks': [
+    ...buildRowRules('edit a task', EDITORS, ({ item }) =>
+      buildUpdate('tasks', item.task_id, { title: 'Other' }),
+    ),
+    {
+      action: "edit the device's task",
+      allowed: CONSUMER_WRITERS,
+      buildEntry: ({ deviceTask }) =>
+        buildUpdate('tasks', deviceTask.id, { title: 'Other' }),
+    },
+  ],
+  'delete tasks': [
+    ...buildRowRules('delete a task', EDITORS, ({ item }) =>
+      buildDelete('tasks', item.task_id),
+    ),
+    {
+      action: "delete the device's task",
+      allowed: CONSUMER_WRITERS,
+      buildEntry: ({ deviceTask }) => buildDelete('tasks', deviceTask.id),
+    },
+    {
+      action: "delete the device's task from another consumer's list",
+      allowed: EDITORS,
+      async prepare({ owner, otherItem, deviceTask }) {
+        await owner.applyEntry(
+          buildItemCopy(otherItem, { task_id: deviceTask.id }),
+        );
+      },
+      buildEntry: ({ deviceTask }) => buildDelete('tasks', deviceTask.id),
+    },
+  ],
+
+  'create list_items': [
+    ...buildRowRules('add an item', CONSUMER_WRITERS, ({ item }) =>
+      buildItemCopy(item),
+    ),
+    ...buildReferenceRules(['consumer_id', 'task_id'], buildItemCopy),
+    {
+      action: "overwrite another consumer's item",
+      allowed: EDITORS,
+      buildEntry: ({ item, otherItem }) => ({
+        ...buildItemCopy(item),
+        row_id: otherItem.id,
+      }),
+    },
+  ],
+  'update list_items': [
+    ...buildRowRules('edit an item', CONSUMER_WRITERS, ({ item }) =>
+      buildUpdate('list_items', item.id, { daily_time: '08:00' }),
+    ),
+    ...buildReferenceRules(['consumer_id', 'task_id'], (item, fields) =>
+      buildUpdate('list_items', item.id, fields),
+    ),
+    {
+      action: 'reassign an item',
+      allowed: EDITORS,
+      buildEntry: ({ item, otherConsumer }) =>
+        buildUpdate('list_items', item.id, { consumer_id: otherConsumer.id }),
+    },
+  ],
+  'delete list_items': buildRowRules(
+    'remove an item',
+    CONSUMER_WRITERS,
+    ({ item }) => buildDelete('list_items', item.id),
+  ),
+  'reorder list_items': buildRowRules(
+    'reorder a list',
+    CONSUMER_WRITERS,
+    ({ consumer, item }) => buildReorder(consumer.id, [item.id]),
+  ),
+
+  'create schedule_exceptions': [
+    ...buildRowRules('skip an item', CONSUMER_WRITERS, ({ item }) =>
+      buildExceptionEntry(item, { kind: 'exclude' }),
+    ),
+    ...buildReferenceRules(['consumer_id', 'list_item_id'], (item, fields) =>
+      buildExceptionEntry(item, { kind: 'include', ...fields }),
+    ),
+  ],
+  'delete schedule_exceptions': buildRowRules(
+    'remove an exception',
+    CONSUMER_WRITERS,
+    ({ exception }) => buildDelete('schedule_exceptions', exception.id),
+  ),
+
+  'create absences': buildRowRules('add an absence', EDITORS, ({ consumer }) =>
+    buildAbsenceEntry(consumer.id),
+  ),
+  'delete absences': buildRowRules(
+    'remove an absence',
+    EDITORS,
+    ({ absence }) => buildDelete('absences', absence.id),
+  ),
+
+  'create completions': [
+    ...buildRowRules('complete an item', CONSUMER_WRITERS, ({ item }) =>
+      buildCompletionEntry(item),
+    ),
+    ...buildReferenceRules(
+      ['consumer_id', 'list_item_id', 'task_id'],
+      buildCompletionEntry,
+    ),
+  ],
+  'delete completions': buildRowRules(
+    'remove a completion',
+    CONSUMER_WRITERS,
+    ({ completion: { id, device_id } }) =>
+      buildDelete('completions', id, { device_id }),
+  ),
+};

@@ -1,0 +1,17 @@
+import { AUTH_RULES, DEVICE_RULES } from './authRules.js';
+import { DATA_RULES } from './dataRules.js';
+import { INVITATION_RULES, TEAM_RULES } from './teamRules.js';
+
+// Each route has one or more rules:
+//   action     completes the test's title, "<callers> can <action>"
+//   allowed    the callers who succeed; every other one must be refused and change nothing
+//   prepare    optional; returns further properties of the fixture
+//   send       makes the request as one caller
+//   isGranted  optional; decides for a route that filters its effect instead of refusing
+export const ROUTE_RULES = {
+  ...AUTH_RULES,
+  ...DATA_RULES,
+  ...DEVICE_RULES,
+  ...INVITATION_RULES,
+  ...TEAM_RULES,
+};

@@ -1,0 +1,52 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import type { ReactNode } from 'react';
+import { Card } from '../../components/Card/Card';
+import { ListRow } from '../../components/ListRow/ListRow';
+import { PersonPhones } from '../../components/PersonPhones/PersonPhones';
+import { RemovePersonButton } from '../../components/RemovePersonButton/RemovePersonButton';
+import { Screen } from '../../components/Screen/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { SyncBanner } from '../../components/SyncBanner/SyncBanner';
+import { useConsumer } from '../../context/ConsumerContext';
+import type { ScreenProps } from '../../navigation/stack';
+import { useAppSelector } from '../../redux/hooks';
+import { selectCanEdit } from '../../redux/selectors/session';
+
+export function PersonScreen({
+  navigation,
+  route,
+}: ScreenProps<'Person'>): ReactNode {
+  const consumer = useConsumer();
+  const canEdit = useAppSelector(selectCanEdit);
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={consumer.display_name}
+          onBack={navigation.goBack}
+        />
+      }
+    >
+      <SyncBanner />
+      <Card>
+        <ListRow
+          icon={ListChecks}
+          title="List"
+          description="Tasks and their times"
+          onPress={() => navigation.navigate('ListEditor', route.params)}
+        />
+        {canEdit && (
+          <ListRow
+            icon={SlidersHorizontal}
+            title="Settings"
+            description="Name, voice and PIN"
+            onPress={() => navigation.navigate('EditPerson', route.params)}
+          />
+        )}
+      </Card>
+      <PersonPhones />
+      <RemovePersonButton />
+    </Screen>
+  );
+}

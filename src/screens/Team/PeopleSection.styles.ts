@@ -1,0 +1,7 @@
+import { SPACING } from '../../constants/tokens';
+import { createStylesHook } from '../../hooks/createStylesHook';
+
+export const useStyles = createStylesHook(() => ({
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 340, gap: SPACING.small },
+}));

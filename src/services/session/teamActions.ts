@@ -1,0 +1,17 @@
+import type { CoreServices } from '../coreServices';
+import { pullChanges } from '../sync/pullChanges';
+import { handleSyncError } from '../sync/syncErrors';
+
+/** Reads the result of a request into the local copy. After a failure, the sync service reads it later. */
+export function refreshLocalCopy(services: CoreServices): Promise<void> {
+  return pullChanges(services).catch(error => handleSyncError(services, error));
+}
+
+/** Makes a team that the account has just created or joined the active one. */
+export async function openTeam(
+  services: CoreServices,
+  teamId: string,
+): Promise<void> {
+  await refreshLocalCopy(services);
+  services.store.dispatch(setActiveTeam(teamId));
+}
