@@ -4,6 +4,19 @@ import { EMPTY_TABLES, isLiveRow } from '../../src/domain/localCopy';
 import { ApiRefusal } from './ApiRefusal';
 import { AUTH_ROUTES, PUBLIC_ROUTES } from './authRoutes';
 import { SYNC_ROUTES } from './syncRoutes';
+import { PUBLIC_TEAM_ROUTES, TEAM_ROUTES } from './teamRoutes';
+
+/** A route key can have path parameters, as in "delete /devices/:id". */
+function matchRoute(routes, { method, url }) {
+  for (const routeKey of Object.keys(routes)) {
+    const pattern = routeKey.replace(/:(\w+)/g, '(?<$1>[^/]+)');
+    const match = new RegExp(`^${pattern}$`).exec(`${method} ${url}`);
+    if (match) {
+      return { routeKey, params: { ...match.groups } };
+    }
+  }
+  throw new Error(`no in-memory route matches ${method} ${url}`);
+}
 
 /** The API without a network or a database. A contract test keeps it equal to the real server. */
 export class InMemoryServer {
@@ -11,12 +24,19 @@ export class InMemoryServer {
   /** When set, every Outbox entry is rejected with this error code. */
   entryErrorCode = null;
   /** A test can add a route, or replace one, under the key "<method> <path>". */
-  routes = { ...PUBLIC_ROUTES, ...AUTH_ROUTES, ...SYNC_ROUTES };
+  routes = {
+    ...PUBLIC_ROUTES,
+    ...AUTH_ROUTES,
+    ...SYNC_ROUTES,
+    ...PUBLIC_TEAM_ROUTES,
+    ...TEAM_ROUTES,
+  };
   tables = { ...EMPTY_TABLES };
   version = 1;
   callersByToken = new Map();
   signInLinks = [];
   pairingCodes = [];
+  invitations = new Map();
   appliedEntryIds = new Set();
   changeListeners = [];
   transport = injectFaults(
@@ -43,16 +63,17 @@ export class InMemoryServer {
   }
 
   async handleRequest(config) {
-    const routeKey = `${config.method} ${config.url}`;
+    const { routeKey, params } = matchRoute(this.routes, config);
     try {
       const caller =
-        routeKey in PUBLIC_ROUTES
+        routeKey in PUBLIC_ROUTES || routeKey in PUBLIC_TEAM_ROUTES
           ? null
           : this.authenticateCaller(config.headers.Authorization);
       const body = config.data && JSON.parse(config.data);
       const data = await this.routes[routeKey](this, {
         caller,
         body,
+        params,
         query: config.params ?? {},
         signal: config.signal,
       });

@@ -90,13 +90,11 @@ export const DEVICE_RULES = {
       allowed: EVERYONE,
       async send({ api, installationId }, { owner, consumer }) {
         const code = await issuePairingCode(owner, consumer);
-        return api
-          .post('/pairing/redeem')
-          .send({
-            code,
-            installation_id: installationId,
-            device_name: 'Phone',
-          });
+        return api.post('/pairing/redeem').send({
+          code,
+          installation_id: installationId,
+          device_name: 'Phone',
+        });
       },
     },
   ],

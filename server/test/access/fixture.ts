@@ -3,6 +3,7 @@ import {
   createConsumer,
   createItem,
   createPairedTeam,
+  createTeamOwner,
   pairDevice,
 } from '../support/clients.js';
 import {
@@ -49,11 +50,9 @@ async function createPopulatedTeam() {
 
 /** Creates a team, a client of that team for each name in EVERYONE, and `foreignTeam`, which none of them is in. */
 export async function createAccessFixture() {
-  const [team, otherTeam, foreignTeam] = await Promise.all([
-    createPopulatedTeam(),
-    createPairedTeam(),
-    createPopulatedTeam(),
-  ]);
+  const team = await createPopulatedTeam();
+  const foreignTeam = await createPopulatedTeam();
+  const otherOwner = await createTeamOwner();
   const { owner, consumer, device, teamId } = team;
   const otherConsumer = await createConsumer(owner);
   const callers = {
@@ -62,8 +61,8 @@ export async function createAccessFixture() {
     coach: await createMember(owner, 'coach'),
     viewer: await createMember(owner, 'viewer'),
     otherTeamMember: {
-      ...createClient(otherTeam.owner.token, teamId),
-      profile: otherTeam.owner.profile,
+      ...createClient(otherOwner.token, teamId),
+      profile: otherOwner.profile,
     },
     removedMember: await createMember(owner, 'coach'),
     device,

@@ -10,49 +10,16 @@ import {
   buildTaskEntry,
   buildUpdate,
 } from '../support/entries.js';
+import { START_TIME } from '../support/testServer.js';
 import { CONSUMER_WRITERS, DEVICES, EDITORS, NOBODY } from './fixture.js';
+import {
+  buildItemCopy,
+  buildMoveRules,
+  buildReferenceRules,
+  buildRowRules,
+} from './outboxRuleBuilders.js';
 
 // A rule is as in routeRules.ts, with buildEntry(fixture) in place of send.
-
-/** Returns a rule for the fixture's rows, and one that refuses the same entry for the rows of `foreignTeam`. */
-function buildRowRules(action, allowed, buildEntry) {
-  return [
-    { action, allowed, buildEntry },
-    {
-      action: `${action} in another team`,
-      allowed: NOBODY,
-      buildEntry: ({ foreignTeam }) => buildEntry(foreignTeam),
-    },
-  ];
-}
-
-function getReference(item, field) {
-  return { [field]: field === 'list_item_id' ? item.id : item[field] };
-}
-
-/** Returns rules in which one of `fields` names a row of another team, or the task or item of another consumer. */
-function buildReferenceRules(fields, buildEntry) {
-  return [
-    ...fields.map(field => ({
-      action: `name another team's ${field}`,
-      allowed: NOBODY,
-      buildEntry: ({ item, foreignTeam }) =>
-        buildEntry(item, getReference(foreignTeam.item, field)),
-    })),
-    ...fields
-      .filter(field => field !== 'consumer_id')
-      .map(field => ({
-        action: `name another consumer's ${field}`,
-        allowed: EDITORS,
-        buildEntry: ({ item, otherItem }) =>
-          buildEntry(item, getReference(otherItem, field)),
-      })),
-  ];
-}
-
-function buildItemCopy({ consumer_id, task_id }, fields) {
-  return buildItemEntry({ consumer_id, task_id, ...fields });
-}
 
 export const OUTBOX_RULES = {
   'create consumers': [
@@ -164,6 +131,10 @@ export const OUTBOX_RULES = {
     CONSUMER_WRITERS,
     ({ consumer, item }) => buildReorder(consumer.id, [item.id]),
   ),
+  'move list_items': [
+    { scope: 'permanent', position: 0 },
+    { scope: 'day', day_timestamp: START_TIME },
+  ].flatMap(buildMoveRules),
 
   'create schedule_exceptions': [
     ...buildRowRules('skip an item', CONSUMER_WRITERS, ({ item }) =>

@@ -1,5 +1,6 @@
 import { AUTH_RULES, DEVICE_RULES } from './authRules.js';
 import { DATA_RULES } from './dataRules.js';
+import { SUBSCRIPTION_RULES } from './subscriptionRules.js';
 import { INVITATION_RULES, TEAM_RULES } from './teamRules.js';
 
 // Each route has one or more rules:
@@ -13,5 +14,6 @@ export const ROUTE_RULES = {
   ...DATA_RULES,
   ...DEVICE_RULES,
   ...INVITATION_RULES,
+  ...SUBSCRIPTION_RULES,
   ...TEAM_RULES,
 };

@@ -45,11 +45,11 @@ export function DeviceCard({ device }: { device: Device }): ReactNode {
   const problems = listDeviceProblems(consumer, [device], now);
   const revocation = device.profile_id
     ? {
-        confirmLabel: 'Remove',
+        verb: 'Remove',
         message: `It stays signed in, and shows here again if it's still in use. To stop its alerts, turn off "${consumer.display_name} uses this phone" on it.`,
       }
     : {
-        confirmLabel: 'Disconnect',
+        verb: 'Disconnect',
         message: `${consumer.display_name}'s list and alerts are deleted from that phone as soon as it's online. Their history is kept.`,
       };
 
@@ -73,15 +73,16 @@ export function DeviceCard({ device }: { device: Device }): ReactNode {
         <Button
           variant="danger"
           icon={Unplug}
-          label={revocation.confirmLabel}
-          aria-label={`${revocation.confirmLabel} ${device.name}`}
+          label={revocation.verb}
+          aria-label={`${revocation.verb} ${device.name}`}
           onPress={() => setIsRevoking(true)}
         />
       )}
       {isRevoking && (
         <ConfirmRequestSheet
-          {...revocation}
-          title={`${revocation.confirmLabel} ${device.name}?`}
+          message={revocation.message}
+          confirmLabel={`Yes, ${revocation.verb.toLowerCase()}`}
+          title={`${revocation.verb} ${device.name}?`}
           sendRequest={() =>
             api.sendRequest('delete', '/devices/{device_id}', {
               path: { device_id: device.id },

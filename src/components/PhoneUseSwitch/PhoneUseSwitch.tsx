@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Consumer } from '../../domain/types';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { setPhoneUse } from '../../redux/slices/sessionSlice';
 import { SwitchRow } from '../SwitchRow/SwitchRow';
 
 /** Changes the answer to "Will <name> use this phone?". It is for a signed-in member who may edit. */

@@ -10,6 +10,7 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectRows } from '../../redux/selectors/rows';
 import { selectOwnMembership } from '../../redux/selectors/session';
 import { selectTeams } from '../../redux/selectors/teams';
+import { setActiveTeam } from '../../redux/slices/sessionSlice';
 import type { RootState } from '../../redux/store';
 import { Avatar } from '../Avatar/Avatar';
 import { BottomSheet } from '../BottomSheet/BottomSheet';

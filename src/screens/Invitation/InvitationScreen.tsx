@@ -15,6 +15,7 @@ import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { ROLES } from '../../constants/roles';
 import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { updateRuntime } from '../../redux/slices/runtimeSlice';
 import {
   RequestError,
   type RequestErrorCode,

@@ -1,6 +1,7 @@
 import { TABLE_NAMES } from '../../domain/localCopy';
 import { listRemovedTeams } from '../../domain/teams';
 import type { Tables } from '../../domain/types';
+import { deleteDraft } from '../../redux/slices/draftsSlice';
 import type { CoreServices } from '../coreServices';
 
 /** After a sync that removed a team, deletes what is kept outside the local copy: drafts and cached responses. */

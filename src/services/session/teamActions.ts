@@ -1,3 +1,4 @@
+import { setActiveTeam } from '../../redux/slices/sessionSlice';
 import type { CoreServices } from '../coreServices';
 import { pullChanges } from '../sync/pullChanges';
 import { handleSyncError } from '../sync/syncErrors';
