@@ -1,7 +1,7 @@
 import { ApiError } from '../../http/errors.js';
 import type { Row } from '../../sync/rows.js';
-import { assertDerivedId } from '../derivedIds.js';
-import type { OutboxWrite } from '../outboxWrite.js';
+import { assertDerivedId, assertRandomId } from '../derivedIds.js';
+import { assertConsumerAccess, type OutboxWrite } from '../outboxWrite.js';
 import type { EntryOf, EntryStatus } from '../schemas.js';
 import { endAssignment } from './listItems.js';
 import { findRow, saveRow } from './rows.js';
@@ -39,15 +39,34 @@ async function deleteItemsOfTask(
   }
 }
 
-async function markListsChanged(
+async function listTaskConsumerIds(
   write: OutboxWrite,
   taskId: string,
-): Promise<void> {
+): Promise<string[]> {
   const { rows: items } = await write.database.query<{ consumer_id: string }>(
     'SELECT consumer_id FROM list_items WHERE task_id = $1 AND deleted_at IS NULL',
     [taskId],
   );
-  items.forEach(item => write.changedConsumerIds.add(item.consumer_id));
+  return items.map(item => item.consumer_id);
+}
+
+/** Deleting a task deletes its items, which a paired device may do only on its own list. */
+async function assertListsEditable(
+  write: OutboxWrite,
+  taskId: string,
+): Promise<void> {
+  for (const consumerId of await listTaskConsumerIds(write, taskId)) {
+    assertConsumerAccess(write, consumerId);
+  }
+}
+
+async function markListsChanged(
+  write: OutboxWrite,
+  taskId: string,
+): Promise<void> {
+  for (const consumerId of await listTaskConsumerIds(write, taskId)) {
+    write.changedConsumerIds.add(consumerId);
+  }
 }
 
 export async function writeTask(
@@ -63,6 +82,10 @@ export async function writeTask(
     if (existingRow) {
       return 'duplicate';
     }
+  } else if (entry.operation === 'create') {
+    assertRandomId(entry.row_id);
+  } else if (entry.operation === 'delete') {
+    await assertListsEditable(write, entry.row_id);
   }
   if (existingRow) {
     assertTaskEditable(write, existingRow);
