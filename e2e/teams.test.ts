@@ -81,7 +81,7 @@ test("a removed member's phone deletes the team's data", async ({
   const ownerPhone = await openSignedInPhone(team.email);
 
   await openPeopleSection(ownerPhone);
-  await pressButton(ownerPhone, /Coach · /);
+  await pressButton(ownerPhone, / Coach$/);
   await pressButton(ownerPhone, 'Remove from team');
   await pressButton(ownerPhone, 'Remove');
 

@@ -7,11 +7,13 @@ export const ROLES: Record<Role, { label: string; description: string }> = {
   },
   caregiver: {
     label: 'Caregiver',
-    description: 'Changes lists and tasks, pairs phones and invites others',
+    description:
+      'Changes lists, pairs phones and invites others, in daily life',
   },
   coach: {
     label: 'Coach',
-    description: 'Does the same as a caregiver, at work or school',
+    description:
+      'Changes lists, pairs phones and invites others, at work or school',
   },
   viewer: {
     label: 'Viewer',

@@ -5,7 +5,6 @@ import {
   buildConsumerEntry,
   buildDelete,
   buildExceptionEntry,
-  buildItemEntry,
   buildReorder,
   buildTaskEntry,
   buildUpdate,

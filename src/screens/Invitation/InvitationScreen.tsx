@@ -1,7 +1,9 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import type { ReactNode } from 'react';
-import mailIllustration from '../../../assets/illustrations/mail.png';
+import { type ReactNode, useCallback } from 'react';
+import { BackHandler } from 'react-native';
+import errorIllustration from '../../../assets/illustrations/error.png';
 import supportIllustration from '../../../assets/illustrations/support.png';
 import { AppText } from '../../components/AppText/AppText';
 import { Card } from '../../components/Card/Card';
@@ -51,7 +53,7 @@ function InvitationDetails({
   if (faultTitle) {
     return (
       <EmptyState
-        illustration={mailIllustration}
+        illustration={errorIllustration}
         title={faultTitle}
         message="If you haven't joined yet, ask the person who invited you to send a new one."
         action={{ label: 'Continue', onPress: onClose }}
@@ -70,7 +72,7 @@ function InvitationDetails({
   const { inviter_name, role, team_name } = data.invitation;
   return (
     <>
-      <Illustration source={supportIllustration} size={150} />
+      <Illustration source={supportIllustration} size={110} />
       <AppText role="heading" variant="section" isCentered>
         {inviter_name} invited you to {team_name}
       </AppText>
@@ -91,9 +93,23 @@ export function InvitationScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const link = useAppSelector(state => state.runtime.pendingLink);
 
-  function closeInvitation(): void {
+  const closeInvitation = useCallback(() => {
     dispatch(updateRuntime({ pendingLink: null }));
-  }
+  }, [dispatch]);
+
+  // This is the first screen of its flow, where Android's back button would otherwise leave the app.
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          closeInvitation();
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }, [closeInvitation]),
+  );
 
   return (
     <Screen

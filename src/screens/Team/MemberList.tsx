@@ -48,7 +48,7 @@ export function MemberList(): ReactNode {
                 ? `${member.display_name} (you)`
                 : member.display_name
             }
-            description={`${ROLES[member.role].label} · ${member.email}`}
+            description={ROLES[member.role].label}
             onPress={
               isOwner || member === ownMembership
                 ? () => setOpenMemberId(member.id)

@@ -2,6 +2,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import Crown from 'lucide-react-native/icons/crown';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { type ReactNode, useState } from 'react';
+import { AppText } from '../../components/AppText/AppText';
 import { Avatar } from '../../components/Avatar/Avatar';
 import { Banner } from '../../components/Banner/Banner';
 import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
@@ -53,6 +54,7 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
       leading={<Avatar name={name} />}
       onClose={onClose}
     >
+      <AppText color="mutedText">{member.email}</AppText>
       {alertWarning}
       <RolePicker
         value={roleChange.isPending ? roleChange.variables : member.role}

@@ -93,7 +93,7 @@ test("the owner changes a member's role", async () => {
   await pressControl('radio', /^Viewer/);
 
   expect(
-    await screen.findByText('Viewer · dana@example.com'),
+    await screen.findByRole('button', { name: /Dana.*Viewer/ }),
   ).toBeOnTheScreen();
 });
 
