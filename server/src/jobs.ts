@@ -1,5 +1,6 @@
 import { expiredRecordsJob } from './jobs/expiredRecords.js';
 import type { Job } from './jobs/scheduler.js';
+import { mediaCleanupJob } from './media/cleanup.js';
 import { missedItemsJob } from './missedItems/job.js';
 
-export const JOBS: Job[] = [expiredRecordsJob, missedItemsJob];
+export const JOBS: Job[] = [expiredRecordsJob, mediaCleanupJob, missedItemsJob];

@@ -6,3 +6,13 @@ export const MAX_RECENT_MOVES = 10;
 export const MAX_TEAMS_PER_ACCOUNT = 50;
 export const MAX_NAME_LENGTH = 60;
 export const MAX_SPOKEN_TEXT_LENGTH = 200;
+
+const MEGABYTE = 1024 * 1024;
+export const MAX_MEDIA_BYTES = {
+  picture: 10 * MEGABYTE,
+  audio: 25 * MEGABYTE,
+  video: 200 * MEGABYTE,
+  document: 25 * MEGABYTE,
+};
+export const MAX_MEDIA_SECONDS = { audio: 60, video: 120 };
+export const MAX_PICTURE_SIDE_PIXELS = 1080;

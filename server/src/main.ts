@@ -7,6 +7,10 @@ import { JOBS } from './jobs.js';
 import { startJobs } from './jobs/scheduler.js';
 import { createSmtpMailer } from './mail/mailer.js';
 import { ChangeListener } from './sync/changeListener.js';
+import { MINUTE_MS } from './time.js';
+
+// Node's default of 5 minutes would end a 200 MB upload on a slow connection.
+const REQUEST_TIMEOUT_MS = 120 * MINUTE_MS;
 
 const config = parseConfig(process.env);
 const logger = pino({ level: config.LOG_LEVEL });
@@ -23,6 +27,7 @@ const services = {
   clock: { getTime: () => new Date() },
 };
 const server = createApp(services).listen(config.PORT);
+server.requestTimeout = REQUEST_TIMEOUT_MS;
 await once(server, 'listening');
 logger.info({ port: config.PORT }, 'server listening');
 const stopJobs = startJobs(JOBS, services);

@@ -6,6 +6,7 @@ import { historyRoutes } from './history/routes.js';
 import type { Route } from './http/route.js';
 import { invitationRoutes } from './invitations/routes.js';
 import { missedItemRoutes } from './missedItems/routes.js';
+import { mediaRoutes } from './media/routes.js';
 import { outboxRoutes } from './outbox/routes.js';
 import { pairingRoutes } from './pairing/routes.js';
 import { syncRoutes } from './sync/routes.js';
@@ -19,6 +20,7 @@ export const ROUTES: Route[] = [
   ...historyRoutes,
   ...invitationRoutes,
   ...missedItemRoutes,
+  ...mediaRoutes,
   ...outboxRoutes,
   ...pairingRoutes,
   ...syncRoutes,

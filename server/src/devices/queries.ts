@@ -66,7 +66,8 @@ export async function updateDeviceStatus(
   await write.database.query(
     `UPDATE devices
      SET name = $3, notifications_enabled = $4, exact_alarms_enabled = $5, alerts_end_date = $6,
-       list_version = reported.list_version, last_sync_at = $7, updated_at = $7, sync_version = $8
+       list_version = reported.list_version, last_sync_at = $7, updated_at = $7, sync_version = $8,
+       storage_full = $9
      FROM jsonb_to_recordset($2) AS reported (id uuid, list_version bigint)
      WHERE devices.id = ANY($1) AND devices.consumer_id = reported.id`,
     [
@@ -78,6 +79,7 @@ export async function updateDeviceStatus(
       status.alerts_end_date,
       write.now,
       write.syncVersion,
+      status.storage_full,
     ],
   );
 }

@@ -12,6 +12,10 @@ export const deviceStatusSchema = z
     notifications_enabled: z.boolean(),
     exact_alarms_enabled: z.boolean(),
     alerts_end_date: dateSchema.nullable(),
+    storage_full: z
+      .boolean()
+      .default(false)
+      .describe('The phone has no space for media that it needs'),
     consumers: z
       .array(z.object({ id: idSchema, list_version: z.int().min(0) }))
       .max(MAX_CONSUMERS_PER_DEVICE)

@@ -3,6 +3,7 @@ import {
   OpenAPIRegistry,
   type RouteConfig,
   type ZodContentObject,
+  type ZodRequestBody,
 } from '@asteasolutions/zod-to-openapi';
 import type { z } from 'zod';
 import { errorResponseSchema } from './errors.js';
@@ -10,6 +11,17 @@ import type { Route } from './route.js';
 
 function describeJson(schema: z.ZodType): ZodContentObject {
   return { 'application/json': { schema } };
+}
+
+function describeBody(route: Route): ZodRequestBody | undefined {
+  if (route.hasBinaryBody) {
+    const schema = { type: 'string', format: 'binary' } as const;
+    return {
+      required: true,
+      content: { 'application/octet-stream': { schema } },
+    };
+  }
+  return route.body && { required: true, content: describeJson(route.body) };
 }
 
 function describeSuccess(route: Route): RouteConfig['responses'] {
@@ -42,10 +54,7 @@ export function generateOpenApiDocument(routes: Route[]): object {
       request: {
         params: route.params,
         query: route.query,
-        body: route.body && {
-          required: true,
-          content: describeJson(route.body),
-        },
+        body: describeBody(route),
       },
       responses: {
         ...describeSuccess(route),

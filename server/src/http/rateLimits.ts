@@ -9,6 +9,7 @@ const WINDOW_SECONDS = 15 * 60;
 export const RATE_LIMITS = {
   invitations_per_account: 50,
   invitations_per_email: 5,
+  uploads_per_caller: 1000,
   link_requests_per_email: 10,
   link_requests_per_ip: 100,
   sign_in_failures_per_email: 10,

@@ -30,6 +30,8 @@ export interface Route<
   params?: z.ZodObject & z.ZodType<Params>;
   query?: z.ZodObject & z.ZodType<Query>;
   body?: z.ZodType<Body>;
+  /** Set when `handle` reads the request stream itself. */
+  hasBinaryBody?: boolean;
   /** The JSON response. Without `result` and `responseContentType`, the status is 204. */
   result?: z.ZodType<Result>;
   /** Set when `handle` sends the response itself. */

@@ -17,7 +17,7 @@ import type {
   OutboxResponse,
 } from './schemas.js';
 
-async function canWriteTeam(
+export async function canWriteTeam(
   database: Database,
   caller: Caller,
   teamId: string,

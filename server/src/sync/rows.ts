@@ -119,6 +119,7 @@ export const ROW_SCHEMAS = {
       name: z.string(),
       notifications_enabled: z.boolean(),
       exact_alarms_enabled: z.boolean(),
+      storage_full: z.boolean(),
       alerts_end_date: dateSchema.nullable(),
       list_version: z.int(),
       last_sync_at: timestampSchema,

@@ -1,4 +1,6 @@
 import { ApiError } from '../../http/errors.js';
+import { assertMediaUsable } from '../../media/access.js';
+import { listTaskReferences } from '../../media/references.js';
 import type { Row } from '../../sync/rows.js';
 import { assertDerivedId, assertRandomId } from '../derivedIds.js';
 import { assertConsumerAccess, type OutboxWrite } from '../outboxWrite.js';
@@ -90,6 +92,7 @@ export async function writeTask(
   if (existingRow) {
     assertTaskEditable(write, existingRow);
   }
+  await assertMediaUsable(write, listTaskReferences(entry.payload));
 
   const status = await saveRow(write, entry, existingRow, {
     created_by_device_id:

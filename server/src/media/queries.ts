@@ -1,0 +1,89 @@
+import type { Database } from '../database/pool.js';
+import { MEDIA_REFERENCES } from './references.js';
+import type { MediaMetadata } from './schemas.js';
+
+export interface MediaRow extends MediaMetadata {
+  team_id: string;
+  uploader_id: string;
+}
+
+const IS_REFERENCED = `EXISTS (
+  SELECT FROM (${MEDIA_REFERENCES}) AS reference
+  WHERE reference.team_id = media.team_id AND reference.ref = media.ref
+)`;
+
+/** Returns false when the ref exists already. */
+export async function insertMedia(
+  database: Database,
+  row: MediaRow,
+): Promise<boolean> {
+  const { rowCount } = await database.query(
+    `INSERT INTO media SELECT * FROM json_populate_record(NULL::media, $1)
+     ON CONFLICT (ref) DO NOTHING`,
+    [row],
+  );
+  return rowCount === 1;
+}
+
+export async function findMedia(
+  database: Database,
+  teamIds: string[],
+  ref: string,
+): Promise<(MediaRow & { is_referenced: boolean }) | undefined> {
+  const { rows } = await database.query(
+    `SELECT *, ${IS_REFERENCED} AS is_referenced
+     FROM media WHERE team_id = ANY($1) AND ref = $2`,
+    [teamIds, ref],
+  );
+  return rows[0];
+}
+
+/** Restarts the grace period of the teams' files among `refs`, and returns them. */
+export async function reserveMedia(
+  database: Database,
+  teamIds: string[],
+  refs: string[],
+): Promise<MediaRow[]> {
+  const condition = 'team_id = ANY($1) AND ref = ANY($2)';
+  await database.query(
+    `UPDATE media SET unreferenced_since = NULL
+     WHERE ${condition} AND unreferenced_since IS NOT NULL`,
+    [teamIds, refs],
+  );
+  const { rows } = await database.query<MediaRow>(
+    `SELECT * FROM media WHERE ${condition}`,
+    [teamIds, refs],
+  );
+  return rows;
+}
+
+export async function markUnreferencedMedia(
+  database: Database,
+  now: Date,
+): Promise<void> {
+  await database.query(
+    `UPDATE media SET unreferenced_since = $1 WHERE ref IN (
+       SELECT ref FROM media WHERE unreferenced_since IS NULL AND NOT ${IS_REFERENCED}
+       FOR UPDATE SKIP LOCKED
+     )`,
+    [now],
+  );
+}
+
+/** Deletes rows of deleted teams and rows unreferenced since before `cutoffTime`. Returns their refs. */
+export async function deleteExpiredMedia(
+  database: Database,
+  cutoffTime: Date,
+  maxRowCount: number,
+): Promise<string[]> {
+  const { rows } = await database.query<{ ref: string }>(
+    `DELETE FROM media WHERE ref IN (
+       SELECT ref FROM media
+       WHERE team_id IS NULL OR (unreferenced_since < $1 AND NOT ${IS_REFERENCED})
+       LIMIT $2 FOR UPDATE SKIP LOCKED
+     )
+     RETURNING ref`,
+    [cutoffTime, maxRowCount],
+  );
+  return rows.map(row => row.ref);
+}

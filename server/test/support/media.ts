@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+export function readFixture(name) {
+  return readFileSync(
+    new URL(`../../../test/fixtures/media/${name}`, import.meta.url),
+  );
+}
+
+export function generateRef(fileName) {
+  return randomUUID() + path.extname(fileName);
+}
+
+export function sendUpload(client, { ref, kind, bytes }) {
+  return client.api
+    .post('/media')
+    .query({ ref, kind, team_id: client.teamId })
+    .type('application/octet-stream')
+    .send(bytes);
+}
+
+/** Uploads a file of test/fixtures/media and returns its ref. */
+export async function uploadFixture(
+  client,
+  name = 'photo.jpg',
+  kind = 'picture',
+) {
+  const ref = generateRef(name);
+  await sendUpload(client, { ref, kind, bytes: readFixture(name) }).expect(200);
+  return ref;
+}
+
+export function requestDownload(client, ref) {
+  return client.api.get(`/media/${ref}`).responseType('blob');
+}
