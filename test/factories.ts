@@ -74,6 +74,7 @@ export function buildDevice(fields = {}) {
     notifications_enabled: true,
     exact_alarms_enabled: true,
     alerts_end_date: null,
+    storage_full: false,
     list_version: 0,
     last_sync_at: START_TIME,
     ...fields,

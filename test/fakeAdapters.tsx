@@ -1,5 +1,6 @@
 import { TextInput } from 'react-native';
 import { waitForDelay } from '../src/services/waiting';
+import { createFakeMediaAdapters } from './fakeMediaAdapters';
 
 export const CLIP_DURATION_MS = 1500;
 
@@ -62,13 +63,17 @@ function simulatePlayback(_source, { signal }) {
 /** Returns the adapters of one phone. Passing them to a second app instance simulates a restart. */
 export function createFakeAdapters(server) {
   return {
+    ...createFakeMediaAdapters(server),
     server: {
       url: 'https://steplark.example.com',
       transport: server.transport,
     },
     deviceName: 'Test phone',
     appState: { ...createEventSource(), isForeground: jest.fn(() => true) },
-    audio: { playAudio: jest.fn(simulatePlayback) },
+    audio: {
+      playAudio: jest.fn(simulatePlayback),
+      readDuration: jest.fn(async () => CLIP_DURATION_MS / 1000),
+    },
     clock: {
       getTime: () => Date.now(),
       getTimeZone: jest.fn(() => 'America/Chicago'),

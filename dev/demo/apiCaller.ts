@@ -18,6 +18,7 @@ export interface BackendUrls {
 
 /** An account or a paired device that uses the public API, without the app. */
 export interface ApiCaller extends ApiClient {
+  apiUrl: string;
   token: string | null;
   installationId: string;
 }
@@ -32,6 +33,7 @@ function createCaller(
 ): ApiCaller {
   return {
     ...createApiClient({ url: apiUrl }, async () => token),
+    apiUrl,
     token,
     installationId,
   };
@@ -143,6 +145,7 @@ export async function reportDeviceStatus(
       notifications_enabled: true,
       exact_alarms_enabled: true,
       alerts_end_date: null,
+      storage_full: false,
       consumers: rows.consumers ?? [],
       ...status,
     },

@@ -5,12 +5,18 @@ import { type FaultSwitches, NO_FAULTS } from '../faultInjection';
 export interface PhoneSwitches extends FaultSwitches {
   deniesNotifications: boolean;
   deniesExactAlarms: boolean;
+  deniesCamera: boolean;
+  deniesMicrophone: boolean;
+  isStorageFull: boolean;
 }
 
 const DEFAULT_SWITCHES: PhoneSwitches = {
   ...NO_FAULTS,
   deniesNotifications: false,
   deniesExactAlarms: false,
+  deniesCamera: false,
+  deniesMicrophone: false,
+  isStorageFull: false,
 };
 
 function getStorageKey(phoneName: string): string {

@@ -7,3 +7,14 @@ export const MAX_NAME_LENGTH = 60;
 export const PIN_DIGITS = 4;
 export const PAIRING_CODE_DIGITS = 6;
 export const SIGN_IN_CODE_DIGITS = 8;
+
+// The server enforces the same media limits.
+export const MEGABYTE = 1024 * 1024;
+export const MAX_MEDIA_MEGABYTES = {
+  picture: 10,
+  audio: 25,
+  video: 200,
+  document: 25,
+};
+export const MAX_MEDIA_SECONDS = { audio: 60, video: 120 };
+export const MAX_PICTURE_SIDE_PIXELS = 1080;

@@ -10,6 +10,7 @@ export interface DeviceProblem {
     | 'alerts_off'
     | 'alerts_inexact'
     | 'alerts_ending'
+    | 'storage_full'
     | 'not_synced';
   message: string;
 }
@@ -56,6 +57,13 @@ export function listDeviceProblems(
         endDate < today
           ? `Alerts have stopped. Open Steplark on ${phoneName}`
           : `Alerts stop ${formatDate(endDate, today).toLowerCase()} unless Steplark is opened`,
+    });
+  }
+
+  if (devices.some(device => device.storage_full)) {
+    problems.push({
+      kind: 'storage_full',
+      message: `${phoneName} is too full for new pictures and videos`,
     });
   }
 

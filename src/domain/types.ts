@@ -9,6 +9,7 @@ export type Consumer = ApiSchemas['Consumer'];
 export type Device = ApiSchemas['Device'];
 export type Invitation = ApiSchemas['Invitation'];
 export type ListItem = ApiSchemas['ListItem'];
+export type MediaKind = ApiSchemas['MediaKind'];
 export type Membership = ApiSchemas['Membership'];
 export type Profile = ApiSchemas['Profile'];
 export type Role = ApiSchemas['Role'];

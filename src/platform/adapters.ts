@@ -2,6 +2,7 @@ import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 import type { PlannedNotification } from '../domain/notificationSchedule';
+import type { MediaAdapters } from './media';
 import type { SharingAdapter } from './sharing';
 
 export type Unsubscribe = () => void;
@@ -76,6 +77,8 @@ export interface PlaybackOptions {
 export interface AudioAdapter {
   /** Resolves when playback ends or `signal` aborts. Rejects when `source` cannot be played. */
   playAudio(source: MediaSource, options: PlaybackOptions): Promise<void>;
+  /** Returns the seconds of sound in an audio or video file. Rejects when it cannot be played. */
+  readDuration(uri: string): Promise<number>;
 }
 
 export interface SpeechAdapter {
@@ -103,7 +106,7 @@ export interface DateTimePickerProps {
 }
 
 /** Everything that the app needs from its platform. Each entry point builds one. */
-export interface PlatformAdapters {
+export interface PlatformAdapters extends MediaAdapters {
   server: ServerConfig;
   /** Shown to caregivers, such as "iPhone". */
   deviceName: string;

@@ -12,6 +12,7 @@ import { clearLocalData } from './actions';
 import { draftsSlice } from './slices/draftsSlice';
 import { installationSlice } from './slices/installationSlice';
 import { localCopySlice } from './slices/localCopySlice';
+import { mediaFilesSlice } from './slices/mediaFilesSlice';
 import { modeSlice } from './slices/modeSlice';
 import { outboxSlice } from './slices/outboxSlice';
 import { progressSlice } from './slices/progressSlice';
@@ -23,6 +24,7 @@ const reduceSlices = combineSlices(
   draftsSlice,
   installationSlice,
   localCopySlice,
+  mediaFilesSlice,
   modeSlice,
   outboxSlice,
   progressSlice,

@@ -9,6 +9,7 @@ import { watchDueItems } from './alerts/dueItems';
 import { AudioPlayer } from './audio/audioPlayer';
 import { refreshClock, startClock } from './clock';
 import { type CoreServices, createCoreServices } from './coreServices';
+import { MediaService } from './media/mediaService';
 import { combineSubscriptions } from './subscriptions';
 import {
   createDeviceStatusReporter,
@@ -21,6 +22,7 @@ export interface AppServices extends CoreServices {
   alerts: AlertScheduler;
   audioPlayer: AudioPlayer;
   deviceStatus: DeviceStatusReporter;
+  media: MediaService;
   sync: SyncService;
   /** Loads the stored state once. After a failure, the next call tries again. */
   initializeState(): Promise<void>;
@@ -28,6 +30,7 @@ export interface AppServices extends CoreServices {
 
 export function createAppServices(adapters: PlatformAdapters): AppServices {
   const core = createCoreServices(adapters);
+  const media = new MediaService(core);
   let initialization: Promise<void> | undefined;
 
   async function loadState(): Promise<void> {
@@ -42,8 +45,9 @@ export function createAppServices(adapters: PlatformAdapters): AppServices {
   return {
     ...core,
     alerts: createAlertScheduler(core),
-    audioPlayer: new AudioPlayer(adapters),
+    audioPlayer: new AudioPlayer(core, media),
     deviceStatus: createDeviceStatusReporter(core),
+    media,
     sync: createSyncService(core),
     initializeState() {
       initialization ??= loadState().catch(error => {
@@ -61,6 +65,7 @@ export function startAppServices(services: AppServices): Unsubscribe {
   return combineSubscriptions([
     startClock(services),
     services.sync.start(),
+    services.media.start(),
     services.alerts.start(),
     services.deviceStatus.start(),
     watchDueItems(services, audioPlayer),

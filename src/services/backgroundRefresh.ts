@@ -6,13 +6,17 @@ import { handleSyncError } from './sync/syncErrors';
 
 // The system ends a background task after about 30 seconds.
 const SYNC_TIMEOUT_MS = 12_000;
+const MEDIA_TIMEOUT_MS = 12_000;
 
-async function syncOnce(services: AppServices): Promise<void> {
+async function runRequests(
+  services: AppServices,
+  timeoutMs: number,
+  sendRequests: (signal: AbortSignal) => Promise<void>,
+): Promise<void> {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), SYNC_TIMEOUT_MS);
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
-    await pushOutbox(services, controller.signal);
-    await pullChanges(services, { signal: controller.signal });
+    await sendRequests(controller.signal);
   } catch (error) {
     handleSyncError(services, error);
   } finally {
@@ -29,8 +33,18 @@ export async function runBackgroundRefresh(
     return;
   }
   services.store.dispatch(refreshClock());
-  await syncOnce(services);
+  await runRequests(services, SYNC_TIMEOUT_MS, async signal => {
+    await pushOutbox(services, signal);
+    await pullChanges(services, { signal });
+  });
   await services.persistence.saveState();
   await services.alerts.refreshAlerts();
+  await runRequests(services, MEDIA_TIMEOUT_MS, async signal => {
+    await services.media.runTransfers(signal);
+    if (!signal.aborted) {
+      await pushOutbox(services, signal);
+    }
+  });
+  await services.persistence.saveState();
   await services.deviceStatus.reportStatus();
 }

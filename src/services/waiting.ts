@@ -19,6 +19,12 @@ export function waitForEvent(
   });
 }
 
+export function waitForAbort(signal: AbortSignal): Promise<void> {
+  return signal.aborted
+    ? Promise.resolve()
+    : new Promise(resolve => signal.addEventListener('abort', () => resolve()));
+}
+
 export function waitForDelay(
   delayMs: number,
   signal: AbortSignal,

@@ -3,6 +3,7 @@ import { injectFaults, NO_FAULTS } from '../../dev/faultInjection';
 import { EMPTY_TABLES, isLiveRow } from '../../src/domain/localCopy';
 import { ApiRefusal } from './ApiRefusal';
 import { AUTH_ROUTES, PUBLIC_ROUTES } from './authRoutes';
+import { MEDIA_ROUTES } from './mediaRoutes';
 import { SYNC_ROUTES } from './syncRoutes';
 import { PUBLIC_TEAM_ROUTES, TEAM_ROUTES } from './teamRoutes';
 
@@ -27,6 +28,7 @@ export class InMemoryServer {
   routes = {
     ...PUBLIC_ROUTES,
     ...AUTH_ROUTES,
+    ...MEDIA_ROUTES,
     ...SYNC_ROUTES,
     ...PUBLIC_TEAM_ROUTES,
     ...TEAM_ROUTES,
@@ -34,6 +36,8 @@ export class InMemoryServer {
   tables = { ...EMPTY_TABLES };
   version = 1;
   callersByToken = new Map();
+  /** The bytes and kind of each uploaded file, by ref. */
+  media = new Map();
   signInLinks = [];
   pairingCodes = [];
   invitations = new Map();

@@ -15,6 +15,9 @@ const SWITCH_LABELS: Record<keyof PhoneSwitches, string> = {
   isRefusing: 'Server refuses',
   deniesNotifications: 'Deny notifications',
   deniesExactAlarms: 'Deny exact alarms',
+  deniesCamera: 'Deny camera',
+  deniesMicrophone: 'Deny microphone',
+  isStorageFull: 'Full disk',
 };
 
 export function SwitchList({ phone }: { phone: Phone }): ReactNode {

@@ -8,11 +8,14 @@ import './phone.css';
 
 const parameters = new URLSearchParams(location.search);
 const phoneName = parameters.get('name') ?? 'caregiver';
-const services = createAppServices(createBrowserAdapters(phoneName));
+const adapters = createBrowserAdapters(phoneName);
+const services = createAppServices(adapters);
 window.phone = createPhoneControls(phoneName, services);
 
-createRoot(document.getElementById('root') as HTMLElement).render(
-  <SimulatedSafeArea>
-    <App services={services} />
-  </SimulatedSafeArea>,
+void adapters.files.loadStoredFiles().then(() =>
+  createRoot(document.getElementById('root') as HTMLElement).render(
+    <SimulatedSafeArea>
+      <App services={services} />
+    </SimulatedSafeArea>,
+  ),
 );

@@ -1,5 +1,6 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
@@ -11,6 +12,7 @@ const ICONS = {
   alerts_off: BellOff,
   alerts_inexact: Timer,
   alerts_ending: BellOff,
+  storage_full: HardDrive,
   not_synced: CloudOff,
 };
 

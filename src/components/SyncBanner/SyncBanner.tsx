@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { formatCount } from '../../domain/formatting';
 import { useAppSelector } from '../../redux/hooks';
+import { selectIsStorageFull } from '../../redux/selectors/media';
 import {
   selectFailedEntries,
   selectUnsentEntries,
@@ -14,15 +15,17 @@ import {
 import { selectIsPairedDevice } from '../../redux/selectors/session';
 import { ERROR_MESSAGES } from '../../services/api/errorMessages';
 import { Banner } from '../Banner/Banner';
+import { UploadBanner } from './UploadBanner';
 
-/** Shows the most serious sync or storage problem, or nothing. */
+/** Shows the most serious sync or storage problem. Without one, it shows the progress of uploads. */
 export function SyncBanner(): ReactNode {
   const navigation = useNavigation();
-  const { persistence, sync } = useServices();
+  const { media, persistence, sync } = useServices();
   const errorCode = useAppSelector(state => state.runtime.syncErrorCode);
   const hasStorageError = useAppSelector(
     state => state.runtime.hasStorageError,
   );
+  const isStorageFull = useAppSelector(selectIsStorageFull);
   const isPairedDevice = useAppSelector(selectIsPairedDevice);
   const unsentCount = useAppSelector(
     state => selectUnsentEntries(state).length,
@@ -62,13 +65,29 @@ export function SyncBanner(): ReactNode {
       />
     );
   }
+  if (isStorageFull) {
+    return (
+      <Banner
+        tone="danger"
+        icon={HardDrive}
+        message={ERROR_MESSAGES.storage_full}
+        action={{ label: 'Try again', onPress: media.retryTransfers }}
+      />
+    );
+  }
   if (errorCode) {
     return (
       <Banner
         tone="warning"
         icon={CloudOff}
         message={ERROR_MESSAGES[errorCode] + unsentNote}
-        action={{ label: 'Try again', onPress: sync.restart }}
+        action={{
+          label: 'Try again',
+          onPress() {
+            sync.restart();
+            media.retryTransfers();
+          },
+        }}
       />
     );
   }
@@ -85,5 +104,5 @@ export function SyncBanner(): ReactNode {
       />
     );
   }
-  return null;
+  return <UploadBanner />;
 }

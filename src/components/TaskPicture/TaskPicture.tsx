@@ -5,10 +5,8 @@ import { findCatalogCategory } from '../../catalog/catalogTasks';
 import { PICTURE_COLORS, TILE_COLORS } from '../../constants/tokens';
 import { isCatalogRef } from '../../domain/tasks';
 import type { Task } from '../../domain/types';
-import {
-  convertToImageSource,
-  findMediaSource,
-} from '../../services/media/mediaSources';
+import { useMediaSource } from '../../hooks/useMedia';
+import { convertToImageSource } from '../../services/media/mediaSources';
 import { useStyles } from './TaskPicture.styles';
 
 interface TaskPictureProps {
@@ -25,7 +23,7 @@ export function TaskPicture({
   style,
 }: TaskPictureProps): ReactNode {
   const styles = useStyles();
-  const source = findMediaSource(task.image_ref);
+  const source = useMediaSource(task.image_ref);
   const backgroundColor =
     TILE_COLORS[findCatalogCategory(task.category ?? '')?.tile ?? 'green'];
   const isThumbnail = size !== undefined;

@@ -143,3 +143,12 @@ test('a decode error rejects', async () => {
 
   await expect(playback).rejects.toThrow('failed to decode');
 });
+
+test('reading a duration releases the player without playing', async () => {
+  const duration = audio.readDuration('file:///tmp/voice.mp3');
+  await finishLoading();
+
+  expect(await duration).toBe(3);
+  expect(mockSound.release).toHaveBeenCalled();
+  expect(mockSound.play).not.toHaveBeenCalled();
+});

@@ -72,4 +72,11 @@ export const audio: AudioAdapter = {
       sound.release();
     }
   },
+
+  async readDuration(uri) {
+    const sound = await loadSound(uri);
+    const seconds = sound.getDuration();
+    sound.release();
+    return seconds;
+  },
 };

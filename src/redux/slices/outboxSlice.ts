@@ -130,6 +130,18 @@ export const outboxSlice = createSlice({
       }
       removeSyncedEntries(state, payload.syncedVersions);
     },
+    /** Fails entries without sending them. */
+    rejectEntries(
+      state,
+      {
+        payload,
+      }: PayloadAction<{ entries: OutboxEntry[]; cause: FailedEntry['cause'] }>,
+    ) {
+      for (const entry of payload.entries) {
+        state.failures[entry.id] = { entry, cause: payload.cause };
+        delete state.queue[entry.id];
+      }
+    },
     dismissFailures(state, { payload: entryIds }: PayloadAction<string[]>) {
       entryIds.forEach(entryId => delete state.failures[entryId]);
     },
@@ -155,5 +167,6 @@ export const {
   enqueueEntries,
   enqueueMoves,
   applyOutboxResponse,
+  rejectEntries,
   dismissFailures,
 } = outboxSlice.actions;

@@ -6,6 +6,13 @@ import type { RequestErrorCode } from '../../services/api/requestError';
 import { clearLocalData, completeSync } from '../actions';
 import { setIdentity } from './sessionSlice';
 
+/** An upload or a download that is running or has failed. */
+interface Transfer {
+  ref: string;
+  percent: number;
+  errorCode: RequestErrorCode | null;
+}
+
 interface RuntimeState {
   /** The current time, truncated to the minute. */
   minute: number;
@@ -16,6 +23,7 @@ interface RuntimeState {
   unannouncedItemIds: string[];
   syncErrorCode: RequestErrorCode | null;
   hasStorageError: boolean;
+  transfers: Record<string, Transfer>;
   wasAccessRevoked: boolean;
   pendingLink: AppLink | null;
 }
@@ -28,6 +36,7 @@ const initialState: RuntimeState = {
   unannouncedItemIds: [],
   syncErrorCode: null,
   hasStorageError: false,
+  transfers: {},
   wasAccessRevoked: false,
   pendingLink: null,
 };
@@ -43,6 +52,12 @@ export const runtimeSlice = createSlice({
     ) {
       state.minute = truncateToMinute(payload.time);
       state.timeZone = payload.timeZone;
+    },
+    setTransfer(state, { payload: transfer }: PayloadAction<Transfer>) {
+      state.transfers[transfer.ref] = transfer;
+    },
+    clearTransfer(state, { payload: ref }: PayloadAction<string>) {
+      delete state.transfers[ref];
     },
     updateRuntime(state, { payload }: PayloadAction<Partial<RuntimeState>>) {
       Object.assign(state, payload);
@@ -62,4 +77,5 @@ export const runtimeSlice = createSlice({
   },
 });
 
-export const { setClock, updateRuntime } = runtimeSlice.actions;
+export const { setClock, setTransfer, clearTransfer, updateRuntime } =
+  runtimeSlice.actions;

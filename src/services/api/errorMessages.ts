@@ -1,5 +1,9 @@
 import { MAX_ITEMS_PER_LIST } from '../../constants/limits';
 import { formatCount } from '../../domain/formatting';
+import {
+  describeDurationLimit,
+  describeSizeLimit,
+} from '../../domain/media/limits';
 import { RequestError, type RequestErrorCode } from './requestError';
 
 export const ERROR_MESSAGES: Record<RequestErrorCode, string> = {
@@ -33,6 +37,18 @@ export const ERROR_MESSAGES: Record<RequestErrorCode, string> = {
   item_completed: 'That item was already done, so it was not moved.',
   too_many_teams: 'You can be in up to 50 teams. Leave one first.',
   payload_too_large: 'That is too large to send.',
+  picture_too_large: `A picture is too large. ${describeSizeLimit('picture')}`,
+  audio_too_large: `A recording is too large. ${describeSizeLimit('audio')}`,
+  video_too_large: `A video is too large. ${describeSizeLimit('video')}`,
+  document_too_large: `A document is too large. ${describeSizeLimit('document')}`,
+  audio_too_long: `A recording is too long. ${describeDurationLimit('audio')}`,
+  video_too_long: `A video is too long. ${describeDurationLimit('video')}`,
+  media_invalid: "A file is damaged, or in a format that Steplark can't use.",
+  media_missing: 'A file is no longer available. Add it again.',
+  range_not_satisfiable: "That part of the file doesn't exist.",
+  storage_full:
+    'This phone has no room for pictures, recordings or videos. Free up some storage space.',
+  transfer_failed: "A file didn't arrive in one piece.",
   rate_limited: 'Too many tries.',
   internal_error: "Steplark's server had a problem.",
   mail_unavailable:

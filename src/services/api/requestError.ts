@@ -2,7 +2,12 @@ import { isAxiosError } from 'axios';
 import type { ApiSchemas } from '../../domain/types';
 
 export type RequestErrorCode =
-  ApiSchemas['ErrorCode'] | 'unreachable' | 'timeout' | 'unexpected_response';
+  | ApiSchemas['ErrorCode']
+  | 'unreachable'
+  | 'timeout'
+  | 'unexpected_response'
+  | 'storage_full'
+  | 'transfer_failed';
 
 export class RequestError extends Error {
   constructor(

@@ -3,14 +3,16 @@ import doneSound from '../../../assets/sounds/done.m4a';
 import gateSound from '../../../assets/sounds/gate.m4a';
 import { isCatalogRef } from '../../domain/tasks';
 import type { Consumer } from '../../domain/types';
-import type {
-  MediaSource,
-  PlatformAdapters,
-  Unsubscribe,
-} from '../../platform/adapters';
+import type { MediaSource, Unsubscribe } from '../../platform/adapters';
+import type { CoreServices } from '../coreServices';
+import type { MediaService } from '../media/mediaService';
 import { findMediaSource } from '../media/mediaSources';
+import { waitForDelay } from '../waiting';
 
 const SOUNDS = { alert: alertSound, done: doneSound, gate: gateSound };
+
+// A recording that takes longer than this to download is replaced by speech.
+const DOWNLOAD_TIMEOUT_MS = 1500;
 
 export const ALERT_SOUND_DURATION_MS = 2000;
 
@@ -28,14 +30,13 @@ export const DEFAULT_VOICE_SETTINGS: VoiceSettings = {
   speech_rate: 1,
 };
 
-function findClipSource(
+function getAudioRef(
   { audioRef }: Clip,
-  settings: VoiceSettings,
-): MediaSource | undefined {
-  if (!audioRef || (isCatalogRef(audioRef) && settings.voice === 'phone')) {
-    return undefined;
-  }
-  return findMediaSource(audioRef);
+  { voice }: VoiceSettings,
+): string | null {
+  return audioRef && isCatalogRef(audioRef) && voice === 'phone'
+    ? null
+    : audioRef;
 }
 
 /** The one owner of audio output. Starting a clip or a sound stops the previous one. */
@@ -43,16 +44,31 @@ export class AudioPlayer {
   private playback: { id: string; controller: AbortController } | null = null;
   private readonly listeners = new Set<() => void>();
 
-  constructor(private readonly adapters: PlatformAdapters) {}
+  constructor(
+    private readonly services: CoreServices,
+    private readonly media: MediaService,
+  ) {}
 
   /**
    * Plays the recording or bundled clip, and speaks the text when there is none or it fails.
    * Resolves to false when playback was interrupted.
    */
   playClip(clip: Clip, settings: VoiceSettings): Promise<boolean> {
-    const { audio, speech, crashReporter } = this.adapters;
-    const source = findClipSource(clip, settings);
-    return this.runPlayback(clip.id, signal => {
+    const { audio, speech, crashReporter } = this.services.adapters;
+    const ref = getAudioRef(clip, settings);
+    const findSource = (): MediaSource | undefined =>
+      ref ? findMediaSource(this.services, ref) : undefined;
+    return this.runPlayback(clip.id, async signal => {
+      if (ref && !isCatalogRef(ref) && findSource() === undefined) {
+        await Promise.race([
+          Promise.allSettled([this.media.fetchFile(ref)]),
+          waitForDelay(DOWNLOAD_TIMEOUT_MS, signal),
+        ]);
+      }
+      if (signal.aborted) {
+        return;
+      }
+      const source = findSource();
       const options = { rate: settings.speech_rate, signal };
       if (source === undefined) {
         return speech.speakText(clip.text, options);
@@ -75,7 +91,7 @@ export class AudioPlayer {
 
   playSound(name: keyof typeof SOUNDS): Promise<boolean> {
     return this.runPlayback(`sound:${name}`, signal =>
-      this.adapters.audio.playAudio(SOUNDS[name], { rate: 1, signal }),
+      this.services.adapters.audio.playAudio(SOUNDS[name], { rate: 1, signal }),
     );
   }
 
@@ -102,7 +118,7 @@ export class AudioPlayer {
     const playback = { id, controller: new AbortController() };
     this.setPlayback(playback);
     await play(playback.controller.signal).catch(
-      this.adapters.crashReporter.reportError,
+      this.services.adapters.crashReporter.reportError,
     );
     if (this.playback !== playback) {
       return false;

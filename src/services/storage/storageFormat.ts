@@ -5,18 +5,19 @@ export const FORMAT_VERSION = 1;
 
 /**
  * Stored records by collection and id. Each record is one JSON value under `<collection>/<id>`:
- * a synced row, an Outbox entry, a failed entry, or one of the small slices.
+ * a synced row, an Outbox entry, a failed entry, a draft, a media file's details, or one of the small slices.
  */
 export type Collections = Record<string, Record<string, unknown> | undefined>;
 
 export function convertToCollections(state: RootState): Collections {
-  const { localCopy, outbox, drafts, runtime, ...slices } = state;
+  const { localCopy, outbox, drafts, mediaFiles, runtime, ...slices } = state;
   return {
     ...localCopy,
     outbox: outbox.queue,
     outbox_failures: outbox.failures,
     outbox_applied_moves: outbox.appliedMoves,
     drafts,
+    media_files: mediaFiles,
     slices,
     format: { version: FORMAT_VERSION },
   };
@@ -48,5 +49,6 @@ export function convertToState(
       appliedMoves: collections.outbox_applied_moves ?? {},
     },
     drafts: collections.drafts ?? {},
+    mediaFiles: collections.media_files ?? {},
   };
 }

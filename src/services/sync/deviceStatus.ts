@@ -2,6 +2,7 @@ import { MINUTE_MS } from '../../domain/time';
 import type { ApiSchemas } from '../../domain/types';
 import type { Unsubscribe } from '../../platform/adapters';
 import { selectRows } from '../../redux/selectors/rows';
+import { selectIsStorageFull } from '../../redux/selectors/media';
 import { selectPhoneUsers } from '../../redux/selectors/session';
 import type { RootState } from '../../redux/store';
 import { watchState } from '../../redux/watchState';
@@ -40,6 +41,7 @@ function buildStatus(
     notifications_enabled: alertPermissions.notificationsEnabled,
     exact_alarms_enabled: alertPermissions.exactAlarmsEnabled,
     alerts_end_date: alertsEndDate,
+    storage_full: selectIsStorageFull(state),
     consumers: selectPhoneUsers(state).map(({ id, list_version }) => ({
       id,
       list_version,
@@ -88,6 +90,7 @@ export function createDeviceStatusReporter({
           state.session.phoneUse,
           state.runtime.alertPermissions,
           state.runtime.alertsEndDate,
+          selectIsStorageFull(state),
         ],
         reportStatus,
       ),

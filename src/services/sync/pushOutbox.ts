@@ -1,8 +1,9 @@
 import { MAX_BATCH_ENTRIES } from '../../constants/limits';
 import type { OutboxEntry } from '../../domain/types';
-import { selectUnsentEntries } from '../../redux/selectors/outbox';
+import { selectSendableEntries } from '../../redux/selectors/media';
 import { applyOutboxResponse } from '../../redux/slices/outboxSlice';
 import type { CoreServices } from '../coreServices';
+import { reserveFiles } from '../media/uploads';
 
 // At up to 3 bytes a character, this stays under the server's body limit of 2 MB.
 const MAX_BATCH_CHARACTERS = 680_000;
@@ -21,17 +22,27 @@ function takeBatch(entries: OutboxEntry[]): OutboxEntry[] {
   return batch;
 }
 
-/** Sends every unsent entry, in order. A failed request leaves its entries in the queue. */
+/**
+ * Sends, in order, every unsent entry that does not wait for an upload.
+ * A failed request leaves its entries in the queue.
+ */
 export async function pushOutbox(
-  { api, store }: CoreServices,
+  services: CoreServices,
   signal?: AbortSignal,
 ): Promise<void> {
-  while (selectUnsentEntries(store.getState()).length > 0) {
+  const { api, store } = services;
+  while (selectSendableEntries(store.getState()).length > 0) {
+    const batch = takeBatch(selectSendableEntries(store.getState()));
+    await reserveFiles(services, batch, signal);
+    // The reservation can return files to the upload queue.
     const state = store.getState();
+    const sendableIds = new Set(
+      selectSendableEntries(state).map(({ id }) => id),
+    );
     const response = await api.sendRequest('post', '/outbox', {
       body: {
         installation_id: state.installation.id,
-        entries: takeBatch(selectUnsentEntries(state)),
+        entries: batch.filter(({ id }) => sendableIds.has(id)),
       },
       timeoutMs: PUSH_TIMEOUT_MS,
       signal,

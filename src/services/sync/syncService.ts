@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '../../platform/adapters';
-import { selectUnsentEntries } from '../../redux/selectors/outbox';
+import { selectSendableEntries } from '../../redux/selectors/media';
 import { watchState } from '../../redux/watchState';
 import type { CoreServices } from '../coreServices';
 import { combineSubscriptions } from '../subscriptions';
@@ -24,10 +24,10 @@ export function createSyncService(services: CoreServices): SyncService {
 
   const pushLoop = new RetryLoop(
     signal =>
-      selectUnsentEntries(store.getState()).length > 0
+      selectSendableEntries(store.getState()).length > 0
         ? pushOutbox(services, signal)
         : waitForEvent(
-            listener => watchState(store, selectUnsentEntries, listener),
+            listener => watchState(store, selectSendableEntries, listener),
             signal,
           ),
     handleError,

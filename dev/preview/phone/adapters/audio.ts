@@ -18,6 +18,13 @@ export const audioAdapter: AudioAdapter = {
       });
       audio.play().catch(reject);
     }),
+  readDuration: uri =>
+    new Promise((resolve, reject) => {
+      const player = document.createElement('video');
+      player.onloadedmetadata = () => resolve(player.duration);
+      player.onerror = () => reject(new Error(`${uri} failed to load`));
+      player.src = uri;
+    }),
 };
 
 export const speechAdapter: SpeechAdapter = {

@@ -2,24 +2,32 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import type { PlatformAdapters } from '../../../../src/platform/adapters';
 import { injectFaults } from '../../../faultInjection';
-import { readSwitches, subscribeToSwitches } from '../../phoneSwitches';
+import {
+  readSwitches,
+  subscribeToSwitches,
+  writeSwitches,
+} from '../../phoneSwitches';
 import { createAppStateAdapter } from './appState';
 import { audioAdapter, speechAdapter } from './audio';
 import { DateTimePicker } from './DateTimePicker';
+import { type BrowserFileAdapter, createFileAdapter } from './files';
 import { linkAdapter } from './links';
 import { createNotificationAdapter } from './notifications';
+import { pickerAdapter, resizerAdapter } from './picker';
+import { recorderAdapter } from './recorder';
 import { sharingAdapter } from './sharing';
+import { createTransferAdapter } from './transfer';
 
 /** Each `phoneName` has its own storage, keychain and switches. */
-export function createBrowserAdapters(phoneName: string): PlatformAdapters {
+export function createBrowserAdapters(
+  phoneName: string,
+): PlatformAdapters & { files: BrowserFileAdapter } {
   const tokenKey = `${phoneName}:token`;
+  const transport = injectFaults(axios.getAdapter('xhr'), () =>
+    readSwitches(phoneName),
+  );
   return {
-    server: {
-      url: '/api',
-      transport: injectFaults(axios.getAdapter('xhr'), () =>
-        readSwitches(phoneName),
-      ),
-    },
+    server: { url: '/api', transport },
     deviceName: 'Preview phone',
     appState: createAppStateAdapter(phoneName),
     audio: audioAdapter,
@@ -31,6 +39,7 @@ export function createBrowserAdapters(phoneName: string): PlatformAdapters {
       reportError: error => console.error(error),
       setUserId: () => {},
     },
+    files: createFileAdapter(phoneName),
     keychain: {
       readToken: async () => localStorage.getItem(tokenKey),
       writeToken: async token => localStorage.setItem(tokenKey, token),
@@ -44,9 +53,25 @@ export function createBrowserAdapters(phoneName: string): PlatformAdapters {
         ),
     },
     notifications: createNotificationAdapter(phoneName),
+    permissions: {
+      async requestPermission(permission) {
+        const { deniesCamera, deniesMicrophone } = readSwitches(phoneName);
+        return permission === 'camera' ? !deniesCamera : !deniesMicrophone;
+      },
+      // Simulates a user who grants access in the system settings.
+      openSettings: async () =>
+        writeSwitches(phoneName, {
+          deniesCamera: false,
+          deniesMicrophone: false,
+        }),
+    },
+    picker: pickerAdapter,
+    recorder: recorderAdapter,
+    resizer: resizerAdapter,
     sharing: sharingAdapter,
     speech: speechAdapter,
     storage: createAsyncStorage(`steplark-${phoneName}`),
+    transfer: createTransferAdapter(phoneName, transport),
     DateTimePicker,
     KeepAwake: () => null,
   };
