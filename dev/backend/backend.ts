@@ -17,6 +17,7 @@ interface BackendOptions {
 }
 
 export interface Backend extends BackendUrls {
+  serverProcessId: number;
   stopBackend(): Promise<void>;
 }
 
@@ -80,6 +81,7 @@ export async function startBackend({
   return {
     apiUrl,
     inboxUrl,
+    serverProcessId: Number(serverProcess.pid),
     async stopBackend() {
       serverProcess.kill();
       await once(serverProcess, 'exit');
