@@ -27,4 +27,5 @@ export interface CatalogCategory {
   key: string;
   name: string;
   tile: TileColor;
+  synonyms: string[];
 }

@@ -32,7 +32,12 @@ async function buildCatalog(): Promise<void> {
   await writeJson('catalog.json', tasks);
   await writeJson(
     'categories.json',
-    categories.map(({ key, name, tile }) => ({ key, name, tile })),
+    categories.map(({ key, name, tile, synonyms }) => ({
+      key,
+      name,
+      tile,
+      synonyms,
+    })),
   );
   await writeFile(
     path.join(OUTPUT_DIRECTORY, 'assets.generated.ts'),

@@ -33,6 +33,7 @@ const categorySchema = z.strictObject({
   name: z.string(),
   position: z.int(),
   tile: z.enum(['blue', 'pink', 'yellow', 'green', 'purple', 'orange']),
+  synonyms: z.array(z.string()).default([]),
   tasks: z.array(taskSchema),
 });
 

@@ -1,6 +1,7 @@
 name: Calming down
 position: 130
 tile: blue
+synonyms: [anxiety, meltdown, coping]
 tasks:
   - key: take-deep-breaths
     title: Take deep breaths

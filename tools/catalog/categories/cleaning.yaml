@@ -1,6 +1,7 @@
 name: Cleaning
 position: 50
 tile: purple
+synonyms: [chores, housework]
 tasks:
   - key: make-the-bed
     title: Make the bed
@@ -238,7 +239,7 @@ tasks:
     spoken_text: Time to vacuum the rug.
     age: [teen, adult, older_adult]
     setting: home
-    synonyms: [carpet, vacuum cleaner, floor, dirt]
+    synonyms: [carpet, vacuum cleaner, floor, hallway, hoover]
     person: omar
     picture:
       - area-rug 50 52 98
@@ -261,6 +262,11 @@ tasks:
           - vacuum 42 50 94
           - start-button 39 52 20
           - hand-press 62 62 40 rotate=-20
+      - text: Keep the cord away from your feet.
+        picture:
+          - loose-cord 50 52 94
+          - foot-shoe 38 38 64
+          - emoji:warning 80 26 34
       - text: Push the vacuum back and forth.
         picture:
           - area-rug 50 52 98

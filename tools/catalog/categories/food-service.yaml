@@ -1,6 +1,7 @@
 name: Food service
 position: 160
 tile: blue
+synonyms: [cafe, restaurant]
 tasks:
   - key: wipe-tables
     title: Wipe tables

@@ -1,6 +1,7 @@
 name: Grounds
 position: 210
 tile: green
+synonyms: [landscaping]
 tasks:
   - key: rake-leaves
     title: Rake leaves

@@ -1,6 +1,7 @@
 name: Hygiene
 position: 10
 tile: blue
+synonyms: [grooming, personal care]
 tasks:
   - key: brush-teeth
     title: Brush teeth

@@ -1,6 +1,7 @@
 name: Janitorial
 position: 150
 tile: purple
+synonyms: [janitor, custodian]
 tasks:
   - key: mop-the-floor
     title: Mop the floor
@@ -342,50 +343,6 @@ tasks:
           - faucet-running 49 35 68
           - hands-rub 50 67 64
           - suds 76 52 26
-
-  - key: vacuum-the-hallway
-    title: Vacuum the hallway
-    spoken_text: Time to vacuum the hallway.
-    age: [teen, adult, older_adult]
-    setting: work
-    synonyms: [carpet, corridor, vacuum cleaner, hall]
-    person: omar
-    picture:
-      - hallway 50 48 98
-      - figure-walk-hold 36 57 78
-      - vacuum 12 17 44 held
-    steps:
-      - text: Pick up things on the floor.
-        picture:
-          - hallway 50 48 98
-          - figure-bend 42 56 82
-          - litter-pieces 10 6 32 held
-      - text: Plug in the vacuum with dry hands.
-        picture:
-          - plug-beside-outlet 42 50 82
-          - hand-pinch 79 58 38
-          - arrow-left 70 26 32
-      - text: Turn on the vacuum.
-        picture:
-          - vacuum 36 52 90
-          - start-button 72 28 34
-          - hand-press 82 46 34 rotate=15
-      - text: Keep the cord away from your feet.
-        picture:
-          - loose-cord 50 52 94
-          - foot-shoe 38 38 64
-          - emoji:warning 80 26 34
-      - text: Push the vacuum forward and back.
-        picture:
-          - figure-walk-hold 33 52 94
-          - vacuum 15 21 54 held
-          - arrow-both 76 52 36
-          - crumbs 86 90 22
-      - text: Hold the plug and pull it out.
-        picture:
-          - plug-beside-outlet 42 50 82
-          - hand-pinch 79 58 38
-          - arrow-right 74 26 32
 
   - key: clean-up-a-spill
     title: Clean up a spill

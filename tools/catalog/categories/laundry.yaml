@@ -1,6 +1,7 @@
 name: Laundry
 position: 60
 tile: green
+synonyms: [chores]
 tasks:
   - key: wash-clothes
     title: Wash clothes

@@ -1,6 +1,7 @@
 name: Leisure
 position: 120
 tile: orange
+synonyms: [fun, hobbies]
 tasks:
   - key: listen-to-music
     title: Listen to music

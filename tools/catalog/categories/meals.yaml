@@ -1,6 +1,7 @@
 name: Meals
 position: 40
 tile: yellow
+synonyms: [cooking]
 tasks:
   - key: make-cereal
     title: Make cereal

@@ -1,6 +1,7 @@
 name: Retail
 position: 170
 tile: pink
+synonyms: [store]
 tasks:
   - key: stock-shelves
     title: Stock shelves

@@ -1,6 +1,7 @@
 name: Work habits
 position: 220
 tile: yellow
+synonyms: [job]
 tasks:
   - key: clock-in
     title: Clock in
