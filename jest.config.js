@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   'react-native',
   'react-redux',
   'standard-navigation',
+  'stemmer',
   'uuid',
 ];
 

@@ -29,3 +29,19 @@ export interface CatalogCategory {
   tile: TileColor;
   synonyms: string[];
 }
+
+export interface RoutineItem {
+  taskKey: string;
+  /** HH:mm */
+  suggestedTime?: string;
+}
+
+export interface Routine {
+  title: string;
+  description: string;
+  /** The task whose picture represents the routine. */
+  pictureTaskKey: string;
+  age: AgeBand[];
+  setting: Setting;
+  items: RoutineItem[];
+}

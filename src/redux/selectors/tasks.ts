@@ -1,12 +1,23 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { CATALOG_TASKS } from '../../catalog/catalogTasks';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import { CATALOG_TASKS, findCatalogTask } from '../../catalog/catalogTasks';
+import {
+  buildCatalogEntry,
+  buildCustomEntry,
+  getEntryKey,
+  type LibraryEntry,
+} from '../../domain/library';
 import { buildBuiltinTask, resolveTask } from '../../domain/tasks';
 import type { Task } from '../../domain/types';
 import type { RootState } from '../store';
+import { selectOwnItems } from './listItems';
 import { selectRow, selectRows } from './rows';
-import { selectActiveTeam } from './session';
+import { selectActiveTeam, selectCanEdit } from './session';
 
 const resolveTaskOnce = weakMapMemoize(resolveTask);
+const buildBuiltinTaskOnce = weakMapMemoize(buildBuiltinTask);
+const buildCatalogEntryOnce = weakMapMemoize(buildCatalogEntry);
+const buildCustomEntryOnce = weakMapMemoize(buildCustomEntry);
 
 /** Returns a stored task with its steps. */
 export function selectTask(state: RootState, taskId: string): Task | undefined {
@@ -24,23 +35,74 @@ function selectActiveTeamId(state: RootState): string {
   return selectActiveTeam(state)?.id ?? '';
 }
 
-const selectBuiltinTasks = createSelector([selectActiveTeamId], teamId =>
-  CATALOG_TASKS.map(catalogTask => buildBuiltinTask(catalogTask, teamId)),
-);
-
-/** Returns the active team's own tasks, newest first, followed by the catalog. */
-export const selectLibraryTasks = createSelector(
-  [
-    (state: RootState) => selectRows(state, 'tasks'),
-    selectActiveTeamId,
-    selectBuiltinTasks,
-  ],
-  (rows, teamId, builtinTasks) =>
+// The result keeps its identity when only built-in rows change, which preserves the search index.
+const selectCustomTasks = createSelector(
+  [(state: RootState) => selectRows(state, 'tasks'), selectActiveTeamId],
+  (rows, teamId) =>
     rows
       .filter(task => task.team_id === teamId && task.source === 'custom')
       .sort(
         (first, second) =>
           Date.parse(second.updated_at) - Date.parse(first.updated_at),
-      )
-      .concat(builtinTasks),
+      ),
+  {
+    memoize: lruMemoize,
+    memoizeOptions: { resultEqualityCheck: shallowEqual },
+  },
 );
+
+/** Returns the active team's own tasks, newest first, followed by the catalog. */
+export const selectLibraryEntries = createSelector(
+  [selectCustomTasks],
+  customTasks => [
+    ...customTasks.map(task => buildCustomEntryOnce(task)),
+    ...CATALOG_TASKS.map(task => buildCatalogEntryOnce(task)),
+  ],
+);
+
+/** Returns the task that has the Library key `entryKey`, whether or not the team has used it. */
+export function selectEntryTask(
+  state: RootState,
+  entryKey: LibraryEntry['key'],
+): Task | undefined {
+  const catalogTask = findCatalogTask(entryKey);
+  return catalogTask
+    ? buildBuiltinTaskOnce(catalogTask, selectActiveTeamId(state))
+    : selectTask(state, entryKey);
+}
+
+/** Returns a stored task, or the unused built-in task whose derived id is `taskId`. */
+export function selectLibraryTask(
+  state: RootState,
+  taskId: string,
+): Task | undefined {
+  const teamId = selectActiveTeamId(state);
+  return (
+    selectTask(state, taskId) ??
+    CATALOG_TASKS.map(task => buildBuiltinTaskOnce(task, teamId)).find(
+      task => task.id === taskId,
+    )
+  );
+}
+
+/** Returns how often each task is on a person's list, by Library key. */
+export const selectItemCountsByEntryKey = createSelector(
+  [selectOwnItems, selectTasksById],
+  (items, tasksById) => {
+    const itemCounts = new Map<string, number>();
+    for (const task of items.flatMap(item => tasksById[item.task_id] ?? [])) {
+      const entryKey = getEntryKey(task);
+      itemCounts.set(entryKey, (itemCounts.get(entryKey) ?? 0) + 1);
+    }
+    return itemCounts;
+  },
+);
+
+/** A paired device may copy a built-in task, but may edit only the custom tasks that it created. */
+export function selectCanEditTask(state: RootState, task: Task): boolean {
+  const { identity } = state.session;
+  return identity?.kind === 'device'
+    ? task.source === 'builtin' ||
+        task.created_by_device_id === identity.deviceId
+    : selectCanEdit(state);
+}

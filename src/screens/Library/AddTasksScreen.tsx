@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button/Button';
-import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { useConsumer } from '../../context/ConsumerContext';
 import type { ScreenProps } from '../../navigation/stack';
 import { TaskBrowser } from './TaskBrowser';
@@ -12,14 +11,15 @@ export function AddTasksScreen({
   return (
     <TaskBrowser
       consumer={consumer}
-      header={
-        <ScreenHeader
-          overline={`Add to ${consumer.display_name}'s list`}
-          title="Library"
-          onBack={navigation.goBack}
-        />
-      }
+      overline={`Add for ${consumer.display_name}`}
       footer={<Button label="Done" onPress={navigation.goBack} />}
+      onBack={navigation.goBack}
+      onOpenEditor={params =>
+        navigation.navigate('TaskEditor', {
+          ...params,
+          consumerId: consumer.id,
+        })
+      }
     />
   );
 }

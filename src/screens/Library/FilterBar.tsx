@@ -3,7 +3,7 @@ import { Chip } from '../../components/Chip/Chip';
 import { ChipBar } from '../../components/ChipBar/ChipBar';
 import { SelectChip } from '../../components/SelectChip/SelectChip';
 import { AGE_BAND_OPTIONS, SETTING_OPTIONS } from '../../constants/options';
-import type { TaskFilters } from '../../domain/taskSearch';
+import type { LibraryFilters } from '../../domain/library';
 
 const AGE_FILTER_OPTIONS = [
   { value: null, label: 'All ages' },
@@ -14,8 +14,8 @@ export function FilterBar({
   filters,
   onChange,
 }: {
-  filters: TaskFilters;
-  onChange(filters: TaskFilters): void;
+  filters: LibraryFilters;
+  onChange(filters: LibraryFilters): void;
 }): ReactNode {
   return (
     <ChipBar>

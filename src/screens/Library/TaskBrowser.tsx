@@ -1,73 +1,81 @@
-import { type ReactNode, useMemo, useState } from 'react';
-import searchIllustration from '../../../assets/illustrations/search.png';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button/Button';
 import { PeopleSheet } from '../../components/PeopleSheet/PeopleSheet';
 import { Screen } from '../../components/Screen/Screen';
-import { ScreenList } from '../../components/ScreenList/ScreenList';
+import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SearchField } from '../../components/SearchField/SearchField';
-import { useTheme } from '../../context/ThemeContext';
-import {
-  createTaskSearch,
-  matchesFilters,
-  type TaskFilters,
-} from '../../domain/taskSearch';
 import type { Consumer, Task } from '../../domain/types';
+import type { StackParams } from '../../navigation/stack';
 import { useAppSelector } from '../../redux/hooks';
 import { selectCanEdit } from '../../redux/selectors/session';
-import { selectLibraryTasks } from '../../redux/selectors/tasks';
-import { FilterBar } from './FilterBar';
-import { TaskCard } from './TaskCard';
+import {
+  selectEntryTask,
+  selectLibraryEntries,
+} from '../../redux/selectors/tasks';
+import { getTaskSearch } from './libraryResults';
+import { TaskGrid } from './TaskGrid';
 import { TaskPreviewSheet } from './TaskPreviewSheet';
 import { useAddToLists } from './useAddToLists';
-
-const MIN_CARD_WIDTH = 134;
-const NO_FILTERS: TaskFilters = { ageBand: null, setting: null };
 
 interface TaskBrowserProps {
   /** Whose list a task is added to. Without it, a sheet asks. */
   consumer?: Consumer;
-  header: ReactNode;
+  overline: string;
   footer?: ReactNode;
+  onBack?(): void;
+  onOpenEditor(params: StackParams['TaskEditor']): void;
+}
+
+interface TaskSheet {
+  kind: 'preview' | 'people';
+  entryKey: string;
 }
 
 export function TaskBrowser({
   consumer,
-  header,
+  overline,
   footer,
+  onBack,
+  onOpenEditor,
 }: TaskBrowserProps): ReactNode {
-  const { textScale } = useTheme();
-  const tasks = useAppSelector(selectLibraryTasks);
+  const entries = useAppSelector(selectLibraryEntries);
   const canEdit = useAppSelector(selectCanEdit);
   const addToLists = useAddToLists();
   const [query, setQuery] = useState('');
-  const [filters, setFilters] = useState({
-    ...NO_FILTERS,
-    ageBand: consumer?.age_band ?? null,
-  });
-  const [previewTask, setPreviewTask] = useState<Task | null>(null);
-  const [unassignedTask, setUnassignedTask] = useState<Task | null>(null);
-
-  const searchTasks = useMemo(() => createTaskSearch(tasks), [tasks]);
-  const results = useMemo(
-    () => searchTasks(query).filter(task => matchesFilters(task, filters)),
-    [filters, query, searchTasks],
+  const deferredQuery = useDeferredValue(query.trim());
+  const [sheet, setSheet] = useState<TaskSheet | null>(null);
+  const sheetTask = useAppSelector(
+    state => sheet && selectEntryTask(state, sheet.entryKey),
   );
 
-  function addTask(task: Task): void {
-    setPreviewTask(null);
-    if (consumer) {
-      addToLists([task], [consumer]);
-    } else {
-      setUnassignedTask(task);
-    }
+  // Stable callbacks let the memoized grid and cards skip renders.
+  const openPreview = useCallback(
+    (entryKey: string) => setSheet({ kind: 'preview', entryKey }),
+    [],
+  );
+  const addTask = useCallback(
+    (entryKey: string) => {
+      if (consumer) {
+        setSheet(null);
+        addToLists([{ entryKey }], [consumer]);
+      } else {
+        setSheet({ kind: 'people', entryKey });
+      }
+    },
+    [addToLists, consumer],
+  );
+  const createTask = useCallback(
+    (title?: string) => onOpenEditor({ title }),
+    [onOpenEditor],
+  );
+
+  function editTask(task: Task): void {
+    setSheet(null);
+    onOpenEditor({ taskId: task.id });
   }
 
-  function clearSearch(): void {
-    setQuery('');
-    setFilters(NO_FILTERS);
-  }
-
-  const onAdd = canEdit ? addTask : undefined;
   return (
     <Screen
       scrolling="custom"
@@ -75,51 +83,46 @@ export function TaskBrowser({
       footer={footer}
       header={
         <>
-          {header}
-          <SearchField
-            label="Search tasks"
-            value={query}
-            onChangeText={setQuery}
-          />
-          <FilterBar filters={filters} onChange={setFilters} />
+          <ScreenHeader overline={overline} title="Library" onBack={onBack}>
+            {canEdit && (
+              <Button icon={Plus} label="New" onPress={() => createTask()} />
+            )}
+          </ScreenHeader>
+          {/* Focus builds the index, so that the first keystroke does not wait for it. */}
+          <View onFocus={() => getTaskSearch(entries)}>
+            <SearchField
+              label="Search tasks"
+              value={query}
+              onChangeText={setQuery}
+            />
+          </View>
         </>
       }
     >
-      <ScreenList
-        data={results}
-        keyExtractor={task => task.id}
-        renderItem={({ item }) => (
-          <TaskCard
-            task={item}
-            consumerId={consumer?.id}
-            onOpen={setPreviewTask}
-            onAdd={onAdd}
-          />
-        )}
-        minColumnWidth={MIN_CARD_WIDTH * textScale}
-        initialNumToRender={4}
-        windowSize={5}
-        ListEmptyComponent={
-          <EmptyState
-            illustration={searchIllustration}
-            title="No tasks found"
-            action={{ label: 'Show all tasks', onPress: clearSearch }}
-          />
-        }
+      <TaskGrid
+        entries={entries}
+        query={deferredQuery}
+        consumer={consumer}
+        onOpen={openPreview}
+        onAdd={canEdit ? addTask : undefined}
+        onCreate={canEdit ? createTask : undefined}
       />
-      {previewTask && (
+      {sheetTask && sheet?.kind === 'preview' && (
         <TaskPreviewSheet
-          task={previewTask}
-          onAdd={onAdd}
-          onClose={() => setPreviewTask(null)}
+          task={sheetTask}
+          onAdd={() => addTask(sheet.entryKey)}
+          onEdit={() => editTask(sheetTask)}
+          onClose={() => setSheet(null)}
         />
       )}
-      {unassignedTask && (
+      {sheetTask && sheet?.kind === 'people' && (
         <PeopleSheet
-          title={`Add ${unassignedTask.title} for…`}
+          title={`Add ${sheetTask.title} for…`}
           confirmLabel="Add to list"
-          onConfirm={consumers => addToLists([unassignedTask], consumers)}
-          onClose={() => setUnassignedTask(null)}
+          onConfirm={consumers =>
+            addToLists([{ entryKey: sheet.entryKey }], consumers)
+          }
+          onClose={() => setSheet(null)}
         />
       )}
     </Screen>

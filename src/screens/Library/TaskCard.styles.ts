@@ -1,12 +1,24 @@
 import { SPACING } from '../../constants/tokens';
 import { createStylesHook } from '../../hooks/createStylesHook';
 
+const PICTURE_ASPECT_RATIO = 1.25;
+
 export const useStyles = createStylesHook(() => ({
   card: { flexGrow: 1, gap: 0, padding: SPACING.small },
   content: { flexGrow: 1, gap: SPACING.small },
-  picture: { aspectRatio: 1.25, borderRadius: 14 },
+  picture: { aspectRatio: PICTURE_ASPECT_RATIO, borderRadius: 14 },
   title: { paddingHorizontal: 6 },
   footer: { flexDirection: 'row', alignItems: 'center', paddingLeft: 6 },
   stepCount: { flex: 1 },
-  badge: { position: 'absolute', top: 14, left: 14, pointerEvents: 'none' },
+  // Covers the picture and aligns the pill with its bottom edge, below any face.
+  badge: {
+    position: 'absolute',
+    top: SPACING.small,
+    left: SPACING.small,
+    right: SPACING.small,
+    aspectRatio: PICTURE_ASPECT_RATIO,
+    justifyContent: 'flex-end',
+    padding: 3,
+    pointerEvents: 'none',
+  },
 }));

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
 import { Card } from '../../components/Card/Card';
@@ -9,55 +9,53 @@ import { Pill } from '../../components/Pill/Pill';
 import { TaskPicture } from '../../components/TaskPicture/TaskPicture';
 import { Touchable } from '../../components/Touchable/Touchable';
 import { formatCount } from '../../domain/formatting';
-import type { Task } from '../../domain/types';
+import type { LibraryEntry } from '../../domain/library';
 import { useAppSelector } from '../../redux/hooks';
-import { selectOwnItems } from '../../redux/selectors/listItems';
+import { selectItemCountsByEntryKey } from '../../redux/selectors/tasks';
 import { useStyles } from './TaskCard.styles';
 
-interface TaskCardProps {
-  task: Task;
+export interface TaskCardProps {
+  entry: LibraryEntry;
   /** The card says when the task is on this person's list. */
   consumerId?: string;
-  onOpen(task: Task): void;
-  onAdd?(task: Task): void;
+  onOpen(entryKey: string): void;
+  onAdd?(entryKey: string): void;
 }
 
-export function TaskCard({
-  task,
+export const TaskCard = memo(function TaskCard({
+  entry,
   consumerId = '',
   onOpen,
   onAdd,
 }: TaskCardProps): ReactNode {
   const styles = useStyles();
   const itemCount = useAppSelector(
-    state =>
-      selectOwnItems(state, consumerId).filter(item => item.task_id === task.id)
-        .length,
+    state => selectItemCountsByEntryKey(state, consumerId).get(entry.key) ?? 0,
   );
   return (
     <Card style={styles.card}>
       <Touchable
-        aria-label={`Preview ${task.title}`}
-        onPress={() => onOpen(task)}
+        aria-label={`Preview ${entry.title}`}
+        onPress={() => onOpen(entry.key)}
         style={styles.content}
       >
-        <TaskPicture task={task} style={styles.picture} />
+        <TaskPicture task={entry} style={styles.picture} />
         <AppText variant="label" numberOfLines={3} style={styles.title}>
-          {task.title}
+          {entry.title}
         </AppText>
       </Touchable>
       <View style={styles.footer}>
         <AppText variant="caption" color="mutedText" style={styles.stepCount}>
-          {task.steps.length > 0
-            ? formatCount(task.steps.length, 'step')
+          {entry.stepCount > 0
+            ? formatCount(entry.stepCount, 'step')
             : 'No steps'}
         </AppText>
         {onAdd && (
           <IconButton
             variant="tinted"
             icon={Plus}
-            label={`Add ${task.title}`}
-            onPress={() => onAdd(task)}
+            label={`Add ${entry.title}`}
+            onPress={() => onAdd(entry.key)}
           />
         )}
       </View>
@@ -74,4 +72,4 @@ export function TaskCard({
       )}
     </Card>
   );
-}
+});

@@ -1,9 +1,11 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { type ReactNode, useEffect } from 'react';
 import { AppText } from '../../components/AppText/AppText';
 import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
 import { Button } from '../../components/Button/Button';
+import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import { Icon } from '../../components/Icon/Icon';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { SpeakingPicture } from '../../components/SpeakingPicture/SpeakingPicture';
@@ -11,22 +13,29 @@ import { TaskPicture } from '../../components/TaskPicture/TaskPicture';
 import { useServices } from '../../context/ServicesContext';
 import { getSpokenText } from '../../domain/tasks';
 import type { Task } from '../../domain/types';
+import { useAppSelector } from '../../redux/hooks';
+import { selectCanEdit } from '../../redux/selectors/session';
+import { selectCanEditTask } from '../../redux/selectors/tasks';
 import { DEFAULT_VOICE_SETTINGS } from '../../services/audio/audioPlayer';
 import { useStyles } from './TaskPreviewSheet.styles';
 
 interface TaskPreviewSheetProps {
   task: Task;
-  onAdd?(task: Task): void;
+  onAdd(): void;
+  onEdit(): void;
   onClose(): void;
 }
 
 export function TaskPreviewSheet({
   task,
   onAdd,
+  onEdit,
   onClose,
 }: TaskPreviewSheetProps): ReactNode {
   const styles = useStyles();
   const { audioPlayer } = useServices();
+  const canAdd = useAppSelector(selectCanEdit);
+  const canEdit = useAppSelector(state => selectCanEditTask(state, task));
   useEffect(() => () => audioPlayer.stopPlayback(), [audioPlayer]);
 
   function playClip(
@@ -44,8 +53,18 @@ export function TaskPreviewSheet({
       title={task.title}
       onClose={onClose}
       footer={
-        onAdd && (
-          <Button icon={Plus} label="Add to list" onPress={() => onAdd(task)} />
+        canAdd && (
+          <ButtonRow>
+            {canEdit && (
+              <Button
+                variant="outline"
+                icon={Pencil}
+                label="Edit"
+                onPress={onEdit}
+              />
+            )}
+            <Button icon={Plus} label="Add to list" onPress={onAdd} />
+          </ButtonRow>
         )
       }
     >

@@ -1,44 +1,63 @@
+import { useCallback } from 'react';
 import { showToast } from '../../components/ToastHost/showToast';
 import { MAX_ITEMS_PER_LIST } from '../../constants/limits';
-import type { Consumer, Task } from '../../domain/types';
+import type { Consumer } from '../../domain/types';
 import { useAppStore } from '../../redux/hooks';
 import { selectOwnItems } from '../../redux/selectors/listItems';
-import { addListItem, removeListItem } from '../../redux/thunks/listItems';
+import { selectEntryTask } from '../../redux/selectors/tasks';
+import {
+  addListItem,
+  type ItemSchedule,
+  removeListItem,
+} from '../../redux/thunks/listItems';
 import { ERROR_MESSAGES } from '../../services/api/errorMessages';
 
-/** Returns a function that appends each task to each person's list and offers Undo. */
+interface NewItem {
+  entryKey: string;
+  schedule?: Partial<ItemSchedule>;
+}
+
+/** Returns a function that appends each item to each person's list and offers Undo. */
 export function useAddToLists(): (
-  tasks: Task[],
+  newItems: NewItem[],
   consumers: Consumer[],
 ) => void {
   const store = useAppStore();
-  return (tasks, consumers) => {
-    if (
-      consumers.some(
-        consumer =>
-          selectOwnItems(store.getState(), consumer.id).length + tasks.length >
-          MAX_ITEMS_PER_LIST,
-      )
-    ) {
-      showToast(ERROR_MESSAGES.too_many_items);
-      return;
-    }
-    const addedItems = consumers.flatMap(consumer =>
-      tasks.map(task => ({
-        id: store.dispatch(addListItem(consumer.id, task)),
-        team_id: task.team_id,
-      })),
-    );
-    const subject =
-      tasks.length === 1 ? tasks[0]?.title : `${tasks.length} tasks`;
-    const destination =
-      consumers.length === 1
-        ? `${consumers[0]?.display_name}'s list`
-        : `${consumers.length} lists`;
-    showToast(`${subject} added to ${destination}`, {
-      label: 'Undo',
-      onPress: () =>
-        addedItems.forEach(item => store.dispatch(removeListItem(item))),
-    });
-  };
+  return useCallback(
+    (newItems, consumers) => {
+      const state = store.getState();
+      const items = newItems.flatMap(({ entryKey, schedule }) => {
+        const task = selectEntryTask(state, entryKey);
+        return task ? { task, schedule } : [];
+      });
+      if (
+        consumers.some(
+          consumer =>
+            selectOwnItems(state, consumer.id).length + items.length >
+            MAX_ITEMS_PER_LIST,
+        )
+      ) {
+        showToast(ERROR_MESSAGES.too_many_items);
+        return;
+      }
+      const addedItems = consumers.flatMap(consumer =>
+        items.map(({ task, schedule }) => ({
+          id: store.dispatch(addListItem(consumer.id, task, schedule)),
+          team_id: task.team_id,
+        })),
+      );
+      const subject =
+        items.length === 1 ? items[0]?.task.title : `${items.length} tasks`;
+      const destination =
+        consumers.length === 1
+          ? `${consumers[0]?.display_name}'s list`
+          : `${consumers.length} lists`;
+      showToast(`${subject} added to ${destination}`, {
+        label: 'Undo',
+        onPress: () =>
+          addedItems.forEach(item => store.dispatch(removeListItem(item))),
+      });
+    },
+    [store],
+  );
 }

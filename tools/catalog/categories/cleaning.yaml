@@ -8,7 +8,7 @@ tasks:
     spoken_text: Time to make your bed.
     age: [child, teen, adult, older_adult]
     setting: home
-    synonyms: [bedroom, blanket, sheets, pillow, tidy]
+    synonyms: [bedroom, blanket, sheets, pillow, tidy, clean room]
     person: emma
     picture:
       - figure-reach-down 58 48 90 flip
@@ -79,7 +79,7 @@ tasks:
     spoken_text: Time to wash dishes.
     age: [teen, adult, older_adult]
     setting: home
-    synonyms: [sink, plates, soap, sponge, kitchen]
+    synonyms: [sink, plates, soap, sponge, kitchen, washing up]
     person: marcus
     picture:
       - sink-of-suds 50 50 98
@@ -324,7 +324,7 @@ tasks:
     spoken_text: Time to put away toys.
     age: [child]
     setting: home
-    synonyms: [tidy up, clean up, toy box, playroom]
+    synonyms: [tidy up, clean up, toy box, playroom, clean room]
     person: leo
     picture:
       - toy-box-full 44 60 78

@@ -1,6 +1,7 @@
 name: Daily routines
 position: 140
 tile: pink
+synonyms: [dementia]
 tasks:
   - key: wake-up
     title: Wake up

@@ -437,7 +437,7 @@ tasks:
     spoken_text: Time to see the doctor.
     age: [child, teen, adult, older_adult]
     setting: home
-    synonyms: [appointment, checkup, clinic, physician, medical]
+    synonyms: [appointment, checkup, clinic, physician, medical, Dr]
     person: anna
     picture:
       - bust 66 60 80 partner outfit=doctor

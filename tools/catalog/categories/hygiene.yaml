@@ -8,7 +8,7 @@ tasks:
     spoken_text: Time to brush your teeth.
     age: [child, teen, adult, older_adult]
     setting: home
-    synonyms: [tooth, toothbrush, toothpaste, dental]
+    synonyms: [tooth, toothbrush, toothpaste, dental, clean teeth]
     person: sam
     picture:
       - bust-hand-at-mouth 50 50 100 face=grin

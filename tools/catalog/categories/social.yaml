@@ -7,7 +7,7 @@ tasks:
     spoken_text: Time to call your family.
     age: [child, teen, adult, older_adult]
     setting: home
-    synonyms: [phone, telephone, talk, relatives, ring]
+    synonyms: [phone, telephone, talk, relatives, ring, mom, dad, son, daughter]
     person: grace
     picture:
       - bust-hand-at-ear 36 58 84 face=talk

@@ -1,0 +1,111 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import type { Routine } from '../../catalog/types';
+import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
+import { Button } from '../../components/Button/Button';
+import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
+import { SwitchRow } from '../../components/SwitchRow/SwitchRow';
+import { formatCount } from '../../domain/formatting';
+import type { Consumer } from '../../domain/types';
+import { useAppSelector } from '../../redux/hooks';
+import {
+  selectCanEdit,
+  selectTeamConsumers,
+} from '../../redux/selectors/session';
+import { PeopleChips } from './PeopleChips';
+import { RoutineItemRow } from './RoutineItemRow';
+import { useAddToLists } from './useAddToLists';
+import { useRoutineItems } from './useRoutineItems';
+
+const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
+
+interface RoutinePreviewSheetProps {
+  routine: Routine;
+  /** Whose list the tasks are added to. Without it, the sheet asks. */
+  consumer?: Consumer;
+  onAdded?(): void;
+  onClose(): void;
+}
+
+export function RoutinePreviewSheet({
+  routine,
+  consumer,
+  onAdded,
+  onClose,
+}: RoutinePreviewSheetProps): ReactNode {
+  const canEdit = useAppSelector(selectCanEdit);
+  const addToLists = useAddToLists();
+  const isWeekdayRoutine = routine.setting !== 'home';
+  const [isWeekdaysOnly, setIsWeekdaysOnly] = useState(isWeekdayRoutine);
+  const [usesSuggestedTimes, setUsesSuggestedTimes] = useState(false);
+  const [consumerIds, setConsumerIds] = useState(consumer ? [consumer.id] : []);
+  const consumers = useAppSelector(selectTeamConsumers).filter(({ id }) =>
+    consumerIds.includes(id),
+  );
+  const { items, toggleItem } = useRoutineItems(routine, consumers);
+  const selectedItems = items.filter(item => item.isSelected);
+
+  function addSelectedItems(): void {
+    onClose();
+    onAdded?.();
+    addToLists(
+      selectedItems.map(({ taskKey, suggestedTime = null }) => ({
+        entryKey: taskKey,
+        schedule: {
+          daily_time: usesSuggestedTimes ? suggestedTime : null,
+          weekdays: isWeekdaysOnly ? MONDAY_TO_FRIDAY : null,
+        },
+      })),
+      consumers,
+    );
+  }
+
+  return (
+    <BottomSheet
+      title={routine.title}
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          <Button variant="outline" label="Back" onPress={onClose} />
+          {canEdit && (
+            <Button
+              icon={Plus}
+              label={`Add ${formatCount(selectedItems.length, 'task')}`}
+              disabled={selectedItems.length === 0 || consumers.length === 0}
+              onPress={addSelectedItems}
+            />
+          )}
+        </ButtonRow>
+      }
+    >
+      {canEdit && (
+        <>
+          {!consumer && (
+            <PeopleChips selectedIds={consumerIds} onChange={setConsumerIds} />
+          )}
+          <SwitchRow
+            title="Use suggested times"
+            description="You can change them later."
+            value={usesSuggestedTimes}
+            onChange={setUsesSuggestedTimes}
+          />
+          {isWeekdayRoutine && (
+            <SwitchRow
+              title="Monday to Friday only"
+              value={isWeekdaysOnly}
+              onChange={setIsWeekdaysOnly}
+            />
+          )}
+        </>
+      )}
+      {items.map(item => (
+        <RoutineItemRow
+          key={item.taskKey}
+          item={item}
+          usesSuggestedTime={usesSuggestedTimes}
+          onToggle={canEdit ? () => toggleItem(item) : undefined}
+        />
+      ))}
+    </BottomSheet>
+  );
+}
