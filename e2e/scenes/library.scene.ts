@@ -17,6 +17,7 @@ test('browsing and searching the Library', async ({ openSignedInPhone }) => {
   await captureScreen(page, 'library-categories');
   await pressButton(page, /^Money and shopping/);
   await captureScreen(page, 'library-category');
+  await pressButton(page, 'Show all categories');
   await pressButton(page, 'Categories');
   await pressButton(page, /^Your own/);
   await captureScreen(page, 'library-custom');

@@ -116,7 +116,7 @@ test('an added task is marked as on the list', async () => {
 
   await pressButton('Add Brush teeth');
 
-  expect(screen.getByText('On the list')).toBeOnTheScreen();
+  expect(screen.getByText('On list')).toBeOnTheScreen();
 });
 
 test('adding a built-in task preserves the entries that the search index is cached by', async () => {

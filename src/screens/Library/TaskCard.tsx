@@ -64,9 +64,7 @@ export const TaskCard = memo(function TaskCard({
           <Pill
             tone="success"
             icon={Check}
-            label={
-              itemCount === 1 ? 'On the list' : `On the list ×${itemCount}`
-            }
+            label={itemCount === 1 ? 'On list' : `On list ×${itemCount}`}
           />
         </View>
       )}
