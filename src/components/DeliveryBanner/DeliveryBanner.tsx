@@ -57,7 +57,7 @@ export function DeliveryBanner({
   }
 
   // A refused change is rolled back, after which every phone is up to date without having received it.
-  if (hasNewFailure && consumerIds.length > 0) {
+  if (hasNewFailure) {
     return (
       <Banner
         tone="danger"

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useAppSelector } from '../../redux/hooks';
+import { hideToast } from '../ToastHost/showToast';
 
 export interface ChangedConsumers {
   ids: string[];
@@ -17,10 +18,19 @@ export function useChangedConsumers(): ChangedConsumers {
   const [hasNewFailure, setHasNewFailure] = useState(false);
   if (failures !== knownFailures) {
     setKnownFailures(failures);
-    if (Object.keys(failures).some(entryId => !knownFailures[entryId])) {
+    if (
+      ids.length > 0 &&
+      Object.keys(failures).some(entryId => !knownFailures[entryId])
+    ) {
       setHasNewFailure(true);
     }
   }
+  // The toast that confirmed the change is no longer true.
+  useEffect(() => {
+    if (hasNewFailure) {
+      hideToast();
+    }
+  }, [hasNewFailure]);
   return {
     ids,
     hasNewFailure,
@@ -28,6 +38,9 @@ export function useChangedConsumers(): ChangedConsumers {
       setIds([...new Set([...(hasNewFailure ? [] : ids), ...consumerIds])]);
       setHasNewFailure(false);
     },
-    clearIds: () => setIds([]),
+    clearIds() {
+      setIds([]);
+      setHasNewFailure(false);
+    },
   };
 }

@@ -11,6 +11,7 @@ import type { Occurrence } from '../../domain/ids';
 import type { PersonRows } from '../../domain/notificationSchedule';
 import { getLocalDateTime, type LocalDateTime } from '../../domain/time';
 import type { Completion, Consumer, ListItem, Task } from '../../domain/types';
+import { createArrayEquality } from '../equality';
 import type { RootState } from '../store';
 import { selectConsumerRows, selectTable } from './rows';
 import { selectTasksById } from './tasks';
@@ -33,6 +34,8 @@ export function areDayItemsEqual(first: DayItem, second: DayItem): boolean {
     shallowEqual(first.occurrence, second.occurrence)
   );
 }
+
+export const areDayItemListsEqual = createArrayEquality(areDayItemsEqual);
 
 const CACHED_ZONE_COUNT = 16;
 const getCachedLocalDateTime = lruMemoize(getLocalDateTime, {

@@ -1,4 +1,10 @@
-import { buildCrewRows, MAYA, ROSA, TOM } from '../../../test/crewRows';
+import {
+  buildCrewRows,
+  listInclusions,
+  MAYA,
+  ROSA,
+  TOM,
+} from '../../../test/crewRows';
 import { buildListItem, TODAY } from '../../../test/factories';
 import {
   createPairedServices,
@@ -131,3 +137,23 @@ describe('an applied move', () => {
     expect(await fetchFailures(authorPhone)).toEqual([]);
   });
 });
+
+test.each([moveForDay, movePermanently])(
+  'Undo of %p skips an item that another coach has moved since',
+  async moveItem => {
+    const item = buildListItem();
+    const server = createTestServer(buildCrewRows({ list_items: [item] }));
+    const authorPhone = await createSignedInServices(server);
+    const undoMove = authorPhone.store.dispatch(moveItem(item, ROSA));
+    await runBackgroundRefresh(authorPhone);
+    await sendChange(
+      await createSignedInServices(server),
+      moveForDay(item, TOM),
+    );
+    await runBackgroundRefresh(authorPhone);
+
+    await sendChange(authorPhone, undoMove);
+
+    expect(listInclusions(server)).toMatchObject([{ consumer_id: TOM.id }]);
+  },
+);

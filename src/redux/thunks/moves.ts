@@ -1,84 +1,24 @@
-import { MAX_RECENT_MOVES } from '../../constants/limits';
-import { type MoveTables, predictExceptionEntries } from '../../domain/moves';
+import type { Occurrence } from '../../domain/ids';
 import { getTimestamp } from '../../domain/time';
 import type {
   ListItem,
   MoveEntry,
   ScheduleException,
 } from '../../domain/types';
-import type { Occurrence } from '../../domain/ids';
 import { selectLocalDateTime } from '../selectors/day';
 import { selectNextPosition } from '../selectors/listItems';
-import { selectRow, selectRows, selectTable } from '../selectors/rows';
-import { enqueueMoves } from '../slices/outboxSlice';
+import { selectRow, selectRows } from '../selectors/rows';
 import type { AppThunk, RootState } from '../store';
-import { createEntryStamp } from './changes';
 import { setScheduleException } from './listItems';
+import { applyMoves, type Move, selectCanUndo } from './moveEntries';
 
 export type MoveScope = MoveEntry['payload']['scope'];
-
-interface Move {
-  itemId: string;
-  targetId: string;
-  fields:
-    | { scope: 'day'; day_timestamp: string }
-    | { scope: 'permanent'; position: number };
-}
-
-function selectMoveTables(state: RootState): MoveTables {
-  return {
-    absences: selectTable(state, 'absences'),
-    completions: selectTable(state, 'completions'),
-    consumers: selectTable(state, 'consumers'),
-    list_items: selectTable(state, 'list_items'),
-    schedule_exceptions: selectTable(state, 'schedule_exceptions'),
-  };
-}
 
 function selectTimeZone(state: RootState, consumerId: string): string {
   return (
     selectRow(state, 'consumers', consumerId)?.timezone ??
     state.runtime.timeZone
   );
-}
-
-/** An Undo returns an item to its previous list even when that person is absent. */
-function applyMoves(moves: Move[], { isUndo = false } = {}): AppThunk {
-  return (dispatch, getState, clock) => {
-    const state = getState();
-    const entries = moves.flatMap(
-      ({ itemId, targetId, fields }): MoveEntry | [] => {
-        const item = selectRow(state, 'list_items', itemId);
-        if (!item) {
-          return [];
-        }
-        return {
-          ...createEntryStamp(clock.getTime(), item),
-          table: 'list_items',
-          operation: 'move',
-          team_id: item.team_id,
-          row_id: item.id,
-          payload: {
-            ...fields,
-            consumer_id: targetId,
-            ignores_absence: isUndo,
-            known_move_ids: item.recent_moves
-              .slice(-MAX_RECENT_MOVES)
-              .map(move => move.id),
-          },
-        };
-      },
-    );
-    const tables = selectMoveTables(state);
-    dispatch(
-      enqueueMoves(
-        entries.map(entry => ({
-          entry,
-          predictedEntries: predictExceptionEntries(tables, entry),
-        })),
-      ),
-    );
-  };
 }
 
 /** Today is identified by the current time, so that it is every person's today. A later date is identified by its noon. */
@@ -121,28 +61,44 @@ export function restoreOccurrences(occurrences: Occurrence[]): AppThunk {
   };
 }
 
+function undoDayMoves(
+  entries: MoveEntry[],
+  occurrences: Occurrence[],
+): AppThunk {
+  return (dispatch, getState) => {
+    const undoneOccurrences = occurrences.filter(({ list_item_id }) =>
+      selectCanUndo(getState(), entries, list_item_id),
+    );
+    dispatch(restoreOccurrences(undoneOccurrences));
+  };
+}
+
 /** Moves occurrences to the target's list for their day only. Returns the thunk that undoes it. */
 export function moveOccurrences(
   occurrences: Occurrence[],
   targetId: string,
 ): AppThunk<AppThunk> {
   return (dispatch, getState) => {
-    dispatch(
-      applyMoves(
-        occurrences.map(occurrence =>
-          buildDayMove(getState(), occurrence, targetId),
-        ),
-      ),
+    const moves = occurrences.map(occurrence =>
+      buildDayMove(getState(), occurrence, targetId),
     );
-    return restoreOccurrences(occurrences);
+    return undoDayMoves(dispatch(applyMoves(moves)), occurrences);
   };
 }
 
 function undoReassignment(
-  items: ListItem[],
-  clearedExceptions: ScheduleException[],
+  entries: MoveEntry[],
+  previousItems: ListItem[],
+  previousExceptions: ScheduleException[],
 ): AppThunk {
-  return dispatch => {
+  return (dispatch, getState) => {
+    const state = getState();
+    const items = previousItems.filter(item =>
+      selectCanUndo(state, entries, item.id),
+    );
+    const clearedExceptions = previousExceptions.filter(row =>
+      selectCanUndo(state, entries, row.list_item_id),
+    );
     const moves = items.map(item =>
       buildPermanentMove(item, item.consumer_id, item.position),
     );
@@ -185,13 +141,13 @@ export function reassignItems(
             .date,
     );
     const firstPosition = selectNextPosition(state, targetId);
-    dispatch(
-      applyMoves(
-        items.map((item, index) =>
-          buildPermanentMove(item, targetId, firstPosition + index),
-        ),
-      ),
+    const moves = items.map((item, index) =>
+      buildPermanentMove(item, targetId, firstPosition + index),
     );
-    return undoReassignment(items, clearedExceptions);
+    return undoReassignment(
+      dispatch(applyMoves(moves)),
+      items,
+      clearedExceptions,
+    );
   };
 }

@@ -15,6 +15,7 @@ import type { Consumer } from '../../domain/types';
 import { useAppSelector } from '../../redux/hooks';
 import { selectAbsenceDates } from '../../redux/selectors/assignments';
 import {
+  areDayItemListsEqual,
   type DayItem,
   selectDayItems,
   selectToday,
@@ -42,7 +43,10 @@ export const PersonCard = memo(function PersonCard({
 }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
-  const dayItems = useAppSelector(state => selectDayItems(state, consumer));
+  const dayItems = useAppSelector(
+    state => selectDayItems(state, consumer),
+    areDayItemListsEqual,
+  );
   const zoneSuffix = useAppSelector(state => selectZoneSuffix(state, consumer));
   const usesThisPhone = useAppSelector(
     state => state.session.phoneUse[consumer.id],

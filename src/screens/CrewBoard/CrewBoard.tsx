@@ -92,7 +92,7 @@ export function CrewBoard({ header }: { header: ReactNode }): ReactNode {
         ListHeaderComponentStyle={styles.listHeader}
         ListHeaderComponent={
           <>
-            <SyncBanner />
+            {!changedConsumers.hasNewFailure && <SyncBanner />}
             {(consumers.length >= MIN_SEARCHABLE_TEAM_SIZE || query !== '') && (
               <SearchField
                 label="Find a person"

@@ -26,8 +26,9 @@ interface PersonSummaryProps {
 }
 
 function describeDay(dayItems: DayItem[], isAbsent: boolean): string {
-  const unfinishedItems = dayItems.filter(({ completion }) => !completion);
-  const unfinishedCount = unfinishedItems.length;
+  const unfinishedCount = dayItems.filter(
+    ({ completion }) => !completion,
+  ).length;
   if (isAbsent) {
     return unfinishedCount === 0
       ? 'Day off'
@@ -36,10 +37,7 @@ function describeDay(dayItems: DayItem[], isAbsent: boolean): string {
   if (dayItems.length === 0) {
     return 'Nothing on the list today';
   }
-  const titles = unfinishedItems.map(({ task }) => task.title).join(', ');
-  return unfinishedCount === 0
-    ? 'All done'
-    : `${unfinishedCount} left: ${titles}`;
+  return unfinishedCount === 0 ? 'All done' : `${unfinishedCount} left today`;
 }
 
 export function PersonSummary({
@@ -58,6 +56,9 @@ export function PersonSummary({
     selectDeviceProblems(state, consumer),
   );
   const overdueItems = dayItems.filter(dayItem => dayItem.isOverdue);
+  const nextItem = dayItems.find(
+    ({ completion, isOverdue }) => !completion && !isOverdue,
+  );
   const hasPills =
     overdueItems.length > 0 || problems.length > 0 || isDeliveryPending;
 
@@ -67,9 +68,14 @@ export function PersonSummary({
         <Avatar name={consumer.display_name} size={44} />
         <View style={styles.texts}>
           <AppText variant="largeLabel">{consumer.display_name}</AppText>
-          <AppText variant="caption" color="mutedText" numberOfLines={2}>
+          <AppText variant="caption" color="mutedText">
             {describeDay(dayItems, isAbsent)}
           </AppText>
+          {nextItem && !isExpanded && !isAbsent && (
+            <AppText variant="caption" color="mutedText" numberOfLines={1}>
+              Next: {nextItem.task.title}
+            </AppText>
+          )}
         </View>
         {!isAbsent && dayItems.length > 0 && (
           <ProgressRing

@@ -5,13 +5,11 @@ import {
 } from '../../domain/deviceHealth';
 import type { Occurrence } from '../../domain/ids';
 import type { Consumer } from '../../domain/types';
-import { createArrayEquality } from '../../redux/equality';
 import {
   selectIsAbsentToday,
   selectUnfinishedItems,
 } from '../../redux/selectors/assignments';
 import {
-  areDayItemsEqual,
   type DayItem,
   selectDayItems,
   selectToday,
@@ -30,8 +28,6 @@ const ORDERED_STATUSES = [
 ] as const;
 
 type BoardStatus = (typeof ORDERED_STATUSES)[number];
-
-export const areDayItemListsEqual = createArrayEquality(areDayItemsEqual);
 
 export function getSelectionKey({
   consumer_id,

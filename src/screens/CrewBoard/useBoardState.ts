@@ -2,9 +2,8 @@ import { useCallback, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { Consumer } from '../../domain/types';
 import { useAppSelector } from '../../redux/hooks';
-import type { DayItem } from '../../redux/selectors/day';
+import { areDayItemListsEqual, type DayItem } from '../../redux/selectors/day';
 import {
-  areDayItemListsEqual,
   getSelectionKey,
   selectBoardConsumers,
   selectBoardItems,
