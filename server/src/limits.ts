@@ -1,5 +1,6 @@
 export const MAX_BODY_BYTES = 2 * 1024 * 1024;
 export const MAX_BATCH_ENTRIES = 1000;
+export const MAX_EXPORTED_COMPLETIONS = 50_000;
 export const MAX_STEPS_PER_TASK = 50;
 export const MAX_ITEMS_PER_LIST = 500;
 export const MAX_RECENT_MOVES = 10;

@@ -9,6 +9,7 @@ import { missedItemRoutes } from './missedItems/routes.js';
 import { mediaRoutes } from './media/routes.js';
 import { outboxRoutes } from './outbox/routes.js';
 import { pairingRoutes } from './pairing/routes.js';
+import { reportRoutes } from './reports/routes.js';
 import { syncRoutes } from './sync/routes.js';
 import { teamRoutes } from './teams/routes.js';
 
@@ -23,6 +24,7 @@ export const ROUTES: Route[] = [
   ...mediaRoutes,
   ...outboxRoutes,
   ...pairingRoutes,
+  ...reportRoutes,
   ...syncRoutes,
   ...teamRoutes,
 ];

@@ -14,6 +14,8 @@ const ASSET_COPIES = [
     source: 'assets/sounds',
     target: 'android/app/src/main/res/raw',
   },
+  // The server is deployed without the app's directories, and prints the icon on reports.
+  { extension: '.png', source: 'assets/brand', target: 'server/assets' },
 ];
 
 export function checkAssetCopies(): void {

@@ -1,10 +1,13 @@
 import { authenticateCaller } from '../auth/callers.js';
+import { exportedFileSchema } from '../exports/exportedFile.js';
 import { decodeCursor, encodeCursor } from '../http/cursors.js';
 import { defineRoute } from '../http/route.js';
 import { assertReadAccess } from '../teams/access.js';
+import { exportHistoryCsv } from './export.js';
 import { selectHistory } from './queries.js';
 import {
   historyCursorSchema,
+  historyFilterSchema,
   historyPageSchema,
   historyQuerySchema,
 } from './schemas.js';
@@ -36,6 +39,18 @@ export const historyRoutes = [
           ? encodeCursor(historyCursorSchema.parse(entries.at(-1)))
           : null,
       };
+    },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/history/csv',
+    summary: 'Export completions as CSV, newest first',
+    authenticate: authenticateCaller,
+    query: historyFilterSchema,
+    result: exportedFileSchema,
+    async handle({ caller, query }, { pool }) {
+      await assertReadAccess(pool, caller, query);
+      return exportHistoryCsv(pool, query);
     },
   }),
 ];

@@ -4,19 +4,22 @@ import { ROW_SCHEMAS } from '../sync/rows.js';
 
 const MAX_PAGE_SIZE = 1000;
 
-export const historyQuerySchema = z
+export const historyFilterSchema = z
   .object({
     team_id: idSchema,
     consumer_id: idSchema.optional(),
     from: dateSchema.optional(),
     to: dateSchema.optional(),
-    cursor: z.string().optional(),
-    limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(50),
   })
   .refine(({ from, to }) => !from || !to || from <= to, {
     path: ['from'],
     message: 'must not be later than to',
   });
+
+export const historyQuerySchema = historyFilterSchema.safeExtend({
+  cursor: z.string().optional(),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(50),
+});
 
 export const historyCursorSchema = z.object({
   local_date: dateSchema,
@@ -41,6 +44,7 @@ export const historyPageSchema = z
   })
   .meta({ id: 'HistoryPage' });
 
+export type HistoryFilter = z.infer<typeof historyFilterSchema>;
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;
 export type HistoryCursor = z.infer<typeof historyCursorSchema>;
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;

@@ -4,6 +4,7 @@ import { z } from 'zod';
 const ERROR_STATUSES = {
   invalid_request: 400,
   invalid_email: 400,
+  range_too_large: 400,
   link_invalid: 400,
   link_expired: 410,
   link_used: 410,

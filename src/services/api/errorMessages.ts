@@ -13,6 +13,8 @@ export const ERROR_MESSAGES: Record<RequestErrorCode, string> = {
   invalid_request: "Steplark's server didn't accept that request.",
   invalid_email:
     "That doesn't look like an e-mail address. Check it for typos.",
+  range_too_large:
+    'One file holds up to 50,000 entries. Choose one person or fewer dates.',
   link_invalid: "That link doesn't work. Ask for a new one.",
   link_expired: 'That link has expired. Ask for a new one.',
   link_used: 'That link was already used. Ask for a new one.',
