@@ -1,17 +1,10 @@
-import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import getPort from 'get-port';
 import type { BackendUrls } from '../demo/apiCaller';
 import { createPreviewConfig } from '../previewConfig';
-import { startBackend } from './backend';
-import {
-  createDatabaseIfMissing,
-  dropDatabase,
-  getDatabaseUrl,
-  replaceDatabaseName,
-} from './database';
+import { startTemporaryBackend } from './temporaryBackend';
 
 export interface TemporaryEnvironment extends BackendUrls {
   databaseUrl: string;
@@ -19,19 +12,10 @@ export interface TemporaryEnvironment extends BackendUrls {
   stopEnvironment(): Promise<void>;
 }
 
-/** Starts a server with its own database and media directory, and a production build of the preview. */
+/** Starts a temporary backend and a production build of the preview. */
 export async function startTemporaryEnvironment(): Promise<TemporaryEnvironment> {
   const directory = await mkdtemp(path.join(tmpdir(), 'steplark-'));
-  const databaseUrl = replaceDatabaseName(
-    getDatabaseUrl(),
-    `steplark_test_${randomBytes(8).toString('hex')}`,
-  );
-  await createDatabaseIfMissing(databaseUrl);
-  const { stopBackend, ...urls } = await startBackend({
-    databaseUrl,
-    apiPort: await getPort(),
-    mediaDirectory: path.join(directory, 'media'),
-  });
+  const { stopBackend, ...urls } = await startTemporaryBackend();
 
   const { build, mergeConfig, preview } = await import('vite');
   const port = await getPort();
@@ -44,12 +28,10 @@ export async function startTemporaryEnvironment(): Promise<TemporaryEnvironment>
 
   return {
     ...urls,
-    databaseUrl,
     previewUrl: `http://localhost:${port}`,
     async stopEnvironment() {
       await previewServer.close();
       await stopBackend();
-      await dropDatabase(databaseUrl);
       await rm(directory, { recursive: true });
     },
   };

@@ -1,7 +1,7 @@
 import { v4 as uuidV4, v5 as uuidV5 } from 'uuid';
 
 // Part of the sync protocol: the server checks derived ids with the same namespace.
-const ID_NAMESPACE = '6f1d3c52-8a47-4e0b-9c35-2b7e5d9a4f18';
+export const ID_NAMESPACE = '6f1d3c52-8a47-4e0b-9c35-2b7e5d9a4f18';
 
 /** One item on one person's list on one date. */
 export interface Occurrence {
