@@ -4,6 +4,9 @@ export const MAX_ITEMS_PER_LIST = 500;
 export const MAX_RECENT_MOVES = 10;
 export const MAX_NAME_LENGTH = 60;
 
+/** A caregiver can mark an item done on the days whose completions the phone keeps. */
+export const MAX_BACKDATED_DAYS = 6;
+
 export const PIN_DIGITS = 4;
 export const PAIRING_CODE_DIGITS = 6;
 export const SIGN_IN_CODE_DIGITS = 8;

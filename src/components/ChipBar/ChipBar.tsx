@@ -1,12 +1,19 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 import { useStyles } from './ChipBar.styles';
 
 /** One line of chips that scrolls sideways into the page margins. */
-export function ChipBar({ children }: { children: ReactNode }): ReactNode {
+export function ChipBar({
+  ref,
+  children,
+}: {
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { getOptionLabel, type Option } from '../../constants/options';
-import { BottomSheet } from '../BottomSheet/BottomSheet';
 import { Chip } from '../Chip/Chip';
-import { SelectableRow } from '../SelectableRow/SelectableRow';
+import { OptionSheet } from '../OptionSheet/OptionSheet';
 
 interface SelectChipProps<Value> {
   title: string;
@@ -21,11 +20,6 @@ export function SelectChip<Value>({
 }: SelectChipProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
 
-  function selectOption(option: Option<Value>): void {
-    setIsOpen(false);
-    onChange(option.value);
-  }
-
   return (
     <>
       <Chip
@@ -35,17 +29,13 @@ export function SelectChip<Value>({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <BottomSheet title={title} onClose={() => setIsOpen(false)}>
-          {options.map(option => (
-            <SelectableRow
-              key={String(option.value)}
-              role="radio"
-              title={option.label}
-              isSelected={option.value === value}
-              onPress={() => selectOption(option)}
-            />
-          ))}
-        </BottomSheet>
+        <OptionSheet
+          title={title}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

@@ -1,17 +1,23 @@
 import { buildCreate } from '../../domain/changes';
 import { deriveOccurrenceId, type Occurrence } from '../../domain/ids';
-import { getTimestamp } from '../../domain/time';
-import type { Completion, ListItem } from '../../domain/types';
+import { getTimestamp, type LocalDateTime } from '../../domain/time';
+import type { Completion, Consumer, ListItem } from '../../domain/types';
 import { selectRow } from '../selectors/rows';
 import { getProgressKey } from '../slices/progressSlice';
 import type { AppThunk } from '../store';
 import { enqueueChanges } from './changes';
 
-/** Records Done with the occurrence's prompts. A second Done records nothing. */
+export type CompletableItem = Pick<ListItem, 'id' | 'task_id' | 'daily_time'>;
+
+/**
+ * Records Done with the occurrence's prompts, at `completedTime` or now. A second Done records
+ * nothing.
+ */
 export function completeOccurrence(
-  item: ListItem,
+  item: CompletableItem,
   occurrence: Occurrence,
   source: Completion['source'],
+  completedTime?: number,
 ): AppThunk {
   return (dispatch, getState, clock) => {
     const state = getState();
@@ -20,20 +26,20 @@ export function completeOccurrence(
     if (!consumer || selectRow(state, 'completions', id)) {
       return;
     }
-    const now = clock.getTime();
+    const time = completedTime ?? clock.getTime();
     const progress = state.progress[getProgressKey(occurrence)];
     const change = buildCreate(
       'completions',
-      { id, team_id: item.team_id },
+      { id, team_id: consumer.team_id },
       {
         ...occurrence,
         task_id: item.task_id,
-        completed_at: new Date(now).toISOString(),
+        completed_at: new Date(time).toISOString(),
         prompts: progress?.prompts ?? 0,
         step_prompts: progress?.stepPrompts ?? {},
         overdue:
           item.daily_time !== null &&
-          now >
+          time >
             getTimestamp(
               { date: occurrence.local_date, time: item.daily_time },
               consumer.timezone,
@@ -44,6 +50,24 @@ export function completeOccurrence(
     );
     dispatch(enqueueChanges([change]));
   };
+}
+
+/** Records that a caregiver saw the person finish `item` at a time in the person's zone. */
+export function markItemDone(
+  item: CompletableItem,
+  consumer: Consumer,
+  localDateTime: LocalDateTime,
+): AppThunk {
+  return completeOccurrence(
+    item,
+    {
+      list_item_id: item.id,
+      consumer_id: consumer.id,
+      local_date: localDateTime.date,
+    },
+    'caregiver',
+    getTimestamp(localDateTime, consumer.timezone),
+  );
 }
 
 export function removeCompletion(completion: Completion): AppThunk {

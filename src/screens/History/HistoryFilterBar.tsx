@@ -1,18 +1,14 @@
 import { type ReactNode, useState } from 'react';
-import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
-import { Button } from '../../components/Button/Button';
-import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import { Chip } from '../../components/Chip/Chip';
 import { ChipBar } from '../../components/ChipBar/ChipBar';
-import { DateRow } from '../../components/DateRow/DateRow';
 import { SelectChip } from '../../components/SelectChip/SelectChip';
-import { formatDate } from '../../domain/formatting';
 import { useAppSelector } from '../../redux/hooks';
 import {
   selectIsPairedDevice,
   selectTeamConsumers,
 } from '../../redux/selectors/session';
-import type { HistoryFilter } from './useHistory';
+import { DateRangeSheet, formatDateRange } from './DateRangeSheet';
+import type { HistoryFilter } from './historyEntries';
 
 interface HistoryFilterBarProps {
   filter: HistoryFilter;
@@ -27,8 +23,7 @@ export function HistoryFilterBar({
 }: HistoryFilterBarProps): ReactNode {
   const consumers = useAppSelector(selectTeamConsumers);
   const isPairedDevice = useAppSelector(selectIsPairedDevice);
-  // null while the sheet is closed.
-  const [pickedDate, setPickedDate] = useState<string | null>(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const personOptions = [
     { value: null, label: 'Everyone' },
     ...consumers.map(consumer => ({
@@ -37,53 +32,32 @@ export function HistoryFilterBar({
     })),
   ];
 
-  function applyDate(date: string | null): void {
-    setPickedDate(null);
-    onChange({ ...filter, date });
-  }
-
   return (
     <ChipBar>
       {!isPairedDevice && (
         <SelectChip
           title="Whose history?"
           options={personOptions}
-          value={filter.consumerId}
-          onChange={consumerId => onChange({ ...filter, consumerId })}
+          value={filter.consumer_id ?? null}
+          onChange={id => onChange({ ...filter, consumer_id: id ?? undefined })}
         />
       )}
       <Chip
         role="button"
-        label={filter.date ? formatDate(filter.date, today) : 'All dates'}
-        isSelected={filter.date !== null}
-        onPress={() => setPickedDate(filter.date ?? today)}
+        label={formatDateRange(filter, today)}
+        isSelected={filter.from !== undefined}
+        onPress={() => setIsSheetOpen(true)}
       />
-      {pickedDate && (
-        <BottomSheet
-          title="Which day?"
-          onClose={() => setPickedDate(null)}
-          footer={
-            <ButtonRow>
-              <Button
-                variant="outline"
-                label="Show all dates"
-                onPress={() => applyDate(null)}
-              />
-              <Button
-                label="Show this day"
-                onPress={() => applyDate(pickedDate)}
-              />
-            </ButtonRow>
-          }
-        >
-          <DateRow
-            label="Date"
-            value={pickedDate}
-            today={today}
-            maximumDate={today}
-            onChange={setPickedDate}
-          />
-        </BottomSheet>
+      {isSheetOpen && (
+        <DateRangeSheet
+          range={filter}
+          today={today}
+          onClose={() => setIsSheetOpen(false)}
+          onChange={range => {
+            setIsSheetOpen(false);
+            onChange({ ...filter, ...range });
+          }}
+        />
       )}
     </ChipBar>
   );

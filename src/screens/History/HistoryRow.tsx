@@ -1,41 +1,75 @@
+import Clock from 'lucide-react-native/icons/clock';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText/AppText';
 import { Card } from '../../components/Card/Card';
-import { ListRow } from '../../components/ListRow/ListRow';
+import { IconButton } from '../../components/IconButton/IconButton';
+import { Pill } from '../../components/Pill/Pill';
 import { TaskPicture } from '../../components/TaskPicture/TaskPicture';
 import { formatCount, formatTimestamp } from '../../domain/formatting';
 import { useAppSelector } from '../../redux/hooks';
 import { selectZoneSuffix } from '../../redux/selectors/day';
+import { selectUnsentEntries } from '../../redux/selectors/outbox';
 import { selectRow } from '../../redux/selectors/rows';
-import type { HistoryEntry } from './useHistory';
+import type { HistoryEntry } from './historyEntries';
+import { useStyles } from './HistoryScreen.styles';
 
-export function HistoryRow({
-  entry,
-  showsName,
-}: {
+interface HistoryRowProps {
   entry: HistoryEntry;
-  showsName: boolean;
-}): ReactNode {
+  /** Absent for a viewer. */
+  onRemove?(): void;
+}
+
+export function HistoryRow({ entry, onRemove }: HistoryRowProps): ReactNode {
+  const styles = useStyles();
   const consumer = useAppSelector(state =>
     selectRow(state, 'consumers', entry.consumer_id),
   );
   const zoneSuffix = useAppSelector(
     state => consumer && selectZoneSuffix(state, consumer),
   );
+  const isUnsent = useAppSelector(state =>
+    selectUnsentEntries(state).some(
+      ({ table, row_id }) => table === 'completions' && row_id === entry.id,
+    ),
+  );
   if (!consumer) {
     return null;
   }
-  const details = [
-    showsName && consumer.display_name,
-    formatTimestamp(entry.completed_at, consumer.timezone) + zoneSuffix,
-    entry.prompts > 0 && formatCount(entry.prompts, 'prompt'),
-  ];
+  const name = consumer.display_name;
+  const time = formatTimestamp(entry.completed_at, consumer.timezone);
   return (
-    <Card>
-      <ListRow
-        leading={<TaskPicture task={entry} size={52} />}
-        title={entry.title}
-        description={details.filter(Boolean).join(' · ')}
-      />
+    <Card style={styles.card}>
+      <TaskPicture task={entry} size={56} />
+      <View accessible style={styles.texts}>
+        <AppText variant="label">{entry.title}</AppText>
+        <AppText variant="caption" color="mutedText">
+          {time + zoneSuffix}
+          {entry.prompts > 0 && ` · ${formatCount(entry.prompts, 'prompt')}`}
+        </AppText>
+        <AppText variant="caption" color="mutedText">
+          {entry.source === 'consumer'
+            ? `Marked by ${name}`
+            : `Marked for ${name} by ${entry.recorded_by_name ?? 'a caregiver'}`}
+        </AppText>
+        {(entry.overdue || isUnsent) && (
+          <View style={styles.pills}>
+            {entry.overdue && <Pill tone="warning" icon={Clock} label="Late" />}
+            {isUnsent && <Pill icon={CloudUpload} label="Waiting to send" />}
+          </View>
+        )}
+      </View>
+      {onRemove && (
+        <IconButton
+          variant="plain"
+          icon={Undo}
+          label={`Remove ${entry.title}, ${name}, ${time}`}
+          onPress={onRemove}
+          style={styles.removeButton}
+        />
+      )}
     </Card>
   );
 }

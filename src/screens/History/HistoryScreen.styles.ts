@@ -3,4 +3,13 @@ import { createStylesHook } from '../../hooks/createStylesHook';
 
 export const useStyles = createStylesHook(() => ({
   date: { paddingTop: SPACING.tiny, paddingBottom: SPACING.small },
+  card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.gap },
+  texts: { flex: 1 },
+  pills: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.tiny,
+    paddingTop: SPACING.tiny,
+  },
+  removeButton: { marginHorizontal: -SPACING.small },
 }));

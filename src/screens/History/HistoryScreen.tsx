@@ -1,6 +1,8 @@
+import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
 import historyIllustration from '../../../assets/illustrations/history.png';
 import { AppText } from '../../components/AppText/AppText';
+import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner/ErrorBanner';
 import { ErrorState } from '../../components/ErrorState/ErrorState';
@@ -14,9 +16,18 @@ import type { ScreenProps } from '../../navigation/stack';
 import { useAppSelector } from '../../redux/hooks';
 import { selectLocalDateTime } from '../../redux/selectors/day';
 import { selectRow } from '../../redux/selectors/rows';
+import {
+  selectCanEdit,
+  selectTeamConsumers,
+} from '../../redux/selectors/session';
+import { ALL_DATES } from './DateRangeSheet';
+import type { HistoryEntry, HistoryFilter } from './historyEntries';
 import { HistoryFilterBar } from './HistoryFilterBar';
 import { HistoryRow } from './HistoryRow';
-import { type HistoryFilter, useHistory } from './useHistory';
+import { MarkDoneSheet } from './MarkDoneSheet';
+import { RemoveSheet } from './RemoveSheet';
+import { ShareButton } from './ShareButton';
+import { useHistory } from './useHistory';
 import { useStyles } from './HistoryScreen.styles';
 
 export function HistoryScreen({
@@ -26,20 +37,24 @@ export function HistoryScreen({
   const styles = useStyles();
   const team = useTeam();
   const pairedConsumerId = useAppSelector(({ session: { identity } }) =>
-    identity?.kind === 'device' ? identity.consumerId : null,
+    identity?.kind === 'device' ? identity.consumerId : undefined,
   );
   const [filter, setFilter] = useState<HistoryFilter>({
-    teamId: team.id,
-    consumerId: route.params?.consumerId ?? pairedConsumerId,
-    date: null,
+    team_id: team.id,
+    consumer_id: route.params?.consumerId ?? pairedConsumerId,
   });
+  const canEdit = useAppSelector(
+    state => selectCanEdit(state) && selectTeamConsumers(state).length > 0,
+  );
+  const [isMarkingDone, setIsMarkingDone] = useState(false);
+  const [entryToRemove, setEntryToRemove] = useState<HistoryEntry>();
   const { entries, error, isLoading, loadNextPage, retryLoading } =
     useHistory(filter);
   const today = useAppSelector(
     state =>
       selectLocalDateTime(
         state,
-        selectRow(state, 'consumers', filter.consumerId)?.timezone ??
+        selectRow(state, 'consumers', filter.consumer_id)?.timezone ??
           state.runtime.timeZone,
       ).date,
   );
@@ -57,14 +72,14 @@ export function HistoryScreen({
         />
       );
     }
-    if (filter.date) {
+    if (filter.from) {
       return (
         <EmptyState
           illustration={historyIllustration}
-          title="Nothing finished that day"
+          title="Nothing finished on those days"
           action={{
             label: 'Show all dates',
-            onPress: () => setFilter({ ...filter, date: null }),
+            onPress: () => setFilter({ ...filter, ...ALL_DATES }),
           }}
         />
       );
@@ -83,7 +98,9 @@ export function HistoryScreen({
       scrolling="custom"
       header={
         <>
-          <ScreenHeader title="History" onBack={navigation.goBack} />
+          <ScreenHeader title="History" onBack={navigation.goBack}>
+            <ShareButton filter={filter} today={today} />
+          </ScreenHeader>
           <HistoryFilterBar
             filter={filter}
             today={today}
@@ -93,6 +110,16 @@ export function HistoryScreen({
             <ErrorBanner error={error} onRetry={retryLoading} />
           )}
         </>
+      }
+      footer={
+        canEdit && (
+          <Button
+            variant="secondary"
+            icon={Check}
+            label="Mark something done"
+            onPress={() => setIsMarkingDone(true)}
+          />
+        )
       }
     >
       <ScreenList
@@ -106,7 +133,10 @@ export function HistoryScreen({
                 {formatDate(item.local_date, today)}
               </AppText>
             )}
-            <HistoryRow entry={item} showsName={filter.consumerId === null} />
+            <HistoryRow
+              entry={item}
+              onRemove={canEdit ? () => setEntryToRemove(item) : undefined}
+            />
           </>
         )}
         ListEmptyComponent={renderEmptyState}
@@ -116,6 +146,18 @@ export function HistoryScreen({
           ) : null
         }
       />
+      {isMarkingDone && (
+        <MarkDoneSheet
+          consumerId={filter.consumer_id}
+          onClose={() => setIsMarkingDone(false)}
+        />
+      )}
+      {entryToRemove && (
+        <RemoveSheet
+          entry={entryToRemove}
+          onClose={() => setEntryToRemove(undefined)}
+        />
+      )}
     </Screen>
   );
 }
