@@ -90,12 +90,12 @@ describe('changes', () => {
 });
 
 describe('tasks', () => {
-  async function readTask(dailyCompletions) {
+  async function readTask(dailyCompletions, todayIndex = 7) {
     const maya = await createPerson();
     for (const [dayIndex, fields] of dailyCompletions.entries()) {
       await maya.completeItems(maya.items, [dayIndex], fields);
     }
-    setDay(7);
+    setDay(todayIndex);
     return (await maya.readReport('/reports/person', { week_count: 4 }))
       .tasks[0];
   }
@@ -114,6 +114,18 @@ describe('tasks', () => {
     ]);
 
     expect(task.step_prompts).toEqual({ rinse: 3, dry: 1 });
+  });
+
+  test('step prompts older than 4 weeks are left out', async () => {
+    const task = await readTask(
+      [
+        { prompts: 1, step_prompts: { rinse: 1 } },
+        { prompts: 1, step_prompts: { dry: 1 } },
+      ],
+      28,
+    );
+
+    expect(task.step_prompts).toEqual({ dry: 1 });
   });
 
   test.each([

@@ -11,6 +11,8 @@ import { AddTasksScreen } from '../screens/Library/AddTasksScreen';
 import { ListEditorScreen } from '../screens/ListEditor/ListEditorScreen';
 import { NewTeamScreen } from '../screens/NewTeam/NewTeamScreen';
 import { PairingCodeScreen } from '../screens/PairingCode/PairingCodeScreen';
+import { ReportTaskScreen } from '../screens/ReportTask/ReportTaskScreen';
+import { ReportWeekScreen } from '../screens/ReportWeek/ReportWeekScreen';
 import { PersonScreen } from '../screens/Person/PersonScreen';
 import { CaregiverTabs } from './CaregiverTabs';
 import { ConsumerBoundary } from './ConsumerBoundary';
@@ -74,6 +76,16 @@ export function CaregiverStack(): ReactNode {
         <Stack.Screen
           name="Preview"
           component={PreviewStack}
+          layout={renderConsumerLayout}
+        />
+        <Stack.Screen
+          name="ReportTask"
+          component={ReportTaskScreen}
+          layout={renderConsumerLayout}
+        />
+        <Stack.Screen
+          name="ReportWeek"
+          component={ReportWeekScreen}
           layout={renderConsumerLayout}
         />
         {SIGN_IN_SCREENS}

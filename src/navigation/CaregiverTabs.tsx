@@ -3,6 +3,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Users from 'lucide-react-native/icons/users';
@@ -10,6 +11,7 @@ import type { ReactNode } from 'react';
 import { FloatingTabBar } from '../components/FloatingTabBar/FloatingTabBar';
 import { CaregiverHomeScreen } from '../screens/CaregiverHome/CaregiverHomeScreen';
 import { LibraryScreen } from '../screens/Library/LibraryScreen';
+import { ReportsScreen } from '../screens/Reports/ReportsScreen';
 import { TeamScreen } from '../screens/Team/TeamScreen';
 import type { TabParams } from './stack';
 
@@ -41,6 +43,11 @@ export function CaregiverTabs(): ReactNode {
         name="Team"
         component={TeamScreen}
         options={createTabOptions(Users)}
+      />
+      <Tabs.Screen
+        name="Reports"
+        component={ReportsScreen}
+        options={createTabOptions(ChartColumn)}
       />
     </Tabs.Navigator>
   );

@@ -10,6 +10,7 @@ export type TeamSectionName = 'Today' | 'People' | 'Resources';
 export type TabParams = {
   Home: undefined;
   Library: undefined;
+  Reports: undefined;
   Team: { section?: TeamSectionName } | undefined;
 };
 
@@ -41,6 +42,8 @@ export type StackParams = {
   PairingCode: { consumerId: string };
   Person: { consumerId: string };
   Preview: { consumerId: string };
+  ReportTask: { consumerId: string; taskId: string; weekCount: number };
+  ReportWeek: { consumerId: string; weekStart: string };
   /**
    * Without `taskId` it creates a task, which is added to the list of `consumerId`. `itemId` is the
    * item that switches to the copy of a built-in task.

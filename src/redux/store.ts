@@ -16,6 +16,7 @@ import { mediaFilesSlice } from './slices/mediaFilesSlice';
 import { modeSlice } from './slices/modeSlice';
 import { outboxSlice } from './slices/outboxSlice';
 import { progressSlice } from './slices/progressSlice';
+import { reportsSlice } from './slices/reportsSlice';
 import { runtimeSlice } from './slices/runtimeSlice';
 import { sessionSlice } from './slices/sessionSlice';
 import { syncSlice } from './slices/syncSlice';
@@ -28,6 +29,7 @@ const reduceSlices = combineSlices(
   modeSlice,
   outboxSlice,
   progressSlice,
+  reportsSlice,
   runtimeSlice,
   sessionSlice,
   syncSlice,

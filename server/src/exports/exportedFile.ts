@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { stringify } from 'csv-stringify/sync';
 import { z } from 'zod';
 
@@ -18,25 +19,28 @@ export type CsvColumns<Row> = Record<
   (row: Row) => string | number | null
 >;
 
-export function createCsvFile<Row>(
+const CHUNK_ROW_COUNT = 500;
+const CSV_OPTIONS = {
+  escape_formulas: true,
+  quoted_string: true,
+  record_delimiter: 'windows',
+};
+
+export async function createCsvFile<Row>(
   baseName: string,
   columns: CsvColumns<Row>,
   rows: Row[],
-): ExportedFile {
+): Promise<ExportedFile> {
   const getters = Object.values(columns);
-  const csv = stringify(
-    [
-      Object.keys(columns),
-      ...rows.map(row => getters.map(getValue => getValue(row))),
-    ],
-    // Excel reads UTF-8 only after a byte order mark.
-    {
-      bom: true,
-      escape_formulas: true,
-      quoted_string: true,
-      record_delimiter: 'windows',
-    },
-  );
+  // Excel reads UTF-8 only after a byte order mark.
+  let csv = stringify([Object.keys(columns)], { ...CSV_OPTIONS, bom: true });
+  for (let index = 0; index < rows.length; index += CHUNK_ROW_COUNT) {
+    const records = rows
+      .slice(index, index + CHUNK_ROW_COUNT)
+      .map(row => getters.map(getValue => getValue(row)));
+    csv += stringify(records, CSV_OPTIONS);
+    await yieldToEventLoop();
+  }
   return {
     file_name: `${baseName}.csv`,
     mime_type: 'text/csv',

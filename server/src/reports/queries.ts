@@ -1,14 +1,12 @@
 import type { Database } from '../database/pool.js';
 import { IS_LIVE_IN_PERIOD, OCCURRENCES, PERIODS } from './occurrences.js';
 import type { Period } from './periods.js';
-import {
-  type Counts,
-  MAX_WEEK_COUNT,
-  type ReportItem,
-  type ReportTask,
-} from './schemas.js';
+import { type Counts, type ReportItem, type ReportTask } from './schemas.js';
 
 const NO_REPLAY_STREAK_LENGTH = 5;
+const STREAK_WINDOW_DAYS = 365;
+/** Older replays do not show what to teach now. */
+const STEP_PROMPT_WINDOW_DAYS = 28;
 
 export interface DayCounts extends Counts {
   local_date: string;
@@ -65,8 +63,8 @@ export async function selectTaskDayCounts(
 }
 
 /**
- * The streak is the same in every range. It skips what a caregiver marked done without prompts,
- * since that says nothing about replays.
+ * The details are the same in every range. The streak skips what a caregiver marked done without
+ * prompts, since that says nothing about replays.
  */
 export async function selectTaskDetails(
   database: Database,
@@ -74,23 +72,25 @@ export async function selectTaskDetails(
   taskIds: string[],
 ): Promise<TaskDetails[]> {
   const { rows } = await database.query<TaskDetails>(
-    `WITH recent AS (
-       SELECT task_id, local_date, completed_at, prompts, step_prompts FROM completions
-       WHERE consumer_id = $1 AND deleted_at IS NULL AND (source = 'consumer' OR prompts > 0)
-         AND local_date BETWEEN $3::date - ${7 * MAX_WEEK_COUNT} AND $3
-     ), streaks AS (
-       SELECT task_id, count(*) FILTER (WHERE prompts = 0) = $5 AS needs_no_replays
+    `WITH streaks AS (
+       SELECT task_id, count(*) FILTER (WHERE prompts = 0) = $4 AS needs_no_replays
        FROM (
          SELECT task_id, prompts, row_number() OVER (
            PARTITION BY task_id ORDER BY local_date DESC, completed_at DESC
-         ) FROM recent
+         )
+         FROM completions
+         WHERE consumer_id = $1 AND deleted_at IS NULL AND (source = 'consumer' OR prompts > 0)
+           AND local_date > $2::date - ${STREAK_WINDOW_DAYS} AND local_date <= $2
        ) AS numbered
-       WHERE row_number <= $5 GROUP BY task_id
+       WHERE row_number <= $4 GROUP BY task_id
      ), step_totals AS (
        SELECT task_id, json_object_agg(step_id, prompt_count) AS step_prompts
        FROM (
          SELECT task_id, key AS step_id, sum(value::integer) AS prompt_count
-         FROM recent, jsonb_each(step_prompts) WHERE local_date >= $2 GROUP BY task_id, key
+         FROM completions, jsonb_each(step_prompts)
+         WHERE consumer_id = $1 AND deleted_at IS NULL
+           AND local_date > $2::date - ${STEP_PROMPT_WINDOW_DAYS} AND local_date <= $2
+         GROUP BY task_id, key
        ) AS steps
        GROUP BY task_id
      )
@@ -100,14 +100,8 @@ export async function selectTaskDetails(
      FROM tasks
      LEFT JOIN streaks ON streaks.task_id = id
      LEFT JOIN step_totals ON step_totals.task_id = id
-     WHERE id = ANY($4)`,
-    [
-      period.consumer_id,
-      period.first_date,
-      period.last_date,
-      taskIds,
-      NO_REPLAY_STREAK_LENGTH,
-    ],
+     WHERE id = ANY($3)`,
+    [period.consumer_id, period.today, taskIds, NO_REPLAY_STREAK_LENGTH],
   );
   return rows;
 }

@@ -58,6 +58,7 @@ export async function readTeamReport(
 
 function compareTasks(first: ReportTask, second: ReportTask): number {
   return (
+    Number(first.needs_no_replays) - Number(second.needs_no_replays) ||
     (second.figures.average_prompts ?? 0) -
       (first.figures.average_prompts ?? 0) ||
     first.title.localeCompare(second.title, 'en')

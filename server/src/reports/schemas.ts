@@ -8,8 +8,7 @@ import {
 import { ROW_SCHEMAS } from '../sync/rows.js';
 import { getWeekStart } from '../time.js';
 
-export const MAX_WEEK_COUNT = 52;
-const WEEK_COUNTS = [4, 8, 26, MAX_WEEK_COUNT];
+const WEEK_COUNTS = [4, 8, 26, 52];
 const WEEK_COUNT_MESSAGE = `must be one of ${WEEK_COUNTS.join(', ')}`;
 
 export const teamQuerySchema = z.object({
@@ -82,7 +81,9 @@ const taskSchema = z
     figures: figuresSchema,
     weekly_completion_percents: seriesSchema,
     weekly_average_prompts: seriesSchema,
-    step_prompts: z.record(z.string(), z.int()),
+    step_prompts: z
+      .record(z.string(), z.int())
+      .describe('Totals of the last 28 days, by step id'),
     needs_no_replays: z.boolean(),
   })
   .meta({ id: 'ReportTask' });
@@ -105,7 +106,9 @@ export const personReportSchema = z
     week_count: z.int(),
     latest_week: weekSchema,
     weeks: z.array(weekSchema).describe('Oldest first'),
-    tasks: z.array(taskSchema).describe('Most prompts first'),
+    tasks: z
+      .array(taskSchema)
+      .describe('Most prompts first, needs_no_replays last'),
   })
   .meta({ id: 'PersonReport' });
 

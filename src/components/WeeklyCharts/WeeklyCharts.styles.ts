@@ -3,6 +3,6 @@ import { createStylesHook } from '../../hooks/createStylesHook';
 
 export const useStyles = createStylesHook(() => ({
   charts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
-  card: { gap: 0 },
+  card: { gap: SPACING.tiny },
   dates: { flexDirection: 'row', justifyContent: 'space-between' },
 }));

@@ -28,8 +28,8 @@ export function StepReplays({ task }: { task: ReportTask }): ReactNode {
       <SectionHeader title="Step by step" />
       <AppText variant="caption" color="mutedText">
         {mostReplayedIndex === -1
-          ? 'No step was replayed in these weeks.'
-          : `Step ${mostReplayedIndex + 1} was replayed most. Practicing it together, or a clearer picture or video, may help.`}
+          ? 'No step was replayed in the last 4 weeks.'
+          : `Step ${mostReplayedIndex + 1} was replayed most in the last 4 weeks. Practicing it together, or a clearer picture or video, may help.`}
       </AppText>
       <Card>
         {steps.map((step, index) => {

@@ -65,6 +65,12 @@ export function PersonReport({
           {consumer.display_name} · {describeWeek(latest_week)}
         </AppText>
         <FigureTiles period={latest_week} />
+        {latest_week.is_current &&
+          latest_week.changes.completion_percent !== null && (
+            <AppText variant="caption" color="mutedText">
+              Arrows compare with last week, leaving out today.
+            </AppText>
+          )}
         <WeeklyCharts
           weeks={weeks}
           completionPercents={weeks.map(

@@ -20,8 +20,8 @@ export const useStyles = createStylesHook(({ colors }) => ({
   columns: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   stack: { flex: 1 },
   figure: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  week: { flex: 1 },
-  completion_percent: { flex: 1.25 },
-  average_prompts: { flex: 1 },
-  on_time_percent: { flex: 1 },
+  week: { flex: 23 },
+  completion_percent: { flex: 31 },
+  average_prompts: { flex: 25 },
+  on_time_percent: { flex: 22 },
 }));

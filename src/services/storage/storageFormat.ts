@@ -10,7 +10,8 @@ export const FORMAT_VERSION = 1;
 export type Collections = Record<string, Record<string, unknown> | undefined>;
 
 export function convertToCollections(state: RootState): Collections {
-  const { localCopy, outbox, drafts, mediaFiles, runtime, ...slices } = state;
+  const { localCopy, outbox, drafts, mediaFiles, reports, runtime, ...slices } =
+    state;
   return {
     ...localCopy,
     outbox: outbox.queue,
@@ -18,6 +19,7 @@ export function convertToCollections(state: RootState): Collections {
     outbox_applied_moves: outbox.appliedMoves,
     drafts,
     media_files: mediaFiles,
+    reports,
     slices,
     format: { version: FORMAT_VERSION },
   };
@@ -50,5 +52,6 @@ export function convertToState(
     },
     drafts: collections.drafts ?? {},
     mediaFiles: collections.media_files ?? {},
+    reports: collections.reports ?? {},
   };
 }

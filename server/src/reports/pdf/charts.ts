@@ -69,10 +69,12 @@ function drawChart(
   chart: Chart,
 ): void {
   const { format, maxValue } = chart;
+  const hasValueLabels = weeks.length <= MAX_LABELED_WEEKS;
+  const axisWidth = hasValueLabels ? 0 : AXIS_WIDTH;
   const plot = {
-    x: box.x + AXIS_WIDTH,
+    x: box.x + axisWidth,
     y: box.y + 28,
-    width: box.width - AXIS_WIDTH,
+    width: box.width - axisWidth,
     height: box.height - 42,
   };
   const getX = (index: number): number =>
@@ -86,7 +88,8 @@ function drawChart(
     size: 11,
     isBold: true,
   });
-  for (const value of [0, maxValue / 2, maxValue]) {
+  pdf.rect(plot.x, getY(0), plot.width, 0.5).fill(COLORS.outline);
+  for (const value of hasValueLabels ? [] : [0, maxValue / 2, maxValue]) {
     pdf.rect(plot.x, getY(value), plot.width, 0.5).fill(COLORS.outline);
     drawText(pdf, format.formatValue(value), {
       ...LABEL_STYLE,
@@ -105,7 +108,7 @@ function drawChart(
   chart.drawSeries(pdf, plot, points);
 
   weeks.forEach((week, index) => {
-    if (weeks.length <= MAX_LABELED_WEEKS) {
+    if (hasValueLabels) {
       const { y, label } = points[index] ?? { y: getY(0), label: '—' };
       drawText(pdf, label, {
         ...LABEL_STYLE,

@@ -1,0 +1,197 @@
+import { act, screen } from '@testing-library/react-native';
+import {
+  buildConsumer,
+  buildCompletion,
+  buildMembership,
+  START_TIME,
+} from '../../../test/factories';
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  renderCaregiverApp,
+  restartApp,
+} from '../../../test/renderApp';
+import {
+  addReportRoutes,
+  buildReportWeek,
+  REPORT_ITEM,
+} from '../../../test/reportFixtures';
+import { generateId } from '../../domain/ids';
+import { DAY_MS } from '../../domain/time';
+import { REFRESH_DELAY_MS } from '../../hooks/useRefreshOnSync';
+import { endSession } from '../../services/session/sessionActions';
+
+async function openReports({ rows = {}, ...responses } = {}) {
+  const app = await renderCaregiverApp({ list_items: [REPORT_ITEM], ...rows });
+  addReportRoutes(app.server, responses);
+  await pressControl('tab', 'Reports');
+  await screen.findByText(/^Updated/);
+  return app;
+}
+
+function listSavedReports({ storage }) {
+  return [...storage.values.keys()].filter(key => key.startsWith('reports/'));
+}
+
+test("a row of Everyone opens that person's report", async () => {
+  const ben = buildConsumer({ id: generateId(), display_name: 'Ben' });
+  await openReports({ rows: { consumers: [buildConsumer(), ben] } });
+
+  await pressButton(/^Maya. This week so far. Completed 80%/);
+
+  expect(await screen.findByText('Maya · This week so far')).toBeOnTheScreen();
+});
+
+test('a table row says its arrows in words', async () => {
+  const changes = {
+    completion_percent: 6,
+    average_prompts: -0.5,
+    on_time_percent: null,
+  };
+  await openReports({ week: buildReportWeek({ changes }) });
+
+  expect(
+    screen.getByRole('button', {
+      name: 'This week so far. Completed 80%, up 6. Prompts per task 0.5, down 0.5',
+    }),
+  ).toBeOnTheScreen();
+});
+
+test('a chart has a text equivalent', async () => {
+  await openReports();
+
+  expect(
+    screen.getByRole('img', { name: 'This week so far: 80%' }),
+  ).toBeOnTheScreen();
+});
+
+test('a person without a counted day has an empty state', async () => {
+  await openReports({ week: buildReportWeek({ counts: { item_count: 0 } }) });
+
+  expect(screen.getByText('Nothing to report yet')).toBeOnTheScreen();
+});
+
+test('a task names its most replayed step', async () => {
+  await openReports({ task: { step_prompts: { 'step-1': 1, 'step-3': 4 } } });
+
+  await pressButton(/^Brush teeth/);
+
+  expect(screen.getByText(/^Step 3 was replayed most/)).toBeOnTheScreen();
+});
+
+test('a missed item can be marked done from its week', async () => {
+  const { server } = await openReports();
+  await pressButton(/^This week so far/);
+  await pressButton(/Not done/);
+
+  await pressButton('Mark done for Maya');
+
+  expect(server.listLiveRows('completions')).toMatchObject([
+    { list_item_id: REPORT_ITEM.id, local_date: '2027-01-11' },
+  ]);
+});
+
+test("a viewer cannot mark a week's item done", async () => {
+  await openReports({
+    rows: { memberships: [buildMembership({ role: 'viewer' })] },
+  });
+
+  await pressButton(/^This week so far/);
+
+  expect(await screen.findByText(/Not done/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Not done/ })).toBeNull();
+});
+
+test('the report reloads when a completion arrives', async () => {
+  const { server } = await openReports();
+
+  server.putRows('completions', [buildCompletion(REPORT_ITEM)]);
+  await advanceTime(1000);
+  await advanceTime(REFRESH_DELAY_MS);
+
+  expect(server.routes['get /reports/person']).toHaveBeenCalledTimes(2);
+});
+
+test('after an offline restart, the last loaded report shows with its date', async () => {
+  const { server, adapters } = await openReports();
+  await pressButton('Choose the weeks');
+  await pressControl('radio', 'Last 26 weeks');
+  server.switches.isOffline = true;
+  jest.setSystemTime(Date.now() + DAY_MS);
+
+  await restartApp(adapters);
+  await pressControl('tab', 'Reports');
+
+  expect(
+    await screen.findByText(/26-week report from Jan 12 at 9:00 AM/),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Completed 80%')).toBeOnTheScreen();
+});
+
+test('signing out deletes the saved reports', async () => {
+  const app = await openReports();
+  expect(listSavedReports(app.adapters)).toHaveLength(1);
+
+  await act(() => endSession(app));
+  await advanceTime(0);
+
+  expect(listSavedReports(app.adapters)).toEqual([]);
+});
+
+test('a report that arrives after signing out is not saved', async () => {
+  const app = await openReports();
+  app.server.switches.delayMs = 5000;
+  await pressButton(/^This week so far/);
+
+  await act(() => endSession(app));
+  await advanceTime(5000);
+
+  expect(listSavedReports(app.adapters)).toEqual([]);
+});
+
+test('losing access to the team deletes its saved reports', async () => {
+  const { server, adapters } = await openReports();
+
+  server.putRows('memberships', [
+    { ...server.listLiveRows('memberships')[0], deleted_at: START_TIME },
+  ]);
+  await advanceTime(1000);
+
+  expect(listSavedReports(adapters)).toEqual([]);
+});
+
+test('sharing hands the PDF to the share dialog', async () => {
+  const { adapters } = await openReports();
+  await pressButton('Share the report');
+
+  await pressButton(/^PDF/);
+
+  expect(adapters.sharing.shareFile).toHaveBeenCalledWith({
+    fileName: '8 weeks.pdf',
+    mimeType: 'application/pdf',
+    source: { bytes: new Uint8Array([0, 128, 255]) },
+  });
+});
+
+test('sharing offline names the cause', async () => {
+  const { server } = await openReports();
+  await pressButton('Share the report');
+  server.switches.isOffline = true;
+
+  await pressButton(/^PDF/);
+
+  expect(await screen.findByText(/^Can't reach Steplark/)).toBeOnTheScreen();
+});
+
+test('closing the sheet cancels a slow export', async () => {
+  const { server, adapters } = await openReports();
+  server.switches.delayMs = 5000;
+  await pressButton('Share the report');
+  await pressButton(/^PDF/);
+
+  await pressButton('Close');
+  await advanceTime(5000);
+
+  expect(adapters.sharing.shareFile).not.toHaveBeenCalled();
+});
