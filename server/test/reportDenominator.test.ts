@@ -3,9 +3,11 @@ import { expect, test } from 'vitest';
 import { getItemsForDate } from '../../src/domain/dayList.js';
 import {
   buildAbsenceEntry,
+  buildDayMove,
   buildDelete,
   buildExceptionEntry,
   buildItemEntry,
+  buildPermanentMove,
   buildUpdate,
 } from './support/entries.js';
 import {
@@ -15,6 +17,7 @@ import {
   MONDAY,
   setDay,
 } from './support/reports.js';
+import { clock } from './support/testServer.js';
 
 const ITEM_COUNT = 3;
 
@@ -28,6 +31,14 @@ const ENTRY_BUILDERS = {
     buildUpdate('list_items', item.id, schedule),
   reassign: ({ item, consumer_id }) =>
     buildUpdate('list_items', item.id, { consumer_id }),
+  movePermanently: ({ item, consumer_id, known_move_ids }) =>
+    buildPermanentMove(item, { id: consumer_id }, { known_move_ids }),
+  moveForDay: ({ item, consumer_id, known_move_ids }) =>
+    buildDayMove(
+      item,
+      { id: consumer_id },
+      { known_move_ids, day_timestamp: clock.getTime().toISOString() },
+    ),
   deleteItem: ({ item }) => buildDelete('list_items', item.id),
   restoreItem: ({ item, consumer_id, schedule }) => ({
     ...buildItemEntry({ consumer_id, task_id: item.task_id, ...schedule }),
@@ -82,16 +93,21 @@ test("the report's denominator is the list that the app showed at the end of eac
 
     for (const [dayIndex, edits] of dailyEdits.entries()) {
       setDay(dayIndex);
-      await maya.owner.sendEntries(
-        edits.map(edit =>
+      for (const edit of edits) {
+        const { id, task_id } = maya.items[edit.itemIndex];
+        const row = (await maya.owner.readLiveRows('list_items')).find(
+          item => item.id === id,
+        );
+        await maya.owner.sendEntry(
           ENTRY_BUILDERS[edit.name]({
             ...edit,
-            item: maya.items[edit.itemIndex],
+            item: { id, task_id },
             consumer_id: people[edit.personIndex].consumer.id,
             local_date: getDate(dayIndex + edit.daysAhead),
+            known_move_ids: row?.recent_moves.map(move => move.id) ?? [],
           }),
-        ),
-      );
+        );
+      }
       for (const person of people) {
         person.appLists.push(await readAppList(person, getDate(dayIndex)));
       }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Line, Path } from 'react-native-svg';
+import Svg, { Circle, Line } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
-import { buildLinePath, calculatePoints } from '../../domain/chartGeometry';
+import { calculatePoints } from '../../domain/chartGeometry';
+import { ChartLine } from '../ChartLine/ChartLine';
 
 const HEIGHT = 44;
 const DOT_RADIUS = 3.5;
@@ -37,14 +38,7 @@ export function Sparkline({
           y2={baseline}
           stroke={colors.outline}
         />
-        <Path
-          d={buildLinePath(points)}
-          fill="none"
-          stroke={colors.progress}
-          strokeWidth={2}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
+        <ChartLine points={points} />
         <Circle
           cx={lastPoint.x}
           cy={lastPoint.y}

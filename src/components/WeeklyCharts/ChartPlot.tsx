@@ -1,14 +1,14 @@
 import { Fragment, type ReactNode } from 'react';
-import Svg, { Circle, Line, Path, Rect, Text } from 'react-native-svg';
+import Svg, { Circle, Line, Rect, Text } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
 import {
-  buildLinePath,
   calculatePoints,
   type ChartPoint,
   type PlotArea,
 } from '../../domain/chartGeometry';
 import type { FigureFormat } from '../../domain/reportFigures';
 import { getTextStyle } from '../AppText/AppText';
+import { ChartLine } from '../ChartLine/ChartLine';
 
 const PLOT_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 3;
@@ -106,14 +106,7 @@ export function ChartPlot({
             y2={baseline}
             stroke={colors.outline}
           />
-          <Path
-            d={buildLinePath(points)}
-            fill="none"
-            stroke={colors.action}
-            strokeWidth={2.5}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
+          <ChartLine points={points} />
         </>
       )}
       {hasValueLabels &&
