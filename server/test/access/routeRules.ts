@@ -1,5 +1,6 @@
 import { AUTH_RULES, DEVICE_RULES } from './authRules.js';
 import { DATA_RULES } from './dataRules.js';
+import { REPORT_RULES } from './reportRules.js';
 import { SUBSCRIPTION_RULES } from './subscriptionRules.js';
 import { INVITATION_RULES, TEAM_RULES } from './teamRules.js';
 
@@ -12,6 +13,7 @@ import { INVITATION_RULES, TEAM_RULES } from './teamRules.js';
 export const ROUTE_RULES = {
   ...AUTH_RULES,
   ...DATA_RULES,
+  ...REPORT_RULES,
   ...DEVICE_RULES,
   ...INVITATION_RULES,
   ...SUBSCRIPTION_RULES,

@@ -50,12 +50,10 @@ export function drawText(pdf: Pdf, text: string, options: TextOptions): number {
   let x = options.x - ANCHOR_OFFSETS[anchor] * emWidth * size;
   pdf.fillColor(COLORS[color]);
   for (const run of runs) {
-    pdf
-      .font(run.fontPath, size)
-      .text(run.text, x, options.y, {
-        lineBreak: false,
-        baseline: 'alphabetic',
-      });
+    pdf.font(run.fontPath, size).text(run.text, x, options.y, {
+      lineBreak: false,
+      baseline: 'alphabetic',
+    });
     x += run.emWidth * size;
   }
   return emWidth * size;
