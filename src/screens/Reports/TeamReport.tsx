@@ -21,7 +21,7 @@ export function TeamReport({
         <>
           <AppText variant="caption" color="mutedText">
             How much of their list each person completed, compared with their
-            own week before.
+            own week before. Arrows leave out today.
           </AppText>
           <View style={styles.grid}>
             {people.map(person => (

@@ -21,7 +21,7 @@ import { ICON_SIZE, useStyles } from './WeekTable.styles';
 
 const COLLAPSED_ROW_COUNT = 8;
 /** At normal text size. In less space, a week's figures are stacked. */
-const MIN_TABLE_WIDTH = 280;
+const MIN_TABLE_WIDTH = 300;
 
 function FigureCell({
   format,
