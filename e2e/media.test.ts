@@ -54,4 +54,5 @@ test("a full disk shows on the person's card", async ({
 
   const page = await openSignedInPhone(person.team.email);
   await expect(page.getByText(/Maya's phone is too full/)).toBeVisible();
+  await expect(page.getByText(/not on the phone yet/)).toBeVisible();
 });

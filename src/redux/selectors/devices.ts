@@ -51,7 +51,10 @@ export function selectIsListDelivered(
   );
   const hasQueuedChange = selectQueuedConsumerIds(state).has(consumer.id);
   return otherDevices.every(
-    device => !hasQueuedChange && device.list_version >= consumer.list_version,
+    device =>
+      !hasQueuedChange &&
+      !device.storage_full &&
+      device.list_version >= consumer.list_version,
   );
 }
 
