@@ -24,7 +24,9 @@ const SERVERS = {
     const server = new InMemoryServer();
     return {
       config: { url: '', transport: server.transport },
-      readLinkToken: () => server.signInLinks.at(-1).token,
+      readLinkToken: email =>
+        server.signInLinks.find(link => link.email === email)?.token ??
+        [...server.invitations.keys()].at(-1),
     };
   },
 };
@@ -80,6 +82,21 @@ async function createTeamWithItem({ config, readLinkToken }) {
   return { api, config, linkToken, consumer, item };
 }
 
+async function createTeamWithCoach(server) {
+  const { api, item } = await createTeamWithItem(server);
+  const { team_id } = item;
+  const email = generateEmail();
+  await api.sendRequest('post', '/teams/{team_id}/invitations', {
+    path: { team_id },
+    body: { email, role: 'coach' },
+  });
+  const token = await server.readLinkToken(email);
+  const { profile } = await api.sendRequest('post', '/invitations/sign-up', {
+    body: { token, display_name: 'Priya' },
+  });
+  return { api, token, team_id, profile_id: profile.id };
+}
+
 for (const [serverName, connectServer] of Object.entries(SERVERS)) {
   test.describe(serverName, () => {
     test('a sign-in link works once', async () => {
@@ -88,6 +105,30 @@ for (const [serverName, connectServer] of Object.entries(SERVERS)) {
       await expect(
         api.sendRequest('post', '/auth/verify', { body: { token: linkToken } }),
       ).rejects.toMatchObject({ code: 'link_used' });
+    });
+
+    test('an invitation link works once', async () => {
+      const { api, token } = await createTeamWithCoach(connectServer());
+
+      await expect(
+        api.sendRequest('post', '/invitations/preview', { body: { token } }),
+      ).rejects.toMatchObject({ code: 'invitation_used' });
+    });
+
+    test("a transfer makes a family's owner a caregiver", async () => {
+      const { api, team_id, profile_id } =
+        await createTeamWithCoach(connectServer());
+
+      await api.sendRequest('put', '/teams/{team_id}/owner', {
+        path: { team_id },
+        body: { profile_id },
+      });
+
+      const { rows } = await api.sendRequest('get', '/sync', {});
+      expect(rows.memberships.map(({ role }) => role).sort()).toEqual([
+        'caregiver',
+        'owner',
+      ]);
     });
 
     test('a paired device receives only its consumer', async () => {
