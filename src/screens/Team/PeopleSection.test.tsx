@@ -87,14 +87,12 @@ test('a cancelled invitation leaves the list', async () => {
 });
 
 test("the owner changes a member's role", async () => {
-  await renderPeopleSection();
+  const { server } = await renderPeopleSection();
 
   await pressButton(/Dana/);
   await pressControl('radio', /^Viewer/);
 
-  expect(
-    await screen.findByRole('button', { name: /Dana.*Viewer/ }),
-  ).toBeOnTheScreen();
+  expect(server.tables.memberships[DANA.id].role).toBe('viewer');
 });
 
 test('a role change that fails names the cause and shows the previous role', async () => {
