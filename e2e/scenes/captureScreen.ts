@@ -17,8 +17,10 @@ async function applyVariant(
   page,
   { viewport, colorScheme = 'light', textScale = 1 },
 ) {
-  await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
+  // Chromium skips the media query's change event when a render reads the query before the next frame.
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.setViewportSize(viewport);
   await page.evaluate(scale => window.phone.setTextScale(scale), textScale);
 }
 

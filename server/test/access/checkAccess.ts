@@ -8,6 +8,7 @@ const REFUSAL_CODES = [
   'access_revoked',
   'forbidden',
   'not_found',
+  'media_missing',
 ];
 
 export function assertRefusalCode(errorCode) {

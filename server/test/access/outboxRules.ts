@@ -17,6 +17,7 @@ import {
   buildReferenceRules,
   buildRowRules,
 } from './outboxRuleBuilders.js';
+import { buildTaskMediaRules } from './taskMediaRules.js';
 
 // A rule is as in routeRules.ts, with buildEntry(fixture) in place of send.
 
@@ -45,6 +46,7 @@ export const OUTBOX_RULES = {
   ),
 
   'create tasks': [
+    ...buildTaskMediaRules(fields => buildTaskEntry(fields), ['otherDevice']),
     {
       action: 'add a task',
       allowed: [...EDITORS, ...DEVICES],
@@ -61,6 +63,9 @@ export const OUTBOX_RULES = {
     ),
   ],
   'update tasks': [
+    ...buildTaskMediaRules((fields, { deviceTask }) =>
+      buildUpdate('tasks', deviceTask.id, fields),
+    ),
     ...buildRowRules('edit a task', EDITORS, ({ item }) =>
       buildUpdate('tasks', item.task_id, { title: 'Other' }),
     ),
