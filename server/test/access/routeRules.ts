@@ -1,5 +1,6 @@
 import { AUTH_RULES, DEVICE_RULES } from './authRules.js';
 import { DATA_RULES } from './dataRules.js';
+import { MEDIA_RULES } from './mediaRules.js';
 import { REPORT_RULES } from './reportRules.js';
 import { MEDIA_RULES } from './mediaRules.js';
 import { SUBSCRIPTION_RULES } from './subscriptionRules.js';
@@ -14,6 +15,7 @@ import { INVITATION_RULES, TEAM_RULES } from './teamRules.js';
 export const ROUTE_RULES = {
   ...AUTH_RULES,
   ...DATA_RULES,
+  ...MEDIA_RULES,
   ...REPORT_RULES,
   ...MEDIA_RULES,
   ...DEVICE_RULES,
