@@ -21,25 +21,3 @@ CREATE TABLE missed_item_deliveries (
   local_date date NOT NULL,
   PRIMARY KEY (subscription_id, list_item_id, local_date)
 );
-
--- The items on a person's list on each local date from first_date to last_date.
-CREATE FUNCTION list_occurrences(consumer_id uuid, first_date date, last_date date)
-RETURNS TABLE (list_item_id uuid, local_date date)
-LANGUAGE sql STABLE AS $$
-  SELECT * FROM (
-    SELECT list_item_id, day::date AS local_date
-    FROM list_item_revisions, generate_series($2::timestamp, $3::timestamp, '1 day') AS day
-    WHERE consumer_id = $1 AND NOT choosable AND daterange(valid_from, valid_to) @> day::date
-      AND coalesce(on_date = day, extract(isodow FROM day) = ANY(weekdays), true)
-    EXCEPT
-    SELECT list_item_id, local_date FROM schedule_exceptions
-    WHERE consumer_id = $1 AND local_date BETWEEN $2 AND $3 AND kind = 'exclude' AND deleted_at IS NULL
-    UNION
-    SELECT list_item_id, local_date FROM schedule_exceptions
-    WHERE consumer_id = $1 AND local_date BETWEEN $2 AND $3 AND kind = 'include' AND deleted_at IS NULL
-  ) AS occurrence
-  WHERE NOT EXISTS (
-    SELECT FROM absences
-    WHERE consumer_id = $1 AND absences.local_date = occurrence.local_date AND deleted_at IS NULL
-  )
-$$;

@@ -1,6 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
 import { missedItemsJob } from '../src/missedItems/job.js';
 import { createItem, createTeamOwner, pairDevice } from './support/clients.js';
+import { createMember, getMemberPath } from './support/members.js';
 import {
   createSubscribedTeam,
   runJobAt,
@@ -29,6 +30,30 @@ describe('subscriptions', () => {
     );
 
     expect(response.body.error.code).toBe('forbidden');
+  });
+
+  test('each subscribed member gets an e-mail, and no other member does', async () => {
+    const { owner, consumer } = await createSubscribedTeam();
+    const subscriber = await createMember(owner, 'viewer');
+    await createMember(owner, 'caregiver');
+    await subscribeToConsumer(subscriber, consumer).expect(204);
+
+    const mails = await runJobAt(DEADLINE);
+
+    expect(mails.map(mail => mail.to).sort()).toEqual(
+      [owner.profile.email, subscriber.profile.email].sort(),
+    );
+  });
+
+  test('a removed member gets no e-mail', async () => {
+    const { owner, consumer } = await createSubscribedTeam();
+    const member = await createMember(owner, 'caregiver');
+    await subscribeToConsumer(member, consumer).expect(204);
+    await owner.api.delete(getMemberPath(member)).expect(204);
+
+    expect(await runJobAt(DEADLINE)).toMatchObject([
+      { to: owner.profile.email },
+    ]);
   });
 
   test('unsubscribing stops the e-mails', async () => {

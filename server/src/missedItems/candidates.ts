@@ -1,4 +1,5 @@
 import type { Database } from '../database/pool.js';
+import { LISTED_ITEMS } from '../reports/occurrences.js';
 
 /** A timed occurrence without a completion, about which the subscriber has not been e-mailed. */
 export interface Candidate {
@@ -19,7 +20,7 @@ interface WallTimeRange {
   end_time: string;
 }
 
-// The arrival of the first revision since which the item's person and time have not changed.
+// The arrival of the first revision since which the item's person and schedule have not changed.
 const SCHEDULE_START = `(
   SELECT min(created_at) FROM list_item_revisions
   WHERE list_item_id = item.id AND id > ALL (
@@ -64,7 +65,9 @@ export async function selectCandidates(
      JOIN memberships USING (profile_id, team_id)
      JOIN json_to_recordset($1) AS ranges (timezone text, start_time timestamp, end_time timestamp)
        USING (timezone)
-     CROSS JOIN list_occurrences(consumers.id, start_time::date, end_time::date) AS occurrence
+     CROSS JOIN LATERAL (SELECT consumers.id, start_time::date, end_time::date)
+       AS period (consumer_id, first_date, last_date)
+     CROSS JOIN LATERAL (${LISTED_ITEMS}) AS occurrence
      JOIN list_items AS item ON item.id = occurrence.list_item_id AND item.deleted_at IS NULL
      JOIN tasks ON tasks.id = item.task_id
      WHERE ($3::uuid IS NULL OR subscription.id = $3)

@@ -39,7 +39,8 @@ const INCLUDED_ITEMS = `
   ) AS revision
   WHERE ${IS_LIVE_IN_PERIOD} AND kind = 'include'`;
 
-const LISTED_ITEMS = `
+/** Reads only consumer_id, first_date and last_date of `period`. */
+export const LISTED_ITEMS = `
   SELECT * FROM (${SCHEDULED_ITEMS} UNION ALL ${INCLUDED_ITEMS}) AS items
   WHERE local_date NOT IN (SELECT local_date FROM absences WHERE ${IS_LIVE_IN_PERIOD})`;
 
