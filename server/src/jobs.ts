@@ -1,6 +1,12 @@
+import { accountDeletionJob } from './accountDeletion/job.js';
 import { expiredRecordsJob } from './jobs/expiredRecords.js';
 import type { Job } from './jobs/scheduler.js';
 import { mediaCleanupJob } from './media/cleanup.js';
 import { missedItemsJob } from './missedItems/job.js';
 
-export const JOBS: Job[] = [expiredRecordsJob, mediaCleanupJob, missedItemsJob];
+export const JOBS: Job[] = [
+  accountDeletionJob,
+  expiredRecordsJob,
+  mediaCleanupJob,
+  missedItemsJob,
+];

@@ -1,4 +1,5 @@
 import { accountRoutes } from './account/routes.js';
+import { accountDeletionRoutes } from './accountDeletion/routes.js';
 import { authRoutes } from './auth/routes.js';
 import { deviceRoutes } from './devices/routes.js';
 import { healthRoutes } from './health/routes.js';
@@ -15,6 +16,7 @@ import { teamRoutes } from './teams/routes.js';
 
 export const ROUTES: Route[] = [
   ...accountRoutes,
+  ...accountDeletionRoutes,
   ...authRoutes,
   ...deviceRoutes,
   ...healthRoutes,

@@ -1,7 +1,7 @@
 import type { Request } from 'express';
 import { ApiError } from '../http/errors.js';
 import type { Services } from '../services.js';
-import { findPairedDevice } from './queries.js';
+import { findPairedDevice, isTokenRevoked } from './queries.js';
 import { hashSecret } from './secrets.js';
 import { resumeSession } from './sessions.js';
 
@@ -48,6 +48,12 @@ export async function authenticateCaller(
   }
 
   const profileId = await resumeSession(pool, tokenHash, clock.getTime());
+  if (!profileId && (await isTokenRevoked(pool, tokenHash))) {
+    throw new ApiError(
+      'access_revoked',
+      'token belongs to a deleted account or team',
+    );
+  }
   if (!profileId) {
     throw new ApiError('unauthenticated', 'token is unknown or expired');
   }

@@ -153,6 +153,17 @@ export async function deleteSession(
   ]);
 }
 
+export async function isTokenRevoked(
+  database: Database,
+  tokenHash: string,
+): Promise<boolean> {
+  const { rows } = await database.query(
+    'SELECT FROM revoked_tokens WHERE token_hash = $1',
+    [tokenHash],
+  );
+  return rows.length > 0;
+}
+
 export async function findPairedDevice(
   database: Database,
   tokenHash: string,

@@ -31,6 +31,13 @@ function deleteExpiredBatch({
   });
 }
 
+export async function deleteExpiredFiles(services: Services): Promise<void> {
+  let deletedCount;
+  do {
+    deletedCount = await deleteExpiredBatch(services);
+  } while (deletedCount > 0);
+}
+
 /** Removes the partial uploads of a process that was killed. */
 async function deleteAbandonedUploads({
   config,
@@ -54,10 +61,7 @@ export const mediaCleanupJob: Job = {
   intervalMs: 60 * MINUTE_MS,
   async run(services) {
     await markUnreferencedMedia(services.pool, services.clock.getTime());
-    let deletedCount;
-    do {
-      deletedCount = await deleteExpiredBatch(services);
-    } while (deletedCount > 0);
+    await deleteExpiredFiles(services);
     await deleteAbandonedUploads(services);
   },
 };

@@ -1,3 +1,4 @@
+import { NIL as NIL_UUID } from 'uuid';
 import type { Database } from '../database/pool.js';
 import { MEDIA_REFERENCES } from './references.js';
 import type { MediaMetadata } from './schemas.js';
@@ -67,6 +68,18 @@ export async function markUnreferencedMedia(
        FOR UPDATE SKIP LOCKED
      )`,
     [now],
+  );
+}
+
+/** Erases `uploaderId` from its files. Those that no row refers to lose their team, and so their grace period. */
+export async function releaseUploaderMedia(
+  database: Database,
+  uploaderId: string,
+): Promise<void> {
+  await database.query(
+    `UPDATE media SET uploader_id = $2, team_id = CASE WHEN ${IS_REFERENCED} THEN team_id END
+     WHERE uploader_id = $1`,
+    [uploaderId, NIL_UUID],
   );
 }
 

@@ -1,3 +1,4 @@
+import { NIL as NIL_UUID } from 'uuid';
 import type { DeviceCaller } from '../auth/callers.js';
 import type { Database } from '../database/pool.js';
 import { getSingleRow } from '../database/results.js';
@@ -32,8 +33,11 @@ const CHANGED_AND_RECENT = `${IN_RANGE} AND local_date >= $4`;
 
 const TEAM_ROW_SOURCES: RowSources = {
   teams: 'teams WHERE id = $1',
-  memberships: `(SELECT memberships.*, display_name, email
-                 FROM memberships JOIN profiles ON profiles.id = profile_id) AS members
+  // The tombstone of a deleted account has no profile.
+  memberships: `(SELECT memberships.id, team_id, role, updated_at, deleted_at, sync_version,
+                   coalesce(profile_id, '${NIL_UUID}') AS profile_id,
+                   coalesce(display_name, '') AS display_name, coalesce(email, '') AS email
+                 FROM memberships LEFT JOIN profiles ON profiles.id = profile_id) AS members
                 WHERE ${CHANGED}`,
   consumers: `consumers WHERE ${CHANGED}`,
   devices: `devices WHERE ${CHANGED}`,

@@ -66,6 +66,13 @@ export const AUTH_RULES = {
       send: signOutClient,
     },
   ],
+  'delete /account': [
+    {
+      action: 'delete their account',
+      allowed: ACCOUNTS,
+      send: ({ api }) => api.delete('/account'),
+    },
+  ],
   'patch /account': [
     {
       action: 'change their name',
