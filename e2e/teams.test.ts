@@ -1,6 +1,11 @@
 import { fetchLatestMessage } from '../dev/demo/inboxClient';
 import { addMember } from '../dev/demo/members';
-import { getCard, getVisibleText, pressButton } from './support/actions';
+import {
+  getCard,
+  getVisibleText,
+  pressButton,
+  readStorage,
+} from './support/actions';
 import { environment } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { openMessageLink, openPeopleSection } from './support/members';
@@ -9,13 +14,6 @@ import {
   createTestTeam,
   generateEmail,
 } from './support/teams';
-
-function readStorage(page) {
-  return page.evaluate(async () => {
-    const { storage } = window.phone.services.adapters;
-    return JSON.stringify(await storage.getMany(await storage.getAllKeys()));
-  });
-}
 
 test('an invitee without an account joins from the e-mail', async ({
   openPhone,

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider } from 'react-redux';
 import { ActivityTracker } from './components/ActivityTracker/ActivityTracker';
+import { CrashBoundary } from './components/CrashBoundary/CrashBoundary';
 import { ToastHost } from './components/ToastHost/ToastHost';
 import { ServicesContext } from './context/ServicesContext';
 import { ThemeProvider } from './context/ThemeContext';
@@ -22,7 +23,9 @@ export function App({ services }: { services: AppServices }): ReactNode {
               <ThemeProvider audience="caregiver">
                 <ActivityTracker>
                   <StartupBoundary>
-                    <RootNavigator />
+                    <CrashBoundary>
+                      <RootNavigator />
+                    </CrashBoundary>
                   </StartupBoundary>
                   <ToastHost />
                 </ActivityTracker>

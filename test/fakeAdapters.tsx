@@ -49,6 +49,12 @@ function createFakeNotifications() {
     requestPermission: jest.fn(async () => {}),
     openNotificationSettings: jest.fn(async () => {}),
     openExactAlarmSettings: jest.fn(async () => {}),
+    getPowerRestrictions: jest.fn(async () => ({
+      isBatteryOptimized: false,
+      hasPowerManager: false,
+    })),
+    openBatterySettings: jest.fn(async () => {}),
+    openPowerManagerSettings: jest.fn(async () => {}),
     scheduleNotification: async notification =>
       void scheduled.set(notification.id, notification),
     listNotificationIds: async () => [...scheduled.keys()],

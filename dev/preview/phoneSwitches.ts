@@ -3,6 +3,7 @@ import { type FaultSwitches, NO_FAULTS } from '../faultInjection';
 
 /** The state of a preview phone's network and system settings. The panel and the phone share it. */
 export interface PhoneSwitches extends FaultSwitches {
+  restrictsPower: boolean;
   deniesNotifications: boolean;
   deniesExactAlarms: boolean;
   deniesCamera: boolean;
@@ -12,6 +13,7 @@ export interface PhoneSwitches extends FaultSwitches {
 
 const DEFAULT_SWITCHES: PhoneSwitches = {
   ...NO_FAULTS,
+  restrictsPower: false,
   deniesNotifications: false,
   deniesExactAlarms: false,
   deniesCamera: false,

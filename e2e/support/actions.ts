@@ -53,6 +53,13 @@ export function enterPin(page, pin = DEMO_PIN) {
   return page.getByLabel('PIN', { exact: true }).fill(pin);
 }
 
+export function readStorage(page) {
+  return page.evaluate(async () => {
+    const { storage } = window.phone.services.adapters;
+    return JSON.stringify(await storage.getMany(await storage.getAllKeys()));
+  });
+}
+
 export function setSwitches(page, switches) {
   return page.evaluate(values => window.phone.setSwitches(values), switches);
 }

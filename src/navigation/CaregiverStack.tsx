@@ -4,7 +4,6 @@ import { useAppSelector } from '../redux/hooks';
 import { selectActiveTeam } from '../redux/selectors/session';
 import { AddPersonScreen } from '../screens/AddPerson/AddPersonScreen';
 import { EditPersonScreen } from '../screens/EditPerson/EditPersonScreen';
-import { FailedChangesScreen } from '../screens/FailedChanges/FailedChangesScreen';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { InviteScreen } from '../screens/Invite/InviteScreen';
 import { AddTasksScreen } from '../screens/Library/AddTasksScreen';
@@ -17,6 +16,7 @@ import { PersonScreen } from '../screens/Person/PersonScreen';
 import { CaregiverTabs } from './CaregiverTabs';
 import { ConsumerBoundary } from './ConsumerBoundary';
 import { PreviewStack } from './PreviewStack';
+import { SETTINGS_SCREENS } from './settingsScreens';
 import { SIGN_IN_SCREENS } from './SignInStack';
 import { Stack, STACK_OPTIONS } from './stack';
 
@@ -54,7 +54,6 @@ export function CaregiverStack(): ReactNode {
           component={EditPersonScreen}
           layout={renderConsumerLayout}
         />
-        <Stack.Screen name="FailedChanges" component={FailedChangesScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Invite" component={InviteScreen} />
         <Stack.Screen
@@ -88,6 +87,7 @@ export function CaregiverStack(): ReactNode {
           component={ReportWeekScreen}
           layout={renderConsumerLayout}
         />
+        {SETTINGS_SCREENS}
         {SIGN_IN_SCREENS}
       </Stack.Navigator>
     </TeamContext>

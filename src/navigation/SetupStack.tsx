@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { NewTeamScreen } from '../screens/NewTeam/NewTeamScreen';
 import { RoleChoiceScreen } from '../screens/RoleChoice/RoleChoiceScreen';
 import { SelfSetupScreen } from '../screens/SelfSetup/SelfSetupScreen';
+import { SETTINGS_SCREENS } from './settingsScreens';
 import { Stack, STACK_OPTIONS } from './stack';
 
 export function SetupStack(): ReactNode {
@@ -10,6 +11,7 @@ export function SetupStack(): ReactNode {
       <Stack.Screen name="RoleChoice" component={RoleChoiceScreen} />
       <Stack.Screen name="NewTeam" component={NewTeamScreen} />
       <Stack.Screen name="SelfSetup" component={SelfSetupScreen} />
+      {SETTINGS_SCREENS}
     </Stack.Navigator>
   );
 }

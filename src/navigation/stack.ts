@@ -25,6 +25,15 @@ export type StackParams = {
   SelfSetup: undefined;
   SignIn: undefined;
 
+  // Settings
+  Credits: undefined;
+  DeleteAccount: undefined;
+  Licenses: undefined;
+  MissedItemEmails: undefined;
+  NotificationCheck: undefined;
+  Privacy: undefined;
+  Settings: undefined;
+
   // Consumer mode
   ForgotPin: undefined;
   SelfSelect: undefined;

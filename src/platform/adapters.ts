@@ -54,12 +54,22 @@ export interface AlertPermissions {
   exactAlarmsEnabled: boolean;
 }
 
+/** Android settings that can stop alerts. Both values are false on iOS. */
+export interface PowerRestrictions {
+  isBatteryOptimized: boolean;
+  /** The manufacturer has its own power manager, whose setting cannot be read. */
+  hasPowerManager: boolean;
+}
+
 export interface NotificationAdapter {
   getPermissions(): Promise<AlertPermissions>;
   /** Shows the system prompt, unless the user has answered it before. */
   requestPermission(): Promise<void>;
   openNotificationSettings(): Promise<void>;
   openExactAlarmSettings(): Promise<void>;
+  getPowerRestrictions(): Promise<PowerRestrictions>;
+  openBatterySettings(): Promise<void>;
+  openPowerManagerSettings(): Promise<void>;
   /** Replaces a notification with the same id. */
   scheduleNotification(notification: PlannedNotification): Promise<void>;
   /** Lists scheduled and displayed notifications. */

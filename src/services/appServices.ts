@@ -1,6 +1,8 @@
 import { parseAppLink } from '../domain/links';
 import type { PlatformAdapters, Unsubscribe } from '../platform/adapters';
+import { selectUserId } from '../redux/selectors/session';
 import { updateRuntime } from '../redux/slices/runtimeSlice';
+import { watchState } from '../redux/watchState';
 import {
   type AlertScheduler,
   createAlertScheduler,
@@ -31,6 +33,9 @@ export interface AppServices extends CoreServices {
 export function createAppServices(adapters: PlatformAdapters): AppServices {
   const core = createCoreServices(adapters);
   const media = new MediaService(core);
+  watchState(core.store, selectUserId, userId =>
+    adapters.crashReporter.setUserId(userId),
+  );
   let initialization: Promise<void> | undefined;
 
   async function loadState(): Promise<void> {

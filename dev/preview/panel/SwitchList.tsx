@@ -13,6 +13,7 @@ const SWITCH_LABELS: Record<keyof PhoneSwitches, string> = {
   isOffline: 'Offline',
   delayMs: 'Slow server',
   isRefusing: 'Server refuses',
+  restrictsPower: 'Restrict battery use',
   deniesNotifications: 'Deny notifications',
   deniesExactAlarms: 'Deny exact alarms',
   deniesCamera: 'Deny camera',

@@ -9,7 +9,7 @@ import { useStyles } from './ListRow.styles';
 
 export interface ListRowProps extends Pick<
   TouchableProps,
-  'onPress' | 'role' | 'aria-checked' | 'disabled'
+  'onPress' | 'role' | 'aria-checked' | 'aria-label' | 'disabled'
 > {
   title: string;
   description?: string;

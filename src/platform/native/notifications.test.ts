@@ -22,12 +22,16 @@ jest.mock('react-native-notify-kit', () => ({
     createTriggerNotification: jest.fn(),
     getDisplayedNotifications: jest.fn(),
     getNotificationSettings: jest.fn(),
+    getPowerManagerInfo: jest.fn(),
     getTriggerNotificationIds: jest.fn(),
+    isBatteryOptimizationEnabled: jest.fn(),
     isChannelBlocked: jest.fn(),
     onBackgroundEvent: jest.fn(),
     onForegroundEvent: jest.fn(),
     openAlarmPermissionSettings: jest.fn(),
+    openBatteryOptimizationSettings: jest.fn(),
     openNotificationSettings: jest.fn(),
+    openPowerManagerSettings: jest.fn(),
     requestPermission: jest.fn(),
   },
 }));
@@ -65,6 +69,34 @@ beforeEach(() => {
   jest.useFakeTimers({ now: NOW });
   Platform.OS = 'android';
   setSettings();
+});
+
+describe('power restrictions', () => {
+  test.each([
+    [true, null, { isBatteryOptimized: true, hasPowerManager: false }],
+    [
+      false,
+      'BatteryActivity',
+      { isBatteryOptimized: false, hasPowerManager: true },
+    ],
+  ])(
+    'optimization %s and activity %s give %j',
+    async (isOptimized, activity, expected) => {
+      notifeeMock.isBatteryOptimizationEnabled.mockResolvedValue(isOptimized);
+      notifeeMock.getPowerManagerInfo.mockResolvedValue({ activity });
+
+      expect(await notifications.getPowerRestrictions()).toEqual(expected);
+    },
+  );
+
+  test.each([
+    ['openBatterySettings', 'openBatteryOptimizationSettings'],
+    ['openPowerManagerSettings', 'openPowerManagerSettings'],
+  ] as const)('%s calls %s', async (method, expectedMethod) => {
+    await notifications[method]();
+
+    expect(notifeeMock[expectedMethod]).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('permissions', () => {

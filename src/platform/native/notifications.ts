@@ -95,6 +95,18 @@ export const notifications: NotificationAdapter = {
 
   openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
 
+  async getPowerRestrictions() {
+    const { activity } = await notifee.getPowerManagerInfo();
+    return {
+      isBatteryOptimized: await notifee.isBatteryOptimizationEnabled(),
+      hasPowerManager: Boolean(activity),
+    };
+  },
+
+  openBatterySettings: () => notifee.openBatteryOptimizationSettings(),
+
+  openPowerManagerSettings: () => notifee.openPowerManagerSettings(),
+
   async scheduleNotification(notification) {
     await notifee.createChannel(ALERT_CHANNEL);
     await notifee.createTriggerNotification(buildNotification(notification), {

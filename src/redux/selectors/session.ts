@@ -28,6 +28,14 @@ export function selectOwnMembership(
   );
 }
 
+/** A membership has the name as last changed on any phone. An account without a team has only its profile. */
+export function selectOwnName(state: RootState): string {
+  const { identity } = state.session;
+  return identity?.kind === 'account'
+    ? (selectOwnMembership(state) ?? identity.profile).display_name
+    : '';
+}
+
 /** Returns the account's role in the active team. A paired device has none. */
 export function selectRole(state: RootState): Role | undefined {
   return selectOwnMembership(state)?.role;
@@ -67,6 +75,15 @@ export const selectPhoneUsers = createSelector(
       consumer => phoneUse[consumer.id] && consumer.pin_hash !== null,
     ),
 );
+
+/** Returns the profile's id, or a paired device's. */
+export function selectUserId({
+  session: { identity },
+}: RootState): string | null {
+  return identity?.kind === 'account'
+    ? identity.profile.id
+    : (identity?.deviceId ?? null);
+}
 
 /** Returns the person whose Talking Pictures is open, or undefined in caregiver mode. */
 export function selectModeConsumer(state: RootState): Consumer | undefined {

@@ -4,7 +4,7 @@ import { truncateToMinute } from '../../domain/time';
 import type { AlertPermissions } from '../../platform/adapters';
 import type { RequestErrorCode } from '../../services/api/requestError';
 import { clearLocalData, completeSync } from '../actions';
-import { setIdentity } from './sessionSlice';
+import { type Identity, setIdentity } from './sessionSlice';
 
 /** An upload or a download that is running or has failed. */
 interface Transfer {
@@ -24,7 +24,7 @@ interface RuntimeState {
   syncErrorCode: RequestErrorCode | null;
   hasStorageError: boolean;
   transfers: Record<string, Transfer>;
-  wasAccessRevoked: boolean;
+  revokedIdentityKind: Identity['kind'] | null;
   pendingLink: AppLink | null;
 }
 
@@ -37,7 +37,7 @@ const initialState: RuntimeState = {
   syncErrorCode: null,
   hasStorageError: false,
   transfers: {},
-  wasAccessRevoked: false,
+  revokedIdentityKind: null,
   pendingLink: null,
 };
 
@@ -72,7 +72,7 @@ export const runtimeSlice = createSlice({
     });
     builder.addCase(setIdentity, state => {
       state.syncErrorCode = null;
-      state.wasAccessRevoked = false;
+      state.revokedIdentityKind = null;
     });
   },
 });

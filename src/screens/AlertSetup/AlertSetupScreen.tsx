@@ -8,9 +8,8 @@ import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { Screen } from '../../components/Screen/Screen';
 import { useServices } from '../../context/ServicesContext';
-import { formatList } from '../../domain/formatting';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { selectPhoneUsers } from '../../redux/selectors/session';
+import { selectPhoneUserList } from '../../redux/selectors/consumers';
 import { completeAlertSetup } from '../../redux/slices/sessionSlice';
 
 /** Explains each permission that alerts need, before the system asks for it. */
@@ -21,9 +20,7 @@ export function AlertSetupScreen(): ReactNode {
     alerts,
   } = useServices();
   const permissions = useAppSelector(state => state.runtime.alertPermissions);
-  const names = formatList(
-    useAppSelector(selectPhoneUsers).map(consumer => consumer.display_name),
-  );
+  const names = useAppSelector(selectPhoneUserList);
   const permissionRequest = useMutation({
     mutationFn: () => notifications.requestPermission(),
     onSettled: alerts.refreshAlerts,

@@ -10,6 +10,7 @@ import { ReceivedInvitations } from '../../components/ReceivedInvitations/Receiv
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenList } from '../../components/ScreenList/ScreenList';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
+import { SettingsButton } from '../../components/SettingsButton/SettingsButton';
 import { SyncBanner } from '../../components/SyncBanner/SyncBanner';
 import { TeamHeader } from '../../components/TeamHeader/TeamHeader';
 import { useTeam } from '../../context/TeamContext';
@@ -57,6 +58,7 @@ export function CaregiverHomeScreen(): ReactNode {
             label="History"
             onPress={() => navigation.navigate('History')}
           />
+          <SettingsButton />
         </TeamHeader>
       }
     >

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button/Button';
 import { ReceivedInvitations } from '../../components/ReceivedInvitations/ReceivedInvitations';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { SettingsButton } from '../../components/SettingsButton/SettingsButton';
 import { useServices } from '../../context/ServicesContext';
 import type { ScreenProps } from '../../navigation/stack';
 import { signOutUser } from '../../services/session/sessionActions';
@@ -17,7 +18,9 @@ export function RoleChoiceScreen({
   return (
     <Screen
       header={
-        <ScreenHeader overline="Welcome to Steplark" title="Who is it for?" />
+        <ScreenHeader overline="Welcome to Steplark" title="Who is it for?">
+          <SettingsButton />
+        </ScreenHeader>
       }
     >
       <ReceivedInvitations />

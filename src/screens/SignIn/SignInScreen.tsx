@@ -1,12 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppIcon } from '../../components/AppIcon/AppIcon';
 import { AppText } from '../../components/AppText/AppText';
-import { Banner } from '../../components/Banner/Banner';
 import { Card } from '../../components/Card/Card';
 import { EmailForm } from '../../components/EmailForm/EmailForm';
 import { ErrorBanner } from '../../components/ErrorBanner/ErrorBanner';
@@ -19,15 +17,13 @@ import { usePendingLink } from '../../hooks/usePendingLink';
 import type { ScreenProps } from '../../navigation/stack';
 import { useAppSelector } from '../../redux/hooks';
 import { signInWithProof } from '../../services/session/sessionActions';
+import { RevocationBanner } from './RevocationBanner';
 import { SamplePictures } from './SamplePictures';
 import { useStyles } from './SignInScreen.styles';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const styles = useStyles();
   const services = useServices();
-  const wasAccessRevoked = useAppSelector(
-    state => state.runtime.wasAccessRevoked,
-  );
   const isSigningInAgain = useAppSelector(
     state => state.session.identity !== null,
   );
@@ -64,13 +60,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         </AppText>
       </View>
       <ErrorBanner error={linkSignIn.error} />
-      {wasAccessRevoked && (
-        <Banner
-          tone="warning"
-          icon={Unplug}
-          message="A caregiver disconnected this phone. Ask them for a new pairing code."
-        />
-      )}
+      <RevocationBanner />
       <SamplePictures />
       <AppText role="heading" variant="step">
         See it. Hear it. Do it.

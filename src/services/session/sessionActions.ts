@@ -1,6 +1,7 @@
 import type { ApiSchemas } from '../../domain/types';
 import { clearLocalData } from '../../redux/actions';
 import { selectUnsentEntries } from '../../redux/selectors/outbox';
+import { updateRuntime } from '../../redux/slices/runtimeSlice';
 import {
   type Identity,
   setIdentity,
@@ -107,13 +108,29 @@ export async function endSession({
   await adapters.sharing.deleteSharedCopy();
 }
 
+/** Ends a session that the server has revoked. The Sign-in screen then gives the reason. */
+export function endRevokedSession(services: CoreServices): Promise<void> {
+  const { identity } = services.store.getState().session;
+  if (identity) {
+    services.store.dispatch(
+      updateRuntime({ revokedIdentityKind: identity.kind }),
+    );
+  }
+  return endSession(services);
+}
+
+export function revokeSession(
+  { api, store }: CoreServices,
+  timeoutMs?: number,
+): Promise<void> {
+  return api.sendRequest('delete', '/auth/session', {
+    query: { installation_id: store.getState().installation.id },
+    timeoutMs,
+  });
+}
+
 /** Works offline too. A token that the server could not revoke is deleted here and expires there. */
 export async function signOutUser(services: CoreServices): Promise<void> {
-  await Promise.allSettled([
-    services.api.sendRequest('delete', '/auth/session', {
-      query: { installation_id: services.store.getState().installation.id },
-      timeoutMs: SIGN_OUT_TIMEOUT_MS,
-    }),
-  ]);
+  await Promise.allSettled([revokeSession(services, SIGN_OUT_TIMEOUT_MS)]);
   await endSession(services);
 }

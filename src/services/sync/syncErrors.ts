@@ -1,7 +1,7 @@
 import { updateRuntime } from '../../redux/slices/runtimeSlice';
 import { RequestError } from '../api/requestError';
 import type { CoreServices } from '../coreServices';
-import { endSession } from '../session/sessionActions';
+import { endRevokedSession } from '../session/sessionActions';
 
 /** Records why a background request failed. Only `access_revoked` deletes local data, never a bare 401. */
 export function handleSyncError(services: CoreServices, error: unknown): void {
@@ -9,8 +9,7 @@ export function handleSyncError(services: CoreServices, error: unknown): void {
   if (!(error instanceof RequestError)) {
     adapters.crashReporter.reportError(error);
   } else if (error.code === 'access_revoked') {
-    store.dispatch(updateRuntime({ wasAccessRevoked: true }));
-    endSession(services).catch(adapters.crashReporter.reportError);
+    endRevokedSession(services).catch(adapters.crashReporter.reportError);
   } else {
     store.dispatch(updateRuntime({ syncErrorCode: error.code }));
   }

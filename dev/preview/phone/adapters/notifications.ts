@@ -53,6 +53,17 @@ export function createNotificationAdapter(
     },
     openExactAlarmSettings: async () =>
       writeSwitches(phoneName, { deniesExactAlarms: false }),
+    async getPowerRestrictions() {
+      const { restrictsPower } = readSwitches(phoneName);
+      return {
+        isBatteryOptimized: restrictsPower,
+        hasPowerManager: restrictsPower,
+      };
+    },
+    openBatterySettings: async () =>
+      writeSwitches(phoneName, { restrictsPower: false }),
+    openPowerManagerSettings: async () =>
+      writeSwitches(phoneName, { restrictsPower: false }),
     scheduleNotification: async notification =>
       void scheduledNotifications.set(notification.id, notification),
     listNotificationIds: async () => [

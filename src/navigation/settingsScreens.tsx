@@ -1,0 +1,26 @@
+import { CreditsScreen } from '../screens/Credits/CreditsScreen';
+import { LicensesScreen } from '../screens/Credits/LicensesScreen';
+import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScreen';
+import { FailedChangesScreen } from '../screens/FailedChanges/FailedChangesScreen';
+import { MissedItemEmailsScreen } from '../screens/MissedItemEmails/MissedItemEmailsScreen';
+import { NotificationCheckScreen } from '../screens/NotificationCheck/NotificationCheckScreen';
+import { PrivacyScreen } from '../screens/Privacy/PrivacyScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { Stack } from './stack';
+
+/** These also open for an account without a team, so none may use TeamContext. */
+export const SETTINGS_SCREENS = (
+  <>
+    <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="Credits" component={CreditsScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    <Stack.Screen name="FailedChanges" component={FailedChangesScreen} />
+    <Stack.Screen name="Licenses" component={LicensesScreen} />
+    <Stack.Screen name="MissedItemEmails" component={MissedItemEmailsScreen} />
+    <Stack.Screen
+      name="NotificationCheck"
+      component={NotificationCheckScreen}
+    />
+    <Stack.Screen name="Privacy" component={PrivacyScreen} />
+  </>
+);
