@@ -8,6 +8,7 @@ export interface DemoPerson extends Partial<Fields<'consumers'>> {
   display_name: string;
   items: ItemPlan[];
   hasAlertsOff?: boolean;
+  videoTaskPosition?: number;
 }
 
 export interface DemoTeam extends Pick<Team, 'name' | 'kind'> {
@@ -45,6 +46,7 @@ export const DEMO_FAMILY: DemoTeam = {
   people: [
     {
       display_name: 'Maya',
+      videoTaskPosition: 3,
       items: [
         { key: 'make-the-bed' },
         { key: 'take-medicine', daily_time: '08:00' },

@@ -12,6 +12,7 @@ import type { DemoLogin } from './demoLogins';
 import { DEMO_CREW, DEMO_FAMILY, type DemoPerson } from './demoTeams';
 import { addMember } from './members';
 import { createConsumer, createItems, createTeam } from './rows';
+import { createVideoTask } from './videoTask';
 
 async function seedPerson(
   urls: BackendUrls,
@@ -19,7 +20,12 @@ async function seedPerson(
   teamId: string,
   person: DemoPerson & { timezone: string },
 ): Promise<void> {
-  const { items: itemPlans, hasAlertsOff, ...fields } = person;
+  const {
+    items: itemPlans,
+    hasAlertsOff,
+    videoTaskPosition,
+    ...fields
+  } = person;
   const consumer = await createConsumer(owner, teamId, fields);
   // The installation id is the consumer's id, so that a preview phone can replace this device.
   const device = await pairCaller(urls, owner, consumer.id, consumer.id);
@@ -30,6 +36,9 @@ async function seedPerson(
     new Date(Date.now() - HISTORY_DAY_COUNT * DAY_MS),
   );
   await sendChanges(device, buildDemoHistory(device, consumer, items));
+  if (videoTaskPosition !== undefined) {
+    await createVideoTask(owner, consumer, videoTaskPosition);
+  }
   await reportDeviceStatus(device, { notifications_enabled: !hasAlertsOff });
 }
 

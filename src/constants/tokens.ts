@@ -72,6 +72,7 @@ export const TILE_COLORS: Record<TileColor, string> = {
   orange: '#FFE4D1',
 };
 export const PICTURE_COLORS = COLORS.consumer.light;
+export const VIDEO_COLORS = COLORS.consumer.dark;
 
 export const FONTS = {
   regular: 'Lexend-Regular',

@@ -1,9 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { ConsumerContext } from '../context/ConsumerContext';
-import { useServices } from '../context/ServicesContext';
-import { TapGuardContext } from '../context/TapGuardContext';
-import { ThemeProvider } from '../context/ThemeContext';
-import { TapGuard } from '../domain/tapGuard';
+import { ConsumerScope } from '../context/ConsumerScope';
 import { useAppSelector } from '../redux/hooks';
 import { selectModeConsumer } from '../redux/selectors/session';
 import { ForgotPinScreen } from '../screens/ForgotPin/ForgotPinScreen';
@@ -14,26 +11,22 @@ import { Stack, STACK_OPTIONS } from './stack';
 
 /** The screens of the person in ConsumerContext. */
 export function ConsumerStack(): ReactNode {
-  const { clock } = useServices().adapters;
-  const [tapGuard] = useState(() => new TapGuard(clock.getTime));
   return (
-    <ThemeProvider audience="consumer">
-      <TapGuardContext value={tapGuard}>
-        <Stack.Navigator screenOptions={STACK_OPTIONS}>
-          <Stack.Screen
-            name="TalkingPictures"
-            component={TalkingPicturesScreen}
-          />
-          <Stack.Screen
-            name="StepPlayer"
-            component={StepPlayerScreen}
-            options={{ gestureEnabled: false }}
-          />
-          <Stack.Screen name="SelfSelect" component={SelfSelectScreen} />
-          <Stack.Screen name="ForgotPin" component={ForgotPinScreen} />
-        </Stack.Navigator>
-      </TapGuardContext>
-    </ThemeProvider>
+    <ConsumerScope>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Screen
+          name="TalkingPictures"
+          component={TalkingPicturesScreen}
+        />
+        <Stack.Screen
+          name="StepPlayer"
+          component={StepPlayerScreen}
+          options={{ gestureEnabled: false }}
+        />
+        <Stack.Screen name="SelfSelect" component={SelfSelectScreen} />
+        <Stack.Screen name="ForgotPin" component={ForgotPinScreen} />
+      </Stack.Navigator>
+    </ConsumerScope>
   );
 }
 

@@ -37,7 +37,7 @@ export type StackParams = {
   // Consumer mode
   ForgotPin: undefined;
   SelfSelect: undefined;
-  StepPlayer: { dayItem: DayItem };
+  StepPlayer: { dayItem: DayItem; firstPage: 'task' | 'step' };
   TalkingPictures: undefined;
 
   // Caregiver mode

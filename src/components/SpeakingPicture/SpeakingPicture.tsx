@@ -16,6 +16,8 @@ interface SpeakingPictureProps {
   clipId: string;
   style: StyleProp<ViewStyle>;
   onPress(): void;
+  /** Drawn over the picture. */
+  children?: ReactNode;
 }
 
 export function SpeakingPicture({
@@ -24,6 +26,7 @@ export function SpeakingPicture({
   clipId,
   style,
   onPress,
+  children,
 }: SpeakingPictureProps): ReactNode {
   const styles = useStyles();
   const isPlaying = useIsPlaying(clipId);
@@ -35,6 +38,7 @@ export function SpeakingPicture({
       style={style}
     >
       <TaskPicture task={task} style={styles.picture} />
+      {children}
       <View
         aria-hidden
         style={[styles.badge, isPlaying && styles.playingBadge]}

@@ -29,7 +29,7 @@ export type ItemSchedule = Pick<
   'daily_time' | 'weekdays' | 'on_date' | 'choosable'
 >;
 
-const DEFAULT_SCHEDULE: ItemSchedule = {
+export const DEFAULT_SCHEDULE: ItemSchedule = {
   daily_time: null,
   weekdays: null,
   on_date: null,

@@ -7,7 +7,5 @@ export function StepPlayerScreen({
   navigation,
   route,
 }: ScreenProps<'StepPlayer'>): ReactNode {
-  return (
-    <StepPlayer dayItem={route.params.dayItem} onClose={navigation.goBack} />
-  );
+  return <StepPlayer {...route.params} onClose={navigation.goBack} />;
 }

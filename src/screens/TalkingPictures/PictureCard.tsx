@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Footprints from 'lucide-react-native/icons/footprints';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -60,12 +61,30 @@ export const PictureCard = memo(
           )}
         </Touchable>
         <ButtonRow>
+          {task.video_ref && (
+            <Button
+              variant="secondary"
+              icon={Clapperboard}
+              label="Watch it all"
+              onPress={() =>
+                navigation.navigate('StepPlayer', {
+                  dayItem,
+                  firstPage: 'task',
+                })
+              }
+            />
+          )}
           {task.steps.length > 0 && (
             <Button
               variant="secondary"
               icon={Footprints}
               label="Steps"
-              onPress={() => navigation.navigate('StepPlayer', { dayItem })}
+              onPress={() =>
+                navigation.navigate('StepPlayer', {
+                  dayItem,
+                  firstPage: 'step',
+                })
+              }
             />
           )}
           <DoneButton dayItem={dayItem} label="Done" />

@@ -1,0 +1,20 @@
+import { type ReactNode, useState } from 'react';
+import { TapGuard } from '../domain/tapGuard';
+import { useServices } from './ServicesContext';
+import { TapGuardContext } from './TapGuardContext';
+import { ThemeProvider } from './ThemeContext';
+
+/** Gives its screens the consumer sizes and one shared tap guard. */
+export function ConsumerScope({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  const { clock } = useServices().adapters;
+  const [tapGuard] = useState(() => new TapGuard(clock.getTime));
+  return (
+    <ThemeProvider audience="consumer">
+      <TapGuardContext value={tapGuard}>{children}</TapGuardContext>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,11 @@
+import { SPACING } from '../../constants/tokens';
+import { createStylesHook } from '../../hooks/createStylesHook';
+
+export const useStyles = createStylesHook(() => ({
+  page: { flexGrow: 1, gap: SPACING.small },
+  landscapePage: { flexDirection: 'row', gap: SPACING.page },
+  column: { flexGrow: 1, flexBasis: 0 },
+  picture: { flexGrow: 1, minHeight: 150 },
+  details: { justifyContent: 'center', gap: SPACING.small },
+  words: { justifyContent: 'center' },
+}));

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText/AppText';
+import { SpeakingPicture } from '../../components/SpeakingPicture/SpeakingPicture';
+import type { Task } from '../../domain/types';
+import { useStyles } from './PageLayout.styles';
+
+interface PageLayoutProps {
+  picture: Pick<Task, 'image_ref' | 'category'>;
+  text: string;
+  textVariant: 'step' | 'clock';
+  clipId: string;
+  /** Covers the picture. */
+  video?: ReactNode;
+  onPressPicture(): void;
+  children?: ReactNode;
+}
+
+/** The picture takes the space that the words and buttons leave: above them, or beside them in landscape. */
+export function PageLayout({
+  picture,
+  text,
+  textVariant,
+  clipId,
+  video,
+  onPressPicture,
+  children,
+}: PageLayoutProps): ReactNode {
+  const styles = useStyles();
+  const { width, height } = useSafeAreaFrame();
+  const isLandscape = width > height;
+  return (
+    <View style={[styles.page, isLandscape && styles.landscapePage]}>
+      <SpeakingPicture
+        task={picture}
+        label={text}
+        clipId={clipId}
+        style={[styles.picture, isLandscape && styles.column]}
+        onPress={onPressPicture}
+      >
+        {video}
+      </SpeakingPicture>
+      <View style={[styles.details, isLandscape && styles.column]}>
+        {/* The minimum height keeps the picture one size for most steps. */}
+        <View style={[styles.words, { minHeight: height * 0.13 }]}>
+          <AppText variant={textVariant} isCentered>
+            {text}
+          </AppText>
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,109 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { Button } from '../../components/Button/Button';
+import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
+import { useServices } from '../../context/ServicesContext';
+import { getSpokenText } from '../../domain/tasks';
+import {
+  getPromptClipId,
+  type Prompt,
+  usePromptPlayer,
+} from '../../hooks/usePromptPlayer';
+import { PageLayout } from './PageLayout';
+import { usePromptVideo } from './usePromptVideo';
+import { VideoFrame } from './VideoFrame';
+
+/** Speaks its prompt when it opens, then plays the prompt's video once. */
+export function PromptPage({
+  prompt,
+  children,
+}: {
+  prompt: Prompt;
+  children: ReactNode;
+}): ReactNode {
+  const { audioPlayer } = useServices();
+  const playPrompt = usePromptPlayer();
+  const [hasSpoken, setHasSpoken] = useState(false);
+  const video = usePromptVideo(prompt, { mayAutoplay: hasSpoken });
+  const { task, step } = prompt;
+  const clipId = getPromptClipId(prompt);
+  const isVideoPlaying = video.status === 'playing';
+  const repeatSpeech = (): void => void playPrompt(prompt, 'requested');
+  const handleOpen = useEffectEvent(() =>
+    playPrompt(prompt, 'automatic').then(setHasSpoken),
+  );
+
+  useEffect(() => {
+    void handleOpen();
+    return () => audioPlayer.stopPlayback(clipId);
+  }, [audioPlayer, clipId]);
+
+  function handleVideoError(): void {
+    video.setStatus('failed');
+    if (isVideoPlaying) {
+      void playPrompt(prompt, 'automatic');
+    }
+  }
+
+  return (
+    <PageLayout
+      picture={{
+        category: task.category,
+        image_ref: step?.image_ref ?? task.image_ref,
+      }}
+      text={step?.text ?? getSpokenText(task)}
+      textVariant="step"
+      clipId={clipId}
+      video={
+        video.uri && (
+          <VideoFrame
+            ref={video.playerRef}
+            uri={video.uri}
+            isPlaying={isVideoPlaying}
+            onEnd={() => video.setStatus('ended')}
+            onError={handleVideoError}
+          />
+        )
+      }
+      onPressPicture={isVideoPlaying ? video.pauseVideo : repeatSpeech}
+    >
+      {video.uri ? (
+        <ButtonRow>
+          <Button
+            variant="outline"
+            icon={RotateCcw}
+            label="Replay"
+            onPress={video.replayVideo}
+          />
+          {isVideoPlaying ? (
+            <Button
+              variant="outline"
+              icon={Pause}
+              label="Pause"
+              onPress={video.pauseVideo}
+            />
+          ) : (
+            <Button
+              variant="outline"
+              icon={Play}
+              label="Play"
+              onPress={video.playVideo}
+            />
+          )}
+        </ButtonRow>
+      ) : (
+        <Button
+          variant="outline"
+          icon={Volume2}
+          label="Say it again"
+          changesLayout={false}
+          onPress={repeatSpeech}
+        />
+      )}
+      {children}
+    </PageLayout>
+  );
+}
