@@ -1,5 +1,11 @@
-import { createContext, type ReactNode, useContext, useMemo } from 'react';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import {
+  createContext,
+  type ReactNode,
+  useContext,
+  useMemo,
+  useSyncExternalStore,
+} from 'react';
+import { Appearance, useWindowDimensions } from 'react-native';
 import { type Audience, COLORS, type Colors, SIZES } from '../constants/tokens';
 import { useAppSelector } from '../redux/hooks';
 
@@ -22,6 +28,11 @@ const ThemeContext = createContext<Theme>({
   textScale: 1,
 });
 
+function subscribeToAppearance(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
 export function ThemeProvider({
   audience,
   children,
@@ -30,7 +41,10 @@ export function ThemeProvider({
   children: ReactNode;
 }): ReactNode {
   const installation = useAppSelector(state => state.installation);
-  const systemScheme = useColorScheme();
+  const systemScheme = useSyncExternalStore(
+    subscribeToAppearance,
+    Appearance.getColorScheme,
+  );
   const { fontScale } = useWindowDimensions();
   const isDark =
     (installation.appearance === 'system'
