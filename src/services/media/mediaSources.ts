@@ -1,5 +1,5 @@
 import type { ImageSourcePropType } from 'react-native';
-import { CATALOG_ASSETS } from '../../catalog/assets.generated';
+import { findCatalogAsset } from '../../catalog/assets.generated';
 import { CATALOG_REF_PREFIX, isCatalogRef } from '../../domain/tasks';
 import type { MediaSource } from '../../platform/adapters';
 import type { CoreServices } from '../coreServices';
@@ -10,7 +10,7 @@ export function findMediaSource(
   ref: string,
 ): MediaSource | undefined {
   if (isCatalogRef(ref)) {
-    return CATALOG_ASSETS[ref.slice(CATALOG_REF_PREFIX.length)];
+    return findCatalogAsset(ref.slice(CATALOG_REF_PREFIX.length));
   }
   return store.getState().mediaFiles[ref] && adapters.files.getStoredUri(ref);
 }
