@@ -25,7 +25,11 @@ const workletsPlugin: Plugin = {
   enforce: 'pre',
   transform: {
     filter: {
-      id: /\.[jt]sx?$/,
+      // Reanimated's own worklets run in a browser as they are.
+      id: {
+        include: /\.[jt]sx?$/,
+        exclude: /node_modules\/react-native-(reanimated|worklets)\//,
+      },
       code: /['"]worklet['"]|use(Animated\w+|DerivedValue)\(/,
     },
     async handler(code, filename) {
