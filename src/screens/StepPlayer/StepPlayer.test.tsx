@@ -16,6 +16,9 @@ import {
 } from '../../../test/testPhones';
 import { generateId } from '../../domain/ids';
 
+// The real component sends its commands to a native view.
+jest.mock('react-native-video', () => () => null);
+
 const VIDEO_REF = `${generateId()}.mp4`;
 const STEPS = buildTask('drink-water').steps;
 const VIDEO_STEPS = [{ ...STEPS[0], video_ref: VIDEO_REF }];
