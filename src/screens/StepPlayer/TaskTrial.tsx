@@ -29,6 +29,7 @@ function buildTrialItem(task: Task): DayItem {
       consumer_id: TRIAL_ROW.id,
       task_id: task.id,
       position: 0,
+      recent_moves: [],
     },
     occurrence: {
       list_item_id: TRIAL_ROW.id,
