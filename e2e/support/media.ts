@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { sendChanges } from '../../dev/demo/apiCaller';
 import { uploadMedia } from '../../dev/demo/media';
 import { buildCreate } from '../../src/domain/changes';
@@ -40,4 +41,16 @@ export function createCustomItem(person, taskFields) {
     buildCreate('tasks', task, getTaskFields(task)),
     buildCreate('list_items', item, item),
   ]);
+}
+
+/** Waits until a phone has `fileCount` media files in durable storage. */
+export function waitForStoredFiles(page, fileCount) {
+  return expect
+    .poll(async () => {
+      const keys = await page.evaluate(() =>
+        window.phone.services.adapters.storage.getAllKeys(),
+      );
+      return keys.filter(key => key.startsWith('media_files/'));
+    })
+    .toHaveLength(fileCount);
 }

@@ -3,6 +3,8 @@ export const MAX_BATCH_ENTRIES = 1000;
 export const MAX_ITEMS_PER_LIST = 500;
 export const MAX_RECENT_MOVES = 10;
 export const MAX_NAME_LENGTH = 60;
+export const MAX_SPOKEN_TEXT_LENGTH = 200;
+export const MAX_STEPS_PER_TASK = 50;
 
 /** A caregiver can mark an item done on the days whose completions the phone keeps. */
 export const MAX_BACKDATED_DAYS = 6;

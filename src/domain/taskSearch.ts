@@ -31,7 +31,7 @@ function scorePhrase(title: string, phrase: string): number {
 }
 
 /** Indexes `items`. Items with equal scores keep their order. */
-function createSearch<Item>(
+export function createSearch<Item>(
   items: Item[],
   getFields: (item: Item) => SearchFields,
 ): Search<Item> {

@@ -6,6 +6,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useAppStore } from '../redux/hooks';
+import { selectModeConsumer } from '../redux/selectors/session';
 import { deleteDraft, saveDraft } from '../redux/slices/draftsSlice';
 
 /**
@@ -24,22 +25,26 @@ export function useDraftForm<Values extends FieldValues>(
   });
   const { subscribe } = form;
 
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback({ values }) {
-          const json = JSON.stringify(values);
-          // The store freezes what it receives, and the form mutates its values, so it gets a copy.
-          store.dispatch(
-            json === initialJson
-              ? deleteDraft(draftKey)
-              : saveDraft({ key: draftKey, values: JSON.parse(json) }),
-          );
-        },
-      }),
-    [draftKey, initialJson, store, subscribe],
-  );
+  useEffect(() => {
+    const unsubscribe = subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        const json = JSON.stringify(values);
+        // The store freezes what it receives, and the form mutates its values, so it gets a copy.
+        store.dispatch(
+          json === initialJson
+            ? deleteDraft(draftKey)
+            : saveDraft({ key: draftKey, values: JSON.parse(json) }),
+        );
+      },
+    });
+    return () => {
+      // The idle return can unmount a form while the camera is open. The capture must still reach the draft.
+      if (!selectModeConsumer(store.getState())) {
+        unsubscribe();
+      }
+    };
+  }, [draftKey, initialJson, store, subscribe]);
 
   return form;
 }

@@ -13,6 +13,8 @@ import { PairingCodeScreen } from '../screens/PairingCode/PairingCodeScreen';
 import { ReportTaskScreen } from '../screens/ReportTask/ReportTaskScreen';
 import { ReportWeekScreen } from '../screens/ReportWeek/ReportWeekScreen';
 import { PersonScreen } from '../screens/Person/PersonScreen';
+import { TaskEditorScreen } from '../screens/TaskEditor/TaskEditorScreen';
+import { TaskTrialScreen } from '../screens/TaskEditor/TaskTrialScreen';
 import { CaregiverTabs } from './CaregiverTabs';
 import { ConsumerBoundary } from './ConsumerBoundary';
 import { PreviewStack } from './PreviewStack';
@@ -88,6 +90,8 @@ export function CaregiverStack(): ReactNode {
           layout={renderConsumerLayout}
         />
         {SETTINGS_SCREENS}
+        <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
+        <Stack.Screen name="TaskTrial" component={TaskTrialScreen} />
         {SIGN_IN_SCREENS}
       </Stack.Navigator>
     </TeamContext>

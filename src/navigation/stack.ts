@@ -3,6 +3,8 @@ import {
   createNativeStackNavigator,
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { TaskEditorParams } from '../domain/taskDraft';
+import type { Task } from '../domain/types';
 import type { DayItem } from '../redux/selectors/day';
 
 export type TeamSectionName = 'Today' | 'People' | 'Resources';
@@ -53,16 +55,8 @@ export type StackParams = {
   Preview: { consumerId: string };
   ReportTask: { consumerId: string; taskId: string; weekCount: number };
   ReportWeek: { consumerId: string; weekStart: string };
-  /**
-   * Without `taskId` it creates a task, which is added to the list of `consumerId`. `itemId` is the
-   * item that switches to the copy of a built-in task.
-   */
-  TaskEditor: {
-    taskId?: string;
-    itemId?: string;
-    consumerId?: string;
-    title?: string;
-  };
+  TaskEditor: TaskEditorParams;
+  TaskTrial: { task: Task };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 };
 

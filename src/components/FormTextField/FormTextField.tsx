@@ -5,17 +5,13 @@ import {
   type FieldValues,
   useController,
 } from 'react-hook-form';
+import { findTextError, type TextRules } from '../../domain/textValidation';
 import { TextField, type TextFieldProps } from '../TextField/TextField';
 
-interface FormTextFieldProps<
-  Values extends FieldValues,
-> extends TextFieldProps {
+interface FormTextFieldProps<Values extends FieldValues>
+  extends Omit<TextFieldProps, 'maxLength'>, TextRules {
   control: Control<Values>;
   name: FieldPath<Values>;
-  /** The error for an empty value. Without it the field is optional. */
-  requiredMessage?: string;
-  /** Longer text stays in the field and gets an error. It is never cut. */
-  maxLength: number;
 }
 
 export function FormTextField<Values extends FieldValues>({
@@ -25,18 +21,12 @@ export function FormTextField<Values extends FieldValues>({
   maxLength,
   ...fieldProps
 }: FormTextFieldProps<Values>): ReactNode {
-  function validateText(text: string): string | undefined {
-    const { length } = text.trim();
-    if (length > maxLength) {
-      return `This has ${length.toLocaleString('en-US')} characters. The limit is ${maxLength.toLocaleString('en-US')}.`;
-    }
-    return length === 0 ? requiredMessage : undefined;
-  }
-
   const { field, fieldState } = useController({
     control,
     name,
-    rules: { validate: validateText },
+    rules: {
+      validate: text => findTextError(text, { requiredMessage, maxLength }),
+    },
   });
   return (
     <TextField

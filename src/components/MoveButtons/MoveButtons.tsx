@@ -3,7 +3,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
 import { IconButton } from '../IconButton/IconButton';
 
-interface MoveButtonsProps {
+export interface MoveButtonsProps {
   index: number;
   itemCount: number;
   onMove(offset: number): void;

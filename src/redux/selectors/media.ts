@@ -77,11 +77,14 @@ export function selectIsStorageFull(state: RootState): boolean {
   );
 }
 
-/** Returns the share of the queue's bytes that has been sent, from 0 to 100. */
-export function selectUploadPercent(state: RootState): number {
+/** Returns the share of the bytes of `uploads` that has been sent, from 0 to 100. */
+export function selectUploadPercent(
+  state: RootState,
+  uploads = selectPendingUploads(state),
+): number {
   let totalBytes = 0;
   let weightedPercent = 0;
-  for (const { ref, byteCount } of selectPendingUploads(state)) {
+  for (const { ref, byteCount } of uploads) {
     totalBytes += byteCount;
     weightedPercent += byteCount * (state.runtime.transfers[ref]?.percent ?? 0);
   }

@@ -7,12 +7,18 @@ import {
   getEntryKey,
   type LibraryEntry,
 } from '../../domain/library';
+import { getTaskDraftPrefix, type TaskDraft } from '../../domain/taskDraft';
 import { buildBuiltinTask, resolveTask } from '../../domain/tasks';
 import type { Task } from '../../domain/types';
 import type { RootState } from '../store';
 import { selectOwnItems } from './listItems';
+import { selectQueuedEntries } from './outbox';
 import { selectRow, selectRows } from './rows';
-import { selectActiveTeam, selectCanEdit } from './session';
+import {
+  selectActiveTeam,
+  selectCanEdit,
+  selectTeamConsumers,
+} from './session';
 
 const resolveTaskOnce = weakMapMemoize(resolveTask);
 const buildBuiltinTaskOnce = weakMapMemoize(buildBuiltinTask);
@@ -98,11 +104,57 @@ export const selectItemCountsByEntryKey = createSelector(
   },
 );
 
-/** A paired device may copy a built-in task, but may edit only the custom tasks that it created. */
-export function selectCanEditTask(state: RootState, task: Task): boolean {
-  const { identity } = state.session;
-  return identity?.kind === 'device'
-    ? task.source === 'builtin' ||
-        task.created_by_device_id === identity.deviceId
-    : selectCanEdit(state);
+/** The server sets created_by_device_id, so until a task syncs its queued creation identifies it. */
+function selectIsCreatedByDevice(
+  state: RootState,
+  task: Task,
+  deviceId: string,
+): boolean {
+  return (
+    task.created_by_device_id === deviceId ||
+    selectQueuedEntries(state).some(
+      ({ entry }) => entry.row_id === task.id && entry.operation === 'create',
+    )
+  );
 }
+
+/** Returns a task that this phone may update or delete: a custom task, and on a paired device only its own. */
+export function selectWritableTask(
+  state: RootState,
+  taskId: string,
+): Task | undefined {
+  const { identity } = state.session;
+  const task = selectRow(state, 'tasks', taskId);
+  if (task?.source !== 'custom') {
+    return undefined;
+  }
+  const isWritable =
+    identity?.kind === 'device'
+      ? selectIsCreatedByDevice(state, task, identity.deviceId)
+      : selectCanEdit(state);
+  return isWritable ? task : undefined;
+}
+
+/** Returns the people whose lists have the task `taskId`. */
+export const selectTaskConsumers = createSelector(
+  [
+    selectTeamConsumers,
+    (state: RootState) => selectRows(state, 'list_items'),
+    (_state: RootState, taskId: string) => taskId,
+  ],
+  (consumers, items, taskId) => {
+    const taskItems = items.filter(item => item.task_id === taskId);
+    return consumers.filter(({ id }) =>
+      taskItems.some(item => item.consumer_id === id),
+    );
+  },
+);
+
+/** Returns the active team's unsaved tasks, each with its draft key. */
+export const selectTaskDrafts = createSelector(
+  [(state: RootState) => state.drafts, selectActiveTeamId],
+  (drafts, teamId) =>
+    Object.entries(drafts)
+      .filter(([key]) => key.startsWith(getTaskDraftPrefix(teamId)))
+      .map(([key, draft]) => ({ key, ...(draft as TaskDraft) })),
+);

@@ -12,6 +12,7 @@ import { ScreenList } from '../../components/ScreenList/ScreenList';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { SettingsButton } from '../../components/SettingsButton/SettingsButton';
 import { SyncBanner } from '../../components/SyncBanner/SyncBanner';
+import { TaskDraftBanners } from '../../components/TaskDraftBanners/TaskDraftBanners';
 import { TeamHeader } from '../../components/TeamHeader/TeamHeader';
 import { useTeam } from '../../context/TeamContext';
 import { getDayPeriod } from '../../domain/formatting';
@@ -70,6 +71,7 @@ export function CaregiverHomeScreen(): ReactNode {
         ListHeaderComponentStyle={styles.listHeader}
         ListHeaderComponent={
           <>
+            <TaskDraftBanners />
             <SyncBanner />
             <ReceivedInvitations />
             {consumers.length > 0 && (

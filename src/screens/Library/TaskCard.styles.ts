@@ -10,7 +10,7 @@ export const useStyles = createStylesHook(() => ({
   title: { paddingHorizontal: 6 },
   footer: { flexDirection: 'row', alignItems: 'center', paddingLeft: 6 },
   stepCount: { flex: 1 },
-  // Covers the picture and aligns the pill with its bottom edge, below any face.
+  // Covers the picture and aligns the pills with its bottom edge, below any face.
   badge: {
     position: 'absolute',
     top: SPACING.small,
@@ -18,6 +18,7 @@ export const useStyles = createStylesHook(() => ({
     right: SPACING.small,
     aspectRatio: PICTURE_ASPECT_RATIO,
     justifyContent: 'flex-end',
+    gap: 3,
     padding: 3,
     pointerEvents: 'none',
   },

@@ -12,6 +12,7 @@ import { formatCount } from '../../domain/formatting';
 import type { LibraryEntry } from '../../domain/library';
 import { useAppSelector } from '../../redux/hooks';
 import { selectItemCountsByEntryKey } from '../../redux/selectors/tasks';
+import { TaskUploadPill } from './TaskUploadPill';
 import { useStyles } from './TaskCard.styles';
 
 export interface TaskCardProps {
@@ -46,6 +47,7 @@ export const TaskCard = memo(function TaskCard({
       </Touchable>
       <View style={styles.footer}>
         <AppText variant="caption" color="mutedText" style={styles.stepCount}>
+          {entry.source === 'custom' && 'Your own\n'}
           {entry.stepCount > 0
             ? formatCount(entry.stepCount, 'step')
             : 'No steps'}
@@ -59,15 +61,16 @@ export const TaskCard = memo(function TaskCard({
           />
         )}
       </View>
-      {itemCount > 0 && (
-        <View style={styles.badge}>
+      <View style={styles.badge}>
+        {entry.source === 'custom' && <TaskUploadPill taskId={entry.key} />}
+        {itemCount > 0 && (
           <Pill
             tone="success"
             icon={Check}
             label={itemCount === 1 ? 'On list' : `On list ×${itemCount}`}
           />
-        </View>
-      )}
+        )}
+      </View>
     </Card>
   );
 });

@@ -9,6 +9,7 @@ import {
 import type { FlatList } from 'react-native';
 import type { Routine } from '../../catalog/types';
 import { ScreenList } from '../../components/ScreenList/ScreenList';
+import { TaskDraftBanners } from '../../components/TaskDraftBanners/TaskDraftBanners';
 import { useTheme } from '../../context/ThemeContext';
 import { type LibraryEntry, NO_FILTERS } from '../../domain/library';
 import type { Consumer } from '../../domain/types';
@@ -94,6 +95,7 @@ export const TaskGrid = memo(function TaskGrid({
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
           <>
+            <TaskDraftBanners />
             <FilterBar filters={filters} onChange={setFilters} />
             {query ? (
               <RoutineMatches

@@ -15,7 +15,6 @@ import { getSpokenText } from '../../domain/tasks';
 import type { Task } from '../../domain/types';
 import { useAppSelector } from '../../redux/hooks';
 import { selectCanEdit } from '../../redux/selectors/session';
-import { selectCanEditTask } from '../../redux/selectors/tasks';
 import { DEFAULT_VOICE_SETTINGS } from '../../services/audio/audioPlayer';
 import { useStyles } from './TaskPreviewSheet.styles';
 
@@ -34,8 +33,7 @@ export function TaskPreviewSheet({
 }: TaskPreviewSheetProps): ReactNode {
   const styles = useStyles();
   const { audioPlayer } = useServices();
-  const canAdd = useAppSelector(selectCanEdit);
-  const canEdit = useAppSelector(state => selectCanEditTask(state, task));
+  const canEdit = useAppSelector(selectCanEdit);
   useEffect(() => () => audioPlayer.stopPlayback(), [audioPlayer]);
 
   function playClip(
@@ -53,16 +51,14 @@ export function TaskPreviewSheet({
       title={task.title}
       onClose={onClose}
       footer={
-        canAdd && (
+        canEdit && (
           <ButtonRow>
-            {canEdit && (
-              <Button
-                variant="outline"
-                icon={Pencil}
-                label="Edit"
-                onPress={onEdit}
-              />
-            )}
+            <Button
+              variant="outline"
+              icon={Pencil}
+              label="Edit"
+              onPress={onEdit}
+            />
             <Button icon={Plus} label="Add to list" onPress={onAdd} />
           </ButtonRow>
         )

@@ -5,13 +5,9 @@ import Check from 'lucide-react-native/icons/check';
 import Hand from 'lucide-react-native/icons/hand';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
-import { Card } from '../../components/Card/Card';
-import { DragHandle } from '../../components/DragHandle/DragHandle';
-import { TaskPicture } from '../../components/TaskPicture/TaskPicture';
-import { Touchable } from '../../components/Touchable/Touchable';
 import { Pill, type PillProps } from '../../components/Pill/Pill';
+import { ReorderableRow } from '../../components/ReorderableRow/ReorderableRow';
 import { useConsumer } from '../../context/ConsumerContext';
 import {
   formatRecurrence,
@@ -25,7 +21,6 @@ import {
   selectAssigneeName,
   selectOwnerName,
 } from './editorItems';
-import { useStyles } from './ItemRow.styles';
 
 interface ItemRowProps {
   editorItem: EditorItem;
@@ -72,7 +67,6 @@ export const ItemRow = memo(function ItemRow({
   canReorder,
   onOpen,
 }: ItemRowProps): ReactNode {
-  const styles = useStyles();
   const consumer = useConsumer();
   const { item, task, occurrence, isOwn } = editorItem;
   const assigneeName = useAppSelector(state =>
@@ -83,26 +77,18 @@ export const ItemRow = memo(function ItemRow({
   const recurrence = isOwn
     ? formatRecurrence(item, occurrence.local_date)
     : `Just today, from ${ownerName}'s list`;
-  const Content = onOpen ? Touchable : View;
 
   return (
-    <Card style={styles.card}>
-      <Content
-        onPress={onOpen && (() => onOpen(item.id))}
-        style={[styles.content, canReorder && styles.contentWithHandle]}
-      >
-        <TaskPicture task={task} size={60} />
-        <View style={styles.texts}>
-          <AppText variant="label">{task.title}</AppText>
-          <View style={styles.details}>
-            {pill && <Pill {...pill} />}
-            <AppText variant="caption" color="mutedText">
-              {pill ? recurrence : `Any time · ${recurrence}`}
-            </AppText>
-          </View>
-        </View>
-      </Content>
-      {canReorder && <DragHandle />}
-    </Card>
+    <ReorderableRow
+      picture={task}
+      title={task.title}
+      canReorder={canReorder}
+      onOpen={onOpen && (() => onOpen(item.id))}
+    >
+      {pill && <Pill {...pill} />}
+      <AppText variant="caption" color="mutedText">
+        {pill ? recurrence : `Any time · ${recurrence}`}
+      </AppText>
+    </ReorderableRow>
   );
 });

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Hand from 'lucide-react-native/icons/hand';
+import Pencil from 'lucide-react-native/icons/pencil';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
@@ -9,6 +11,7 @@ import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
 import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import { Icon } from '../../components/Icon/Icon';
+import { ListRow } from '../../components/ListRow/ListRow';
 import { SwitchRow } from '../../components/SwitchRow/SwitchRow';
 import { TaskPicture } from '../../components/TaskPicture/TaskPicture';
 import { showToast } from '../../components/ToastHost/showToast';
@@ -46,6 +49,7 @@ export function ItemSheet({
   onClose(): void;
 }): ReactNode {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const consumer = useConsumer();
   const {
     item,
@@ -90,6 +94,11 @@ export function ItemSheet({
       );
     }
     onClose();
+  }
+
+  function editTask(): void {
+    saveItem();
+    navigation.navigate('TaskEditor', { taskId: task.id, itemId: item.id });
   }
 
   function removeItem(): void {
@@ -141,6 +150,12 @@ export function ItemSheet({
             value={schedule}
             today={occurrence.local_date}
             onChange={updateSchedule}
+          />
+          <ListRow
+            leading={<Icon icon={Pencil} />}
+            title="Edit task"
+            description="Picture, voice, video and steps"
+            onPress={editTask}
           />
           <PositionRow item={item} />
           <SwitchRow

@@ -1,8 +1,5 @@
-import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { ReactNode } from 'react';
-import { Icon } from '../../components/Icon/Icon';
-import { ListRow } from '../../components/ListRow/ListRow';
-import { MoveButtons } from '../../components/MoveButtons/MoveButtons';
+import { OrderRow } from '../../components/OrderRow/OrderRow';
 import type { ListItem } from '../../domain/types';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectOrderedItemIds } from '../../redux/selectors/listItems';
@@ -13,21 +10,11 @@ export function PositionRow({ item }: { item: ListItem }): ReactNode {
   const itemIds = useAppSelector(state =>
     selectOrderedItemIds(state, item.consumer_id),
   );
-  const index = itemIds.indexOf(item.id);
   return (
-    itemIds.length > 1 && (
-      <ListRow
-        leading={<Icon icon={ListOrdered} />}
-        title="Order"
-        description={`Number ${index + 1} of ${itemIds.length}`}
-        trailing={
-          <MoveButtons
-            index={index}
-            itemCount={itemIds.length}
-            onMove={offset => dispatch(moveListItem(item, offset))}
-          />
-        }
-      />
-    )
+    <OrderRow
+      index={itemIds.indexOf(item.id)}
+      itemCount={itemIds.length}
+      onMove={offset => dispatch(moveListItem(item, offset))}
+    />
   );
 }

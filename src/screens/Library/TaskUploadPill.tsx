@@ -1,0 +1,21 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { ReactNode } from 'react';
+import { Pill } from '../../components/Pill/Pill';
+import { useUploadStatus } from '../../hooks/useUploadStatus';
+import { useAppSelector } from '../../redux/hooks';
+import { selectTask } from '../../redux/selectors/tasks';
+
+/** Renders nothing unless the task has files to upload. */
+export function TaskUploadPill({ taskId }: { taskId: string }): ReactNode {
+  const task = useAppSelector(state => selectTask(state, taskId));
+  const upload = useUploadStatus(task);
+  return (
+    upload && (
+      <Pill
+        tone="warning"
+        icon={CloudUpload}
+        label={upload.isWaiting ? 'Not sent' : `${upload.percent}% sent`}
+      />
+    )
+  );
+}

@@ -1,0 +1,108 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode, Ref } from 'react';
+import { useWatch } from 'react-hook-form';
+import { type FlatList, Platform, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import ReorderableList from 'react-native-reorderable-list';
+import { AppText } from '../../components/AppText/AppText';
+import { Button } from '../../components/Button/Button';
+import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
+import { MAX_STEPS_PER_TASK } from '../../constants/limits';
+import type { Step, Task } from '../../domain/types';
+import { useContentLayout } from '../../hooks/useContentLayout';
+import { StepRow } from './StepRow';
+import { StepSheet } from './StepSheet';
+import type { StepEditor } from './useStepEditor';
+import type { TaskForm } from './useTaskForm';
+import { useStyles } from './TaskEditorScreen.styles';
+
+interface StepListProps {
+  ref: Ref<FlatList<Step>>;
+  form: TaskForm;
+  stepEditor: StepEditor;
+  header: ReactNode;
+  footer: ReactNode;
+}
+
+/** The editor's scrolling body: the steps, between the fields in `header` and `footer`. */
+export function StepList({
+  ref,
+  form: { control },
+  stepEditor,
+  header,
+  footer,
+}: StepListProps): ReactNode {
+  const styles = useStyles();
+  const { padding } = useContentLayout();
+  const [taskImageRef, category] = useWatch({
+    control,
+    name: ['task.image_ref', 'task.category'],
+  });
+  const { steps, selectedStep, canAddStep } = stepEditor;
+
+  function getPicture(step: Step): Pick<Task, 'image_ref' | 'category'> {
+    return { image_ref: step.image_ref ?? taskImageRef, category };
+  }
+
+  return (
+    // Android scrolls to the focused field when the list shrinks, and iOS when its insets change.
+    <KeyboardAvoidingView
+      enabled={Platform.OS === 'android'}
+      behavior="padding"
+      automaticOffset
+      style={styles.body}
+    >
+      <ReorderableList
+        ref={ref}
+        data={steps}
+        keyExtractor={step => step.id}
+        renderItem={({ item: step, index }) => (
+          <StepRow
+            step={step}
+            index={index}
+            picture={getPicture(step)}
+            canReorder={steps.length > 1}
+            onOpen={() => stepEditor.selectStep(step.id)}
+          />
+        )}
+        onReorder={({ from, to }) => stepEditor.moveStep(from, to)}
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={padding}
+        ListHeaderComponent={
+          <View style={styles.section}>
+            {header}
+            <SectionHeader title="Steps">
+              <Button
+                variant="text"
+                icon={Plus}
+                label="Add step"
+                disabled={!canAddStep}
+                onPress={stepEditor.addStep}
+              />
+            </SectionHeader>
+            {steps.length === 0 && (
+              <AppText color="mutedText">
+                Steps are optional. Each one can have its own picture, voice and
+                video.
+              </AppText>
+            )}
+            {!canAddStep && (
+              <AppText color="mutedText">
+                A task can have up to {MAX_STEPS_PER_TASK} steps.
+              </AppText>
+            )}
+          </View>
+        }
+        ListFooterComponent={<View style={styles.section}>{footer}</View>}
+      />
+      {selectedStep && (
+        <StepSheet
+          step={selectedStep}
+          picture={getPicture(selectedStep)}
+          stepEditor={stepEditor}
+        />
+      )}
+    </KeyboardAvoidingView>
+  );
+}
