@@ -13,6 +13,7 @@ const NATIVE_ONLY_LIBRARIES = [
   '@mhpdev/react-native-speech',
   '@react-native-community/datetimepicker',
   '@react-native-documents/picker',
+  '@react-native-documents/viewer',
   '@sayem314/react-native-keep-awake',
   'react-native-background-fetch',
   'react-native-blob-util',

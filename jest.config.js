@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   '@reduxjs',
   'immer',
   'lucide-react-native',
+  'mime/',
   'react-native',
   'react-redux',
   'standard-navigation',

@@ -133,3 +133,26 @@ export function buildPersonRows(fields = {}) {
     ...fields,
   };
 }
+
+export function buildMessage(sequence, fields = {}) {
+  return buildRow({
+    sequence,
+    author_id: deriveId('priya@example.com'),
+    author_name: 'Priya',
+    body: `Message ${sequence}`,
+    attachment: null,
+    sent_at: START_TIME,
+    ...fields,
+  });
+}
+
+/** Newest first. */
+export function buildMessages(firstSequence, lastSequence) {
+  return Array.from({ length: lastSequence - firstSequence + 1 }, (_, index) =>
+    buildMessage(lastSequence - index),
+  );
+}
+
+export function buildResource(fields = {}) {
+  return buildRow({ title: 'Pharmacy', note: '', file: null, ...fields });
+}

@@ -7,6 +7,13 @@ export const MAX_RECENT_MOVES = 10;
 export const MAX_TEAMS_PER_ACCOUNT = 50;
 export const MAX_NAME_LENGTH = 60;
 export const MAX_SPOKEN_TEXT_LENGTH = 200;
+export const MAX_MESSAGE_LENGTH = 2000;
+export const MAX_NOTE_LENGTH = 2000;
+export const MAX_FILE_NAME_LENGTH = 255;
+
+/** GET /sync sends each team's latest messages, and GET /messages the earlier ones. */
+export const SYNCED_MESSAGE_COUNT = 100;
+export const MESSAGE_PAGE_SIZE = 2 * SYNCED_MESSAGE_COUNT;
 
 const MEGABYTE = 1024 * 1024;
 export const MAX_MEDIA_BYTES = {

@@ -8,6 +8,7 @@ import type { Route } from './http/route.js';
 import { invitationRoutes } from './invitations/routes.js';
 import { missedItemRoutes } from './missedItems/routes.js';
 import { mediaRoutes } from './media/routes.js';
+import { messageRoutes } from './messages/routes.js';
 import { outboxRoutes } from './outbox/routes.js';
 import { pairingRoutes } from './pairing/routes.js';
 import { reportRoutes } from './reports/routes.js';
@@ -24,6 +25,7 @@ export const ROUTES: Route[] = [
   ...invitationRoutes,
   ...missedItemRoutes,
   ...mediaRoutes,
+  ...messageRoutes,
   ...outboxRoutes,
   ...pairingRoutes,
   ...reportRoutes,

@@ -5,6 +5,9 @@ export const MAX_RECENT_MOVES = 10;
 export const MAX_NAME_LENGTH = 60;
 export const MAX_SPOKEN_TEXT_LENGTH = 200;
 export const MAX_STEPS_PER_TASK = 50;
+export const MAX_MESSAGE_LENGTH = 2000;
+export const MAX_NOTE_LENGTH = 2000;
+export const SYNCED_MESSAGE_COUNT = 100;
 
 /** A caregiver can mark an item done on the days whose completions the phone keeps. */
 export const MAX_BACKDATED_DAYS = 6;

@@ -1,3 +1,4 @@
+import { retainRecentMessages } from './messages';
 import { addDays, getLocalDateTime } from './time';
 import type { Row, RowsById, SyncPage, TableName, Tables } from './types';
 
@@ -14,6 +15,8 @@ export const EMPTY_TABLES: Tables = {
   schedule_exceptions: {},
   absences: {},
   completions: {},
+  messages: {},
+  resources: {},
 };
 
 export const TABLE_NAMES = Object.keys(EMPTY_TABLES) as TableName[];
@@ -38,6 +41,10 @@ function shouldRetainRow(
     ('consumer_id' in row && removedOwnerIds.has(row.consumer_id))
   ) {
     return false;
+  }
+  // retainRecentMessages selects the messages, with their tombstones.
+  if ('sequence' in row) {
+    return true;
   }
   // A dated row has a derived id. Its tombstone stays, because a revival must be stamped later.
   return 'local_date' in row ? row.local_date >= firstDate : isLiveRow(row);
@@ -95,10 +102,14 @@ export function applySyncPages(
     ]),
     firstDate: addDays(getLocalDateTime(now, 'UTC').date, -RETENTION_DAYS),
   };
-  return Object.fromEntries(
+  const mergedTables = Object.fromEntries(
     TABLE_NAMES.map(table => [
       table,
       mergeTable(tables[table], pages, table, retention),
     ]),
   ) as Tables;
+  return {
+    ...mergedTables,
+    messages: retainRecentMessages(mergedTables.messages),
+  };
 }

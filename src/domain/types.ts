@@ -4,6 +4,7 @@ export type ApiSchemas = components['schemas'];
 
 export type Absence = ApiSchemas['Absence'];
 export type AssignableRole = ApiSchemas['AssignableRole'];
+export type Attachment = ApiSchemas['Attachment'];
 export type Completion = ApiSchemas['Completion'];
 export type Consumer = ApiSchemas['Consumer'];
 export type Device = ApiSchemas['Device'];
@@ -11,7 +12,9 @@ export type Invitation = ApiSchemas['Invitation'];
 export type ListItem = ApiSchemas['ListItem'];
 export type MediaKind = ApiSchemas['MediaKind'];
 export type Membership = ApiSchemas['Membership'];
+export type Message = ApiSchemas['Message'];
 export type Profile = ApiSchemas['Profile'];
+export type Resource = ApiSchemas['Resource'];
 export type Role = ApiSchemas['Role'];
 export type ScheduleException = ApiSchemas['ScheduleException'];
 export type Step = ApiSchemas['Step'];

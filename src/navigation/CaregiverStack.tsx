@@ -3,6 +3,7 @@ import { TeamContext } from '../context/TeamContext';
 import { useAppSelector } from '../redux/hooks';
 import { selectActiveTeam } from '../redux/selectors/session';
 import { AddPersonScreen } from '../screens/AddPerson/AddPersonScreen';
+import { AttachmentViewerScreen } from '../screens/AttachmentViewer/AttachmentViewerScreen';
 import { EditPersonScreen } from '../screens/EditPerson/EditPersonScreen';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { InviteScreen } from '../screens/Invite/InviteScreen';
@@ -15,6 +16,7 @@ import { ReportWeekScreen } from '../screens/ReportWeek/ReportWeekScreen';
 import { PersonScreen } from '../screens/Person/PersonScreen';
 import { TaskEditorScreen } from '../screens/TaskEditor/TaskEditorScreen';
 import { TaskTrialScreen } from '../screens/TaskEditor/TaskTrialScreen';
+import { ResourceEditorScreen } from '../screens/ResourceEditor/ResourceEditorScreen';
 import { CaregiverTabs } from './CaregiverTabs';
 import { ConsumerBoundary } from './ConsumerBoundary';
 import { PreviewStack } from './PreviewStack';
@@ -50,6 +52,10 @@ export function CaregiverStack(): ReactNode {
           name="AddTasks"
           component={AddTasksScreen}
           layout={renderConsumerLayout}
+        />
+        <Stack.Screen
+          name="AttachmentViewer"
+          component={AttachmentViewerScreen}
         />
         <Stack.Screen
           name="EditPerson"
@@ -92,6 +98,7 @@ export function CaregiverStack(): ReactNode {
         {SETTINGS_SCREENS}
         <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
         <Stack.Screen name="TaskTrial" component={TaskTrialScreen} />
+        <Stack.Screen name="ResourceEditor" component={ResourceEditorScreen} />
         {SIGN_IN_SCREENS}
       </Stack.Navigator>
     </TeamContext>

@@ -6,12 +6,16 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { FloatingTabBar } from '../components/FloatingTabBar/FloatingTabBar';
+import { useAppSelector } from '../redux/hooks';
 import { CaregiverHomeScreen } from '../screens/CaregiverHome/CaregiverHomeScreen';
 import { LibraryScreen } from '../screens/Library/LibraryScreen';
 import { ReportsScreen } from '../screens/Reports/ReportsScreen';
+import { MessagesScreen } from '../screens/Messages/MessagesScreen';
+import { selectUnreadBadge } from '../screens/Messages/unreadBadge';
 import { TeamScreen } from '../screens/Team/TeamScreen';
 import type { TabParams } from './stack';
 
@@ -24,6 +28,7 @@ function createTabOptions(Glyph: LucideIcon): BottomTabNavigationOptions {
 }
 
 export function CaregiverTabs(): ReactNode {
+  const unreadBadge = useAppSelector(selectUnreadBadge);
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
@@ -48,6 +53,14 @@ export function CaregiverTabs(): ReactNode {
         name="Reports"
         component={ReportsScreen}
         options={createTabOptions(ChartColumn)}
+      />
+      <Tabs.Screen
+        name="Messages"
+        component={MessagesScreen}
+        options={{
+          ...createTabOptions(MessageCircle),
+          tabBarBadge: unreadBadge,
+        }}
       />
     </Tabs.Navigator>
   );

@@ -4,7 +4,7 @@ import {
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { TaskEditorParams } from '../domain/taskDraft';
-import type { Task } from '../domain/types';
+import type { Attachment, Task } from '../domain/types';
 import type { DayItem } from '../redux/selectors/day';
 
 export type TeamSectionName = 'Today' | 'People' | 'Resources';
@@ -13,6 +13,7 @@ export type TabParams = {
   Home: undefined;
   Library: undefined;
   Reports: undefined;
+  Messages: undefined;
   Team: { section?: TeamSectionName } | undefined;
 };
 
@@ -45,6 +46,7 @@ export type StackParams = {
   // Caregiver mode
   AddPerson: undefined;
   AddTasks: { consumerId: string };
+  AttachmentViewer: { attachment: Attachment };
   EditPerson: { consumerId: string };
   FailedChanges: undefined;
   History: { consumerId?: string } | undefined;
@@ -57,6 +59,7 @@ export type StackParams = {
   ReportWeek: { consumerId: string; weekStart: string };
   TaskEditor: TaskEditorParams;
   TaskTrial: { task: Task };
+  ResourceEditor: { resourceId: string } | undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 };
 

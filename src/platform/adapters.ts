@@ -46,6 +46,8 @@ export interface AppStateAdapter {
 export interface LinkAdapter {
   /** Also delivers the link that launched the app. */
   subscribe(listener: (url: string) => void): Unsubscribe;
+  /** Opens a web, mailto:, tel: or geo: URL in its app. Rejects when no app opens it. */
+  openUrl(url: string): Promise<void>;
 }
 
 export interface AlertPermissions {

@@ -17,6 +17,7 @@ import { modeSlice } from './slices/modeSlice';
 import { outboxSlice } from './slices/outboxSlice';
 import { progressSlice } from './slices/progressSlice';
 import { reportsSlice } from './slices/reportsSlice';
+import { readSequencesSlice } from './slices/readSequencesSlice';
 import { runtimeSlice } from './slices/runtimeSlice';
 import { sessionSlice } from './slices/sessionSlice';
 import { syncSlice } from './slices/syncSlice';
@@ -30,6 +31,7 @@ const reduceSlices = combineSlices(
   outboxSlice,
   progressSlice,
   reportsSlice,
+  readSequencesSlice,
   runtimeSlice,
   sessionSlice,
   syncSlice,

@@ -4,6 +4,7 @@ import { EMPTY_TABLES, isLiveRow } from '../../src/domain/localCopy';
 import { ApiRefusal } from './ApiRefusal';
 import { AUTH_ROUTES, PUBLIC_ROUTES } from './authRoutes';
 import { MEDIA_ROUTES } from './mediaRoutes';
+import { MESSAGE_ROUTES } from './messageRoutes';
 import { SYNC_ROUTES } from './syncRoutes';
 import { PUBLIC_TEAM_ROUTES, TEAM_ROUTES } from './teamRoutes';
 
@@ -29,6 +30,7 @@ export class InMemoryServer {
     ...PUBLIC_ROUTES,
     ...AUTH_ROUTES,
     ...MEDIA_ROUTES,
+    ...MESSAGE_ROUTES,
     ...SYNC_ROUTES,
     ...PUBLIC_TEAM_ROUTES,
     ...TEAM_ROUTES,

@@ -1,5 +1,7 @@
+import { SYNCED_MESSAGE_COUNT } from '../../src/constants/limits';
 import { applyOutboxEntries } from '../../src/domain/outboxOverlay';
 import { SECOND_MS } from '../../src/domain/time';
+import { addMessageColumns, listTeamMessages } from './messageRoutes';
 import { findMoveErrorCode, prepareMove } from './moves';
 
 function listTeamIds(server, caller) {
@@ -13,6 +15,14 @@ function listTeamIds(server, caller) {
 
 function listVisibleRows(server, caller, table) {
   const teamIds = listTeamIds(server, caller);
+  if (caller.consumerId && ['messages', 'resources'].includes(table)) {
+    return [];
+  }
+  if (table === 'messages') {
+    return teamIds.flatMap(teamId =>
+      listTeamMessages(server, teamId).slice(0, SYNCED_MESSAGE_COUNT),
+    );
+  }
   const includedItemIds = server
     .listLiveRows('schedule_exceptions')
     .filter(
@@ -31,7 +41,7 @@ function listVisibleRows(server, caller, table) {
   });
 }
 
-function applyEntry(server, entry) {
+function applyEntry(server, caller, entry) {
   if (server.entryErrorCode) {
     return { status: 'rejected', error_code: server.entryErrorCode };
   }
@@ -57,9 +67,13 @@ function applyEntry(server, entry) {
     prepareMove(server, entry);
   }
   server.appliedEntryIds.add(entry.id);
+  const isNewMessage =
+    entry.table === 'messages' && entry.operation === 'create';
   server.replaceTable(
     entry.table,
-    applyOutboxEntries(server.tables[entry.table], [entry]),
+    applyOutboxEntries(server.tables[entry.table], [
+      isNewMessage ? addMessageColumns(server, caller, entry) : entry,
+    ]),
   );
   return { status: 'applied' };
 }
@@ -98,7 +112,7 @@ export const SYNC_ROUTES = {
     return {
       results: body.entries.map(entry => ({
         entry_id: entry.id,
-        ...applyEntry(server, entry),
+        ...applyEntry(server, caller, entry),
       })),
       team_versions: getTeamVersions(server, caller),
     };

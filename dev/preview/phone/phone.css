@@ -14,6 +14,10 @@ body,
 * {
   scrollbar-width: none;
 }
+/* A multiline TextInput on a phone grows with its text. */
+textarea {
+  field-sizing: content;
+}
 
 .notification {
   position: fixed;

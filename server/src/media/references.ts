@@ -1,5 +1,5 @@
 import type { Row } from '../sync/rows.js';
-import type { MediaKind } from './schemas.js';
+import type { Attachment, MediaKind } from './schemas.js';
 
 // This file alone defines which rows refer to which files.
 
@@ -12,7 +12,11 @@ export const MEDIA_REFERENCES = `
   FROM tasks WHERE deleted_at IS NULL
   UNION ALL
   SELECT team_id, unnest(ARRAY[step->>'image_ref', step->>'audio_ref', step->>'video_ref'])
-  FROM tasks, jsonb_array_elements(steps) AS step WHERE deleted_at IS NULL`;
+  FROM tasks, jsonb_array_elements(steps) AS step WHERE deleted_at IS NULL
+  UNION ALL
+  SELECT team_id, attachment_ref FROM messages WHERE deleted_at IS NULL
+  UNION ALL
+  SELECT team_id, file_ref FROM resources WHERE deleted_at IS NULL`;
 
 export interface MediaReference {
   ref: string;
@@ -36,4 +40,10 @@ export function listTaskReferences(
       return ref && !ref.startsWith('catalog:') ? { ref, kind } : [];
     }),
   );
+}
+
+export function listAttachmentReferences(
+  attachment: Attachment | null | undefined,
+): MediaReference[] {
+  return attachment ? [attachment] : [];
 }

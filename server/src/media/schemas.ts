@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idSchema } from '../http/fields.js';
+import { createTextSchema, idSchema } from '../http/fields.js';
+import { MAX_FILE_NAME_LENGTH } from '../limits.js';
 
 const uploadRefSchema = z
   .string()
@@ -28,12 +29,24 @@ export const mediaMetadataSchema = z
   })
   .meta({ id: 'MediaMetadata' });
 
+/** The file of a message or a resource, with what a phone shows before downloading it. */
+export const attachmentSchema = z
+  .object({
+    ref: uploadRefSchema,
+    kind: mediaKindSchema,
+    name: createTextSchema(MAX_FILE_NAME_LENGTH).min(1),
+    byte_count: z.int().min(1),
+    duration_seconds: z.number().min(0).nullable(),
+  })
+  .meta({ id: 'Attachment' });
+
 export const reservationSchema = z.object({ refs: z.array(uploadRefSchema) });
 
 export const reservationResultSchema = z.object({
   missing_refs: z.array(uploadRefSchema),
 });
 
+export type Attachment = z.infer<typeof attachmentSchema>;
 export type MediaKind = z.infer<typeof mediaKindSchema>;
 export type UploadQuery = z.infer<typeof uploadQuerySchema>;
 export type MediaMetadata = z.infer<typeof mediaMetadataSchema>;

@@ -11,6 +11,8 @@ import { writeAbsence } from './writers/absences.js';
 import { createCompletions, deleteCompletion } from './writers/completions.js';
 import { writeConsumer } from './writers/consumers.js';
 import { reorderListItems, writeListItem } from './writers/listItems.js';
+import { writeMessage } from './writers/messages.js';
+import { writeResource } from './writers/resources.js';
 import { writeScheduleException } from './writers/scheduleExceptions.js';
 import { writeTask } from './writers/tasks.js';
 
@@ -39,6 +41,10 @@ function writeEntry(
       return entry.operation === 'reorder'
         ? reorderListItems(write, entry)
         : writeListItem(write, entry);
+    case 'messages':
+      return writeMessage(write, entry);
+    case 'resources':
+      return writeResource(write, entry);
     case 'schedule_exceptions':
       return writeScheduleException(write, entry);
     case 'tasks':

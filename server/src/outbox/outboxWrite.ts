@@ -1,4 +1,4 @@
-import type { Caller } from '../auth/callers.js';
+import type { AccountCaller, Caller } from '../auth/callers.js';
 import { ApiError } from '../http/errors.js';
 import type { TeamWrite } from '../sync/teamWrites.js';
 
@@ -10,8 +10,10 @@ export interface OutboxWrite extends TeamWrite {
   changedConsumerIds: Set<string>;
 }
 
-export function assertAccountCaller({ caller }: OutboxWrite): void {
-  if (caller.kind === 'device') {
+export function assertAccountCaller(
+  write: OutboxWrite,
+): asserts write is OutboxWrite & { caller: AccountCaller } {
+  if (write.caller.kind === 'device') {
     throw new ApiError(
       'forbidden',
       'operation requires a session token, not a device token',

@@ -45,6 +45,8 @@ const {
   completions,
   consumers,
   list_items,
+  messages,
+  resources,
   schedule_exceptions,
   tasks,
 } = FIELD_SCHEMAS;
@@ -114,6 +116,18 @@ export const outboxEntrySchema = z
     createEntrySchema('consumers', 'create', consumers),
     createEntrySchema('consumers', 'update', consumers.partial()),
     createEntrySchema('consumers', 'delete', emptyPayloadSchema),
+    createEntrySchema(
+      'messages',
+      'create',
+      messages.refine(
+        ({ body, attachment }) => body !== '' || attachment !== null,
+        'body or attachment is required',
+      ),
+    ),
+    createEntrySchema('messages', 'delete', emptyPayloadSchema),
+    createEntrySchema('resources', 'create', resources),
+    createEntrySchema('resources', 'update', resources.partial()),
+    createEntrySchema('resources', 'delete', emptyPayloadSchema),
   ])
   .meta({ id: 'OutboxEntry' });
 

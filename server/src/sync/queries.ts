@@ -2,6 +2,7 @@ import { NIL as NIL_UUID } from 'uuid';
 import type { DeviceCaller } from '../auth/callers.js';
 import type { Database } from '../database/pool.js';
 import { getSingleRow } from '../database/results.js';
+import { SYNCED_MESSAGE_COUNT } from '../limits.js';
 import type { Role } from '../teams/schemas.js';
 import { addMilliseconds, DAY_MS, getLocalDate } from '../time.js';
 import { listColumns } from './columns.js';
@@ -30,6 +31,11 @@ const IN_RANGE = 'team_id = $1 AND sync_version > $2 AND sync_version <= $3';
 // A first sync needs no tombstones.
 const CHANGED = `${IN_RANGE} AND (deleted_at IS NULL OR $2 > 0)`;
 const CHANGED_AND_RECENT = `${IN_RANGE} AND local_date >= $4`;
+// The tombstone of an earlier message removes it from the pages that a phone has loaded.
+const CHANGED_MESSAGES = `${IN_RANGE} AND (
+  sequence > (SELECT max(sequence) FROM messages WHERE team_id = $1) - ${SYNCED_MESSAGE_COUNT}
+  OR (deleted_at IS NOT NULL AND $2 > 0)
+)`;
 
 const TEAM_ROW_SOURCES: RowSources = {
   teams: 'teams WHERE id = $1',
@@ -46,6 +52,8 @@ const TEAM_ROW_SOURCES: RowSources = {
   schedule_exceptions: `schedule_exceptions WHERE ${CHANGED_AND_RECENT}`,
   absences: `absences WHERE ${CHANGED_AND_RECENT}`,
   completions: `completions WHERE ${CHANGED_AND_RECENT}`,
+  messages: `messages WHERE ${CHANGED_MESSAGES}`,
+  resources: `resources WHERE ${CHANGED}`,
 };
 
 const OWN_AND_RECENT = 'consumer_id = $2 AND local_date >= $4';

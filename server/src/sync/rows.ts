@@ -8,7 +8,13 @@ import {
   timestampSchema,
   timeZoneSchema,
 } from '../http/fields.js';
-import { MAX_SPOKEN_TEXT_LENGTH, MAX_STEPS_PER_TASK } from '../limits.js';
+import {
+  MAX_MESSAGE_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_SPOKEN_TEXT_LENGTH,
+  MAX_STEPS_PER_TASK,
+} from '../limits.js';
+import { attachmentSchema } from '../media/schemas.js';
 import { newTeamSchema, roleSchema } from '../teams/schemas.js';
 
 const ageBandSchema = z.enum(['child', 'teen', 'adult', 'older_adult']);
@@ -84,6 +90,15 @@ export const FIELD_SCHEMAS = {
     device_id: idSchema,
     source: z.enum(['consumer', 'caregiver']),
   }),
+  messages: z.object({
+    body: createTextSchema(MAX_MESSAGE_LENGTH),
+    attachment: z.union([attachmentSchema, z.null()]),
+  }),
+  resources: z.object({
+    title: nameSchema,
+    note: createTextSchema(MAX_NOTE_LENGTH),
+    file: z.union([attachmentSchema, z.null()]),
+  }),
 };
 
 const baseRowSchema = z.object({
@@ -150,6 +165,20 @@ export const ROW_SCHEMAS = {
   completions: baseRowSchema
     .extend(FIELD_SCHEMAS.completions.shape)
     .meta({ id: 'Completion' }),
+  messages: baseRowSchema
+    .extend({
+      ...FIELD_SCHEMAS.messages.shape,
+      sequence: z
+        .int()
+        .describe('The order of arrival in the team, from 1, without gaps'),
+      author_id: idSchema.nullable().describe('null in a tombstone'),
+      author_name: z.string(),
+      sent_at: timestampSchema.describe('When the server received it'),
+    })
+    .meta({ id: 'Message' }),
+  resources: baseRowSchema
+    .extend(FIELD_SCHEMAS.resources.shape)
+    .meta({ id: 'Resource' }),
 };
 
 export type TableName = keyof typeof ROW_SCHEMAS;

@@ -34,6 +34,8 @@ const rowsSchema = z
     schedule_exceptions: z.array(ROW_SCHEMAS.schedule_exceptions),
     absences: z.array(ROW_SCHEMAS.absences),
     completions: z.array(ROW_SCHEMAS.completions),
+    messages: z.array(ROW_SCHEMAS.messages),
+    resources: z.array(ROW_SCHEMAS.resources),
   })
   .partial();
 

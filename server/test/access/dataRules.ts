@@ -50,6 +50,8 @@ export const DATA_RULES = {
       CONSUMER_READERS,
       ({ device }) => device.deviceId,
     ),
+    buildSyncRule('read a message', MEMBERS, ({ message }) => message.id),
+    buildSyncRule('read a resource', MEMBERS, ({ resource }) => resource.id),
     buildSyncRule('read a member', MEMBERS, ({ owner }) => owner.profile.email),
     buildSyncRule(
       'read a pin_hash',

@@ -17,6 +17,7 @@ import {
   getMemberPath,
   sendInvitation,
 } from '../support/members.js';
+import { buildMessageEntry, buildResourceEntry } from '../support/messages.js';
 import { services } from '../support/testServer.js';
 
 export const NOBODY = [];
@@ -42,6 +43,8 @@ async function createPopulatedTeam() {
     completion: await owner.applyEntry(
       buildCompletionEntry(item, { local_date }),
     ),
+    message: await owner.applyEntry(buildMessageEntry()),
+    resource: await owner.applyEntry(buildResourceEntry()),
     exception: await owner.applyEntry(
       buildExceptionEntry(item, { local_date, kind: 'exclude' }),
     ),

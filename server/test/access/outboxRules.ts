@@ -11,6 +11,7 @@ import {
 } from '../support/entries.js';
 import { START_TIME } from '../support/testServer.js';
 import { CONSUMER_WRITERS, DEVICES, EDITORS, NOBODY } from './fixture.js';
+import { MESSAGE_OUTBOX_RULES, RESOURCE_OUTBOX_RULES } from './messageRules.js';
 import {
   buildItemCopy,
   buildMoveRules,
@@ -22,6 +23,9 @@ import { buildTaskMediaRules } from './taskMediaRules.js';
 // A rule is as in routeRules.ts, with buildEntry(fixture) in place of send.
 
 export const OUTBOX_RULES = {
+  ...MESSAGE_OUTBOX_RULES,
+  ...RESOURCE_OUTBOX_RULES,
+
   'create consumers': [
     {
       action: 'add a consumer',

@@ -3,6 +3,7 @@ import { DATA_RULES } from './dataRules.js';
 import { MEDIA_RULES } from './mediaRules.js';
 import { REPORT_RULES } from './reportRules.js';
 import { MEDIA_RULES } from './mediaRules.js';
+import { MESSAGE_ROUTE_RULES } from './messageRules.js';
 import { SUBSCRIPTION_RULES } from './subscriptionRules.js';
 import { INVITATION_RULES, TEAM_RULES } from './teamRules.js';
 
@@ -20,6 +21,7 @@ export const ROUTE_RULES = {
   ...MEDIA_RULES,
   ...DEVICE_RULES,
   ...INVITATION_RULES,
+  ...MESSAGE_ROUTE_RULES,
   ...SUBSCRIPTION_RULES,
   ...TEAM_RULES,
 };

@@ -4,7 +4,7 @@ import { START_DATE, START_TIME } from './testServer.js';
 
 // Builders of Outbox entries. A client's sendEntries adds team_id and updated_at.
 
-function buildCreate(table, payload, rowId = randomUUID()) {
+export function buildCreate(table, payload, rowId = randomUUID()) {
   return {
     id: randomUUID(),
     table,

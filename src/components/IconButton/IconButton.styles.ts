@@ -8,6 +8,7 @@ export const useStyles = createStylesHook(({ colors, sizes }) => ({
     justifyContent: 'center',
     borderRadius: sizes.touchTarget / 2,
   },
+  primary: { backgroundColor: colors.action },
   raised: {
     backgroundColor: colors.card,
     boxShadow: `0 3px 10px ${colors.shadow}`,

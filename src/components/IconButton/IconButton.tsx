@@ -5,10 +5,17 @@ import { Icon } from '../Icon/Icon';
 import { Touchable, type TouchableProps } from '../Touchable/Touchable';
 import { useStyles } from './IconButton.styles';
 
+const ICON_COLORS = {
+  primary: 'onAction',
+  raised: 'text',
+  tinted: 'onTint',
+  plain: 'text',
+} as const;
+
 interface IconButtonProps extends TouchableProps {
   icon: LucideIcon;
   label: string;
-  variant?: 'raised' | 'tinted' | 'plain';
+  variant?: keyof typeof ICON_COLORS;
 }
 
 export function IconButton({
@@ -26,11 +33,7 @@ export function IconButton({
       style={[styles.button, styles[variant], style]}
       {...touchableProps}
     >
-      <Icon
-        icon={icon}
-        size={sizes.icon + 2}
-        color={variant === 'tinted' ? 'onTint' : 'text'}
-      />
+      <Icon icon={icon} size={sizes.icon + 2} color={ICON_COLORS[variant]} />
     </Touchable>
   );
 }

@@ -7,6 +7,7 @@ import { useTeam } from '../../context/TeamContext';
 import { formatCount } from '../../domain/formatting';
 import type { Team } from '../../domain/types';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectUnreadMessages } from '../../redux/selectors/messages';
 import { selectRows } from '../../redux/selectors/rows';
 import { selectOwnMembership } from '../../redux/selectors/session';
 import { selectTeams } from '../../redux/selectors/teams';
@@ -22,11 +23,15 @@ function selectTeamDescription(state: RootState, team: Team): string {
   const consumers = selectRows(state, 'consumers').filter(
     consumer => consumer.team_id === team.id,
   );
+  const unreadCount = selectUnreadMessages(state, team.id).length;
   return [
     getOptionLabel(TEAM_KIND_OPTIONS, team.kind),
     formatCount(consumers.length, 'person', 'people'),
     membership && ROLES[membership.role].label,
-  ].join(' · ');
+    unreadCount > 0 && formatCount(unreadCount, 'new message'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 function TeamOption({

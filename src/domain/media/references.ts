@@ -3,7 +3,7 @@ import type { TableName } from '../types';
 // This file alone defines which records refer to which files.
 
 /** The tables whose rows can refer to uploaded files. */
-export const MEDIA_TABLES: TableName[] = ['tasks'];
+export const MEDIA_TABLES: TableName[] = ['tasks', 'messages', 'resources'];
 
 const QUOTED_UPLOAD_REF = /"[0-9a-f-]{36}\.[a-z0-9]{1,8}"/g;
 

@@ -4,6 +4,7 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import { viewDocument } from '@react-native-documents/viewer';
 import Share from 'react-native-share';
 import { sharing } from './sharing';
 
@@ -14,6 +15,11 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   mkdir: jest.fn(),
   unlink: jest.fn(),
   writeFile: jest.fn(),
+}));
+jest.mock('@react-native-documents/viewer', () => ({
+  errorCodes: { UNABLE_TO_OPEN_FILE_TYPE: 'UNABLE_TO_OPEN_FILE_TYPE' },
+  isErrorWithCode: error => 'code' in error,
+  viewDocument: jest.fn(),
 }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
@@ -81,4 +87,40 @@ test('a failed write rejects without opening the dialog', async () => {
 
   await expect(sharing.shareFile(FILE)).rejects.toThrow('ENOSPC');
   expect(Share.open).not.toHaveBeenCalled();
+});
+
+test('a text is shared as a message', async () => {
+  await sharing.shareText('Pharmacy');
+
+  expect(Share.open).toHaveBeenCalledWith({
+    message: 'Pharmacy',
+    failOnCancel: false,
+  });
+});
+
+test('the viewer opens the named copy', async () => {
+  await sharing.openFile(FILE);
+
+  expect(viewDocument).toHaveBeenCalledWith({
+    uri: 'file:///cache/share/report.pdf',
+    mimeType: 'application/pdf',
+  });
+});
+
+test('a file that no viewer takes opens the share dialog', async () => {
+  jest
+    .mocked(viewDocument)
+    .mockRejectedValueOnce({ code: 'UNABLE_TO_OPEN_FILE_TYPE' });
+
+  await sharing.openFile(FILE);
+
+  expect(Share.open).toHaveBeenCalledTimes(1);
+});
+
+test('any other viewer error is passed on', async () => {
+  jest.mocked(viewDocument).mockRejectedValueOnce({ code: 'NULL_PRESENTER' });
+
+  await expect(sharing.openFile(FILE)).rejects.toEqual({
+    code: 'NULL_PRESENTER',
+  });
 });

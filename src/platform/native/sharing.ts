@@ -6,6 +6,11 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import {
+  errorCodes,
+  isErrorWithCode,
+  viewDocument,
+} from '@react-native-documents/viewer';
 import { fromByteArray } from 'base64-js';
 import Share from 'react-native-share';
 import sanitizeFileName from 'sanitize-filename';
@@ -20,11 +25,11 @@ async function deleteSharedCopy(): Promise<void> {
   }
 }
 
-async function shareFile({
+/** Returns the URL of a copy that has the file's name. */
+async function createSharedCopy({
   fileName,
-  mimeType,
   source,
-}: SharedFile): Promise<void> {
+}: SharedFile): Promise<string> {
   // An Android app reads the copy after the dialog closes, so it stays until the next share.
   await deleteSharedCopy();
   await mkdir(SHARE_DIRECTORY);
@@ -37,11 +42,40 @@ async function shareFile({
     // react-native-fs removes the file scheme but does not decode the path.
     await copyFile(decodeURIComponent(source.uri), path);
   }
-  await Share.open({
-    url: `file://${SHARE_DIRECTORY}/${encodeURIComponent(safeName)}`,
-    type: mimeType,
-    failOnCancel: false,
+  return `file://${SHARE_DIRECTORY}/${encodeURIComponent(safeName)}`;
+}
+
+async function openShareDialog(
+  content: { message: string } | { url: string; type: string },
+): Promise<void> {
+  await Share.open({ ...content, failOnCancel: false });
+}
+
+async function shareFile(file: SharedFile): Promise<void> {
+  await openShareDialog({
+    url: await createSharedCopy(file),
+    type: file.mimeType,
   });
 }
 
-export const sharing: SharingAdapter = { shareFile, deleteSharedCopy };
+async function openFile(file: SharedFile): Promise<void> {
+  const uri = await createSharedCopy(file);
+  try {
+    await viewDocument({ uri, mimeType: file.mimeType });
+  } catch (error) {
+    if (
+      !isErrorWithCode(error) ||
+      error.code !== errorCodes.UNABLE_TO_OPEN_FILE_TYPE
+    ) {
+      throw error;
+    }
+    await openShareDialog({ url: uri, type: file.mimeType });
+  }
+}
+
+export const sharing: SharingAdapter = {
+  shareFile,
+  shareText: message => openShareDialog({ message }),
+  openFile,
+  deleteSharedCopy,
+};

@@ -142,6 +142,13 @@ export const outboxSlice = createSlice({
         delete state.queue[entry.id];
       }
     },
+    removeRowEntries(state, { payload: rowId }: PayloadAction<string>) {
+      for (const { entry } of Object.values(state.queue)) {
+        if (entry.row_id === rowId) {
+          delete state.queue[entry.id];
+        }
+      }
+    },
     dismissFailures(state, { payload: entryIds }: PayloadAction<string[]>) {
       entryIds.forEach(entryId => delete state.failures[entryId]);
     },
@@ -168,5 +175,6 @@ export const {
   enqueueMoves,
   applyOutboxResponse,
   rejectEntries,
+  removeRowEntries,
   dismissFailures,
 } = outboxSlice.actions;

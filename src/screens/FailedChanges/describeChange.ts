@@ -9,6 +9,7 @@ import type { Fields, MoveEntry, OutboxEntry } from '../../domain/types';
 import { selectLocalDateTime } from '../../redux/selectors/day';
 import { selectRow, selectTable } from '../../redux/selectors/rows';
 import type { RootState } from '../../redux/store';
+import { describeTextChange } from './describeTextChange';
 
 type EntryOf<Table> = Extract<OutboxEntry, { table: Table }>;
 type DatedFields = Fields<'absences'> &
@@ -155,6 +156,9 @@ export function describeChange(state: RootState, entry: OutboxEntry): string {
       return describeTaskChange(state, entry);
     case 'consumers':
       return describePersonChange(state, entry);
+    case 'messages':
+    case 'resources':
+      return describeTextChange(state, entry);
     case 'absences':
     case 'completions':
     case 'schedule_exceptions':

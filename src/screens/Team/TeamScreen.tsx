@@ -9,6 +9,7 @@ import type { TabParams, TeamSectionName } from '../../navigation/stack';
 import { useAppSelector } from '../../redux/hooks';
 import { selectIsPairedDevice } from '../../redux/selectors/session';
 import { CrewBoard } from '../CrewBoard/CrewBoard';
+import { ResourcesSection } from '../Resources/ResourcesSection';
 import { InviteButton } from './InviteButton';
 import { PeopleSection } from './PeopleSection';
 
@@ -21,6 +22,7 @@ interface TeamSection {
 const SECTIONS: [TeamSection, ...TeamSection[]] = [
   { name: 'Today', Component: CrewBoard },
   { name: 'People', Component: PeopleSection },
+  { name: 'Resources', Component: ResourcesSection },
 ];
 
 export function TeamScreen({
@@ -37,7 +39,7 @@ export function TeamScreen({
     return (
       <CaregiverPhoneNotice
         title={title}
-        message="Sign in to Steplark there to see everyone and invite others."
+        message="Sign in to Steplark there to see everyone, open resources and invite others."
       />
     );
   }

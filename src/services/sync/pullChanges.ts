@@ -4,6 +4,7 @@ import type { SyncPage } from '../../domain/types';
 import { completeSync } from '../../redux/actions';
 import type { CoreServices } from '../coreServices';
 import { deleteRemovedTeamData } from '../session/removedTeams';
+import { updateMessageCache } from './messageCache';
 
 const TRANSFER_TIMEOUT_MS = 20_000;
 
@@ -44,6 +45,7 @@ export async function pullChanges(
   ) {
     return;
   }
+  updateMessageCache(services.queryClient, pages);
   const time = adapters.clock.getTime();
   store.dispatch(
     completeSync({

@@ -13,6 +13,9 @@ export function openLink(url: string): void {
 }
 
 export const linkAdapter: LinkAdapter = {
+  async openUrl(url) {
+    window.open(url, '_blank', 'noopener');
+  },
   subscribe(listener) {
     activeListener = listener;
     if (launchUrl) {

@@ -2,7 +2,7 @@ import type { SharingAdapter } from '../../../../src/platform/sharing';
 
 let sharedUrl = '';
 
-/** The preview downloads a shared file. */
+/** The preview downloads a shared or opened file, and copies a shared text. */
 export const sharingAdapter: SharingAdapter = {
   async shareFile({ fileName, mimeType, source }) {
     const content =
@@ -14,5 +14,7 @@ export const sharingAdapter: SharingAdapter = {
     link.download = fileName;
     link.click();
   },
+  shareText: text => navigator.clipboard.writeText(text),
+  openFile: file => sharingAdapter.shareFile(file),
   deleteSharedCopy: async () => URL.revokeObjectURL(sharedUrl),
 };

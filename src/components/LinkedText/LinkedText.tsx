@@ -1,0 +1,55 @@
+import { type ReactNode, useMemo } from 'react';
+import type { ColorName } from '../../constants/tokens';
+import { useServices } from '../../context/ServicesContext';
+import { splitLinkedText } from '../../domain/textLinks';
+import { useAppSelector } from '../../redux/hooks';
+import { AppText } from '../AppText/AppText';
+import { showToast } from '../ToastHost/showToast';
+import { useStyles } from './LinkedText.styles';
+
+interface LinkedTextProps {
+  text: string;
+  linkColor?: ColorName;
+  numberOfLines?: number;
+}
+
+/** A user's text, in which links, phone numbers, e-mail addresses and street addresses open their apps. */
+export function LinkedText({
+  text,
+  linkColor = 'action',
+  numberOfLines,
+}: LinkedTextProps): ReactNode {
+  const styles = useStyles();
+  const { links } = useServices().adapters;
+  const timeZone = useAppSelector(state => state.runtime.timeZone);
+  const segments = useMemo(
+    () => splitLinkedText(text, timeZone),
+    [text, timeZone],
+  );
+
+  function openLink(url: string): void {
+    links
+      .openUrl(url)
+      .catch(() => showToast('No app on this phone opened that.'));
+  }
+
+  return (
+    <AppText numberOfLines={numberOfLines}>
+      {segments.map(({ text: segmentText, url }, index) =>
+        url ? (
+          <AppText
+            key={index}
+            role="link"
+            color={linkColor}
+            style={styles.link}
+            onPress={() => openLink(url)}
+          >
+            {segmentText}
+          </AppText>
+        ) : (
+          segmentText
+        ),
+      )}
+    </AppText>
+  );
+}
