@@ -1,5 +1,13 @@
 import type { AssignableRole, Fields, Team } from '../../src/domain/types';
 import { DEMO_LOGINS, type DemoLogin } from './demoLogins';
+import {
+  CREW_MESSAGES,
+  CREW_RESOURCES,
+  type DemoMessage,
+  FAMILY_MESSAGES,
+  FAMILY_RESOURCES,
+} from './demoMessages';
+import type { ResourcePlan } from './messages';
 import type { ItemPlan } from './rows';
 
 // Demo data. Every name in this file is made up.
@@ -15,6 +23,8 @@ export interface DemoTeam extends Pick<Team, 'name' | 'kind'> {
   owner: DemoLogin;
   members: { login: DemoLogin; role: AssignableRole }[];
   people: DemoPerson[];
+  messages: DemoMessage[];
+  resources: ResourcePlan[];
 }
 
 const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
@@ -38,6 +48,8 @@ const STOCKROOM_SHIFT: ItemPlan[] = [
 export const DEMO_FAMILY: DemoTeam = {
   name: 'Demo family',
   kind: 'family',
+  messages: FAMILY_MESSAGES,
+  resources: FAMILY_RESOURCES,
   owner: DEMO_LOGINS.familyOwner,
   members: [
     { login: DEMO_LOGINS.familyCaregiver, role: 'caregiver' },
@@ -86,6 +98,8 @@ export const DEMO_FAMILY: DemoTeam = {
 export const DEMO_CREW: DemoTeam = {
   name: 'Demo café',
   kind: 'work',
+  messages: CREW_MESSAGES,
+  resources: CREW_RESOURCES,
   owner: DEMO_LOGINS.crewOwner,
   members: [
     { login: DEMO_LOGINS.crewCoach, role: 'coach' },

@@ -11,6 +11,7 @@ import { buildDemoHistory, HISTORY_DAY_COUNT } from './demoHistory';
 import type { DemoLogin } from './demoLogins';
 import { DEMO_CREW, DEMO_FAMILY, type DemoPerson } from './demoTeams';
 import { addMember } from './members';
+import { createMessages, createResources } from './messages';
 import { createConsumer, createItems, createTeam } from './rows';
 import { createVideoTask } from './videoTask';
 
@@ -62,13 +63,21 @@ export async function seedDemoData(
     if (!rows.teams) {
       const teamId = await createTeam(owner, team);
       await setDisplayName(owner, team.owner);
+      const membersByLogin = new Map<DemoLogin, ApiCaller>();
       for (const { login, role } of team.members) {
         const member = await addMember(urls, owner, teamId, {
           email: login.email,
           role,
         });
         await setDisplayName(member, login);
+        membersByLogin.set(login, member);
       }
+      for (const { author, ...plan } of team.messages) {
+        await createMessages(membersByLogin.get(author) ?? owner, teamId, [
+          plan,
+        ]);
+      }
+      await createResources(owner, teamId, team.resources);
       for (const person of team.people) {
         await seedPerson(urls, owner, teamId, { ...person, timezone });
       }
