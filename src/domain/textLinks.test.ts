@@ -9,7 +9,7 @@ function listUrls(text, timeZone = 'America/Chicago') {
 
 test.each([
   ['Call (312) 555-0142.', 'tel:+13125550142'],
-  ['Desk: 555-0142', 'tel:555-0142'],
+  ['Desk: 555-0142', 'tel:5550142'],
   ['Abroad: +44 20 7946 0958', 'tel:+442079460958'],
   ['Write to clinic@example.com.', 'mailto:clinic@example.com'],
   ['See example.com/refill, then call', 'https://example.com/refill'],
@@ -40,6 +40,16 @@ test("a national number belongs to the time zone's country", () => {
     'tel:+442079460958',
   ]);
 });
+
+test.each([
+  ['Etc/GMT+1', 'tel:+13125550142'],
+  ['Europe/Paris', 'tel:3125550142'],
+])(
+  'a North American number keeps its area code in %s',
+  (timeZone, expectedUrl) => {
+    expect(listUrls('(312) 555-0142', timeZone)).toEqual([expectedUrl]);
+  },
+);
 
 test('the segments join to the original text', () => {
   const part = fc.oneof(

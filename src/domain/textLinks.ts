@@ -9,9 +9,11 @@ import { find as findUrls } from 'linkifyjs';
 export const MAP_URL_PREFIX = 'geo:0,0?q=';
 
 const SAFE_URL_PATTERN = /^(https?|mailto|tel|geo):/i;
-// libphonenumber needs an area code. A range such as "500-1000 mg" is excluded by its unit.
+const DEFAULT_COUNTRY = 'US';
+// The North American numbers that libphonenumber skips: without an area code, or read in another
+// country. A range such as "500-1000 mg" is excluded by its unit.
 const LOCAL_PHONE_PATTERN =
-  /\b[2-9]\d{2}-\d{4}\b(?!-| ?(?:mg|mcg|ml|iu|units)\b)/gi;
+  /(?:\(\d{3}\) ?|\b\d{3}[ .-]|\b)[2-9]\d{2}-\d{4}\b(?!-| ?(?:mg|mcg|ml|iu|units)\b)/gi;
 
 const STREET_TYPES =
   'Street|Avenue|Road|Boulevard|Drive|Lane|Court|Place|Square|Terrace|Parkway|Highway|Circle|Crescent|Close|Trail|Way|St|Ave|Rd|Blvd|Dr|Ln|Ct|Pl|Pkwy|Hwy';
@@ -35,20 +37,20 @@ interface TextLink {
 function findMatches(
   text: string,
   pattern: RegExp,
-  urlPrefix: string,
+  buildUrl: (matchedText: string) => string,
 ): TextLink[] {
   return [...text.matchAll(pattern)].map(match => ({
     start: match.index,
     end: match.index + match[0].length,
-    url: urlPrefix + encodeURIComponent(match[0].replaceAll('\n', ' ')),
+    url: buildUrl(match[0]),
   }));
 }
 
-function findCountry(timeZone: string): CountryCode | undefined {
+function findCountry(timeZone: string): CountryCode {
   const code = rawTimeZones.find(zone =>
     zone.group.includes(timeZone),
   )?.countryCode;
-  return code && isSupportedCountry(code) ? code : undefined;
+  return code && isSupportedCountry(code) ? code : DEFAULT_COUNTRY;
 }
 
 function findLinks(text: string, timeZone: string): TextLink[] {
@@ -63,8 +65,17 @@ function findLinks(text: string, timeZone: string): TextLink[] {
       end: endsAt,
       url: number.getURI(),
     })),
-    ...findMatches(text, LOCAL_PHONE_PATTERN, 'tel:'),
-    ...findMatches(text, ADDRESS_PATTERN, MAP_URL_PREFIX),
+    ...findMatches(
+      text,
+      LOCAL_PHONE_PATTERN,
+      number => `tel:${number.replace(/\D/g, '')}`,
+    ),
+    ...findMatches(
+      text,
+      ADDRESS_PATTERN,
+      address =>
+        MAP_URL_PREFIX + encodeURIComponent(address.replaceAll('\n', ' ')),
+    ),
   ]
     .filter(link => SAFE_URL_PATTERN.test(link.url))
     .sort((first, second) => first.start - second.start);

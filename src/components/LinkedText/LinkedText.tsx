@@ -1,4 +1,5 @@
 import { type ReactNode, useMemo } from 'react';
+import type { TextStyle } from 'react-native';
 import type { ColorName } from '../../constants/tokens';
 import { useServices } from '../../context/ServicesContext';
 import { splitLinkedText } from '../../domain/textLinks';
@@ -11,6 +12,7 @@ interface LinkedTextProps {
   text: string;
   linkColor?: ColorName;
   numberOfLines?: number;
+  style?: TextStyle;
 }
 
 /** A user's text, in which links, phone numbers, e-mail addresses and street addresses open their apps. */
@@ -18,6 +20,7 @@ export function LinkedText({
   text,
   linkColor = 'action',
   numberOfLines,
+  style,
 }: LinkedTextProps): ReactNode {
   const styles = useStyles();
   const { links } = useServices().adapters;
@@ -34,14 +37,14 @@ export function LinkedText({
   }
 
   return (
-    <AppText numberOfLines={numberOfLines}>
+    <AppText numberOfLines={numberOfLines} style={style}>
       {segments.map(({ text: segmentText, url }, index) =>
         url ? (
           <AppText
             key={index}
             role="link"
             color={linkColor}
-            style={styles.link}
+            style={[style, styles.link]}
             onPress={() => openLink(url)}
           >
             {segmentText}

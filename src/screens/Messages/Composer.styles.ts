@@ -23,5 +23,5 @@ export const useStyles = createStylesHook(({ colors, sizes }) => ({
     paddingTop: 14,
     paddingBottom: 14,
   },
-  error: { paddingHorizontal: SPACING.card, paddingTop: SPACING.small },
+  error: { paddingHorizontal: SPACING.card, paddingVertical: SPACING.small },
 }));

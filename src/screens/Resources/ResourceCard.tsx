@@ -44,6 +44,7 @@ export function ResourceCard({
       {note !== '' && (
         <LinkedText
           text={note}
+          style={styles.note}
           numberOfLines={
             isCollapsible && !isExpanded ? COLLAPSED_LINE_COUNT : undefined
           }

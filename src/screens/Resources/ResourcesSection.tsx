@@ -72,7 +72,7 @@ export function ResourcesSection({ header }: { header: ReactNode }): ReactNode {
               <View style={styles.toolbar}>
                 <View style={styles.search}>
                   <SearchField
-                    label="Search resources"
+                    label="Search"
                     value={query}
                     onChangeText={setQuery}
                   />
