@@ -63,6 +63,19 @@ test('a picture sent offline survives a restart and opens on another phone', asy
   ).toBe('photo.jpg');
 });
 
+test("a deleted account's messages leave another member's phone", async ({
+  thread: { team, member, page },
+}) => {
+  await createMessages(member, team.id, [
+    { body: 'From this morning', file: PICTURE_PLAN },
+  ]);
+  await expect(page.getByText('From this morning')).toBeVisible();
+
+  await member.sendRequest('delete', '/account', {});
+
+  await expect(page.getByText('No messages yet')).toBeVisible();
+});
+
 test('a video plays in the viewer', async ({
   thread: { team, member, page },
 }) => {

@@ -1,16 +1,24 @@
 import type { Database } from '../database/pool.js';
+import { eraseMessages, listAuthorTeamIds } from '../messages/queries.js';
 import { notifyChange } from '../sync/changeListener.js';
 import { beginAccountWrites, removeMember } from '../teams/members.js';
 import { findRole } from '../teams/queries.js';
 import { revokeCredentials, revokeTeamAccess } from './queries.js';
 
-/** Revokes everyone's access to the teams that the account owns, and removes it from the others. */
+/** Revokes everyone's access to the teams that the account owns, and removes it and its messages from the others. */
 export async function revokeAccountAccess(
   database: Database,
   profileId: string,
   now: Date,
 ): Promise<void> {
-  for (const write of await beginAccountWrites(database, profileId, now)) {
+  const writes = await beginAccountWrites(
+    database,
+    profileId,
+    now,
+    await listAuthorTeamIds(database, profileId),
+  );
+  for (const write of writes) {
+    await eraseMessages(write, { authorId: profileId });
     const role = await findRole(database, write.teamId, profileId);
     if (role === 'owner') {
       await revokeTeamAccess(write);

@@ -15,14 +15,19 @@ import {
 } from './queries.js';
 import type { AssignableRole, Role } from './schemas.js';
 
-/** Begins a write in every team of the account, in team id order. */
+/** Begins a write in every team of the account and of `otherTeamIds`, in team id order. */
 export async function beginAccountWrites(
   database: Database,
   profileId: string,
   now: Date,
+  otherTeamIds: string[] = [],
 ): Promise<TeamWrite[]> {
+  const teamIds = new Set([
+    ...(await listTeamIds(database, profileId)),
+    ...otherTeamIds,
+  ]);
   const writes: TeamWrite[] = [];
-  for (const teamId of (await listTeamIds(database, profileId)).sort()) {
+  for (const teamId of [...teamIds].sort()) {
     writes.push(await beginTeamWrite(database, teamId, now));
   }
   return writes;

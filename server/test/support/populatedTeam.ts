@@ -8,6 +8,11 @@ import {
 } from './entries.js';
 import { uploadFixture } from './media.js';
 import { sendInvitation } from './members.js';
+import {
+  buildMessageEntry,
+  buildResourceEntry,
+  uploadAttachment,
+} from './messages.js';
 import { subscribeToConsumer } from './missedItems.js';
 import { clock, services, START_TIME } from './testServer.js';
 
@@ -20,6 +25,12 @@ export async function createPopulatedTeam() {
   await owner.applyEntry(buildCompletionEntry(item, { source: 'caregiver' }));
   await owner.applyEntry(buildExceptionEntry(item, { kind: 'include' }));
   await owner.applyEntry(buildAbsenceEntry(consumer.id, '2027-02-01'));
+  await owner.applyEntry(
+    buildMessageEntry({ attachment: await uploadAttachment(owner) }),
+  );
+  await owner.applyEntry(
+    buildResourceEntry({ file: await uploadAttachment(owner) }),
+  );
   await sendInvitation(owner);
 
   await createItem(owner, consumer, { daily_time: '08:00' });

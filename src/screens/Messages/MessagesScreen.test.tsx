@@ -207,3 +207,27 @@ test('earlier messages that fail to load offer a retry', async () => {
 
   expect(await screen.findByText('Message 1')).toBeOnTheScreen();
 });
+
+test("a tombstone deletes the message's downloaded file from the phone", async () => {
+  const { server, adapters } = await renderThread();
+  const ref = putServerMedia(server, 'voice.wav', 'document');
+  const attachment = {
+    ref,
+    kind: 'document',
+    name: 'Memo.wav',
+    byte_count: 9000,
+    duration_seconds: null,
+  };
+  const message = buildMessage(1, { attachment });
+  await receiveMessage(server, message);
+  await pressButton('Open document Memo.wav');
+  expect(await adapters.files.listStoredNames()).toEqual([ref]);
+
+  await receiveMessage(server, {
+    ...message,
+    attachment: null,
+    deleted_at: START_TIME,
+  });
+
+  expect(await adapters.files.listStoredNames()).toEqual([]);
+});
