@@ -1,12 +1,22 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import {
+  type ReactNode,
+  type Ref,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import Video, { type VideoRef } from 'react-native-video';
 import { useStyles } from './VideoFrame.styles';
 
 const PROGRESS_INTERVAL_MS = 100;
 
+export interface VideoFrameHandle {
+  rewindVideo(): void;
+}
+
 interface VideoFrameProps {
-  ref: Ref<VideoRef>;
+  ref: Ref<VideoFrameHandle>;
   uri: string;
   isPlaying: boolean;
   onEnd(): void;
@@ -24,6 +34,16 @@ export function VideoFrame({
   const styles = useStyles();
   const [durationSeconds, setDurationSeconds] = useState(Infinity);
   const [elapsedSeconds, setElapsedSeconds] = useState<number | null>(null);
+  const videoRef = useRef<VideoRef>(null);
+
+  useImperativeHandle(ref, () => ({
+    rewindVideo() {
+      // A video that has not advanced may not have loaded, and cannot seek then.
+      if (elapsedSeconds !== null) {
+        videoRef.current?.seek(0);
+      }
+    },
+  }));
 
   function handleProgress({ currentTime }: { currentTime: number }): void {
     if (currentTime > 0) {
@@ -42,7 +62,7 @@ export function VideoFrame({
       style={[styles.frame, elapsedSeconds === null && styles.hidden]}
     >
       <Video
-        ref={ref}
+        ref={videoRef}
         source={{ uri }}
         paused={!isPlaying}
         resizeMode="contain"

@@ -6,7 +6,6 @@ import {
   useRef,
   useState,
 } from 'react';
-import type { VideoRef } from 'react-native-video';
 import { useServices } from '../../context/ServicesContext';
 import { useMediaSource } from '../../hooks/useMedia';
 import type { Prompt } from '../../hooks/usePromptPlayer';
@@ -16,6 +15,7 @@ import {
   recordPlayback,
 } from '../../redux/slices/progressSlice';
 import { combineSubscriptions } from '../../services/subscriptions';
+import type { VideoFrameHandle } from './VideoFrame';
 
 type VideoStatus = 'unplayed' | 'playing' | 'paused' | 'ended' | 'failed';
 
@@ -23,7 +23,7 @@ interface PromptVideo {
   /** undefined when there is no video, it is still downloading, or it failed. */
   uri: string | undefined;
   status: VideoStatus;
-  playerRef: RefObject<VideoRef | null>;
+  playerRef: RefObject<VideoFrameHandle | null>;
   setStatus(status: VideoStatus): void;
   playVideo(): void;
   pauseVideo(): void;
@@ -38,7 +38,7 @@ export function usePromptVideo(
   const dispatch = useAppDispatch();
   const { adapters, audioPlayer } = useServices();
   const source = useMediaSource((step ?? task).video_ref);
-  const playerRef = useRef<VideoRef>(null);
+  const playerRef = useRef<VideoFrameHandle>(null);
   const [status, setStatus] = useState<VideoStatus>('unplayed');
   const pauseVideo = useCallback(
     () => setStatus(current => (current === 'playing' ? 'paused' : current)),
@@ -47,7 +47,7 @@ export function usePromptVideo(
 
   function startVideo(trigger: Playback['trigger']): void {
     audioPlayer.stopPlayback();
-    playerRef.current?.seek(0);
+    playerRef.current?.rewindVideo();
     setStatus('playing');
     if (status !== 'playing') {
       dispatch(
