@@ -36,7 +36,7 @@ export interface PersonRows extends ListRows {
   completions: Completion[];
 }
 
-interface ScheduleInput {
+export interface ScheduleInput {
   people: PersonRows[];
   tasksById: Record<string, Task>;
   now: number;
@@ -178,4 +178,19 @@ export function buildNotificationSchedule(
     overdueIds: pastGroups.map(group => buildNotification(group, input).id),
     endDate: finalGroup?.[0].date ?? null,
   };
+}
+
+/** Returns immediate notifications for the alerts that were due at `timestamps`, under those alerts' ids. */
+export function buildLateNotifications(
+  input: ScheduleInput,
+  timestamps: number[],
+): PlannedNotification[] {
+  const alerts = input.people
+    .flatMap(person => listAlerts(person, input.now))
+    .filter(alert => !alert.isFollowUp && timestamps.includes(alert.timestamp))
+    .map(alert => ({ ...alert, isFollowUp: true }));
+  return groupByTimestamp(alerts).map(group => ({
+    ...buildNotification(group, input),
+    timestamp: input.now,
+  }));
 }

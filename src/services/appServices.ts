@@ -8,6 +8,7 @@ import {
   createAlertScheduler,
 } from './alerts/alertScheduler';
 import { watchDueItems } from './alerts/dueItems';
+import { watchLateItems } from './alerts/lateItems';
 import { AudioPlayer } from './audio/audioPlayer';
 import { refreshClock, startClock } from './clock';
 import { type CoreServices, createCoreServices } from './coreServices';
@@ -36,6 +37,7 @@ export function createAppServices(adapters: PlatformAdapters): AppServices {
   watchState(core.store, selectUserId, userId =>
     adapters.crashReporter.setUserId(userId),
   );
+  watchLateItems(core);
   let initialization: Promise<void> | undefined;
 
   async function loadState(): Promise<void> {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Consumer } from '../../domain/types';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { setPhoneUse } from '../../redux/slices/sessionSlice';
+import { changePhoneUse } from '../../redux/thunks/mode';
 import { SwitchRow } from '../SwitchRow/SwitchRow';
 
 /** Changes the answer to "Will <name> use this phone?". It is for a signed-in member who may edit. */
@@ -19,12 +19,12 @@ export function PhoneUseSwitch({
       title={`${consumer.display_name} uses this phone`}
       description={
         isOn
-          ? 'Their alerts ring here, and Done is recorded'
+          ? 'Their alerts ring here, and their list opens after 5 minutes without a touch'
           : "Their alerts don't ring here"
       }
       value={isOn}
       onChange={usesPhone =>
-        dispatch(setPhoneUse({ consumerId: consumer.id, usesPhone }))
+        dispatch(changePhoneUse({ consumerId: consumer.id, usesPhone }))
       }
     />
   );

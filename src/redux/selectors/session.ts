@@ -88,7 +88,8 @@ export function selectUserId({
 /** Returns the person whose Talking Pictures is open, or undefined in caregiver mode. */
 export function selectModeConsumer(state: RootState): Consumer | undefined {
   const { consumerId, caregiverActivityTime } = state.mode;
+  const phoneUsers = selectPhoneUsers(state);
   return caregiverActivityTime === null
-    ? selectPhoneUsers(state).find(consumer => consumer.id === consumerId)
+    ? (phoneUsers.find(consumer => consumer.id === consumerId) ?? phoneUsers[0])
     : undefined;
 }

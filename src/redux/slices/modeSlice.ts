@@ -1,11 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { MAX_PIN_FAILURES } from '../../domain/pin';
-import { setIdentity, setPhoneUse } from './sessionSlice';
+import { setIdentity } from './sessionSlice';
 
 interface ModeState {
   /** Whose Talking Pictures was last open. null on a phone that only a caregiver uses. */
   consumerId: string | null;
-  /** The caregiver's last touch since they passed the Mode gate. null in consumer mode. */
+  /** The caregiver's last touch. While it is null, a phone that a person uses is in consumer mode. */
   caregiverActivityTime: number | null;
   pinFailureCount: number;
   pinLockTime: number | null;
@@ -31,6 +31,9 @@ export const modeSlice = createSlice({
       state.pinFailureCount = 0;
       state.pinLockTime = null;
     },
+    leaveCaregiverMode(state) {
+      state.caregiverActivityTime = null;
+    },
     setCaregiverActivityTime(state, { payload: time }: PayloadAction<number>) {
       state.caregiverActivityTime = time;
     },
@@ -48,17 +51,13 @@ export const modeSlice = createSlice({
         ? { ...initialState, consumerId: identity.consumerId }
         : state,
     );
-    builder.addCase(setPhoneUse, (state, { payload }) =>
-      !payload.usesPhone && payload.consumerId === state.consumerId
-        ? initialState
-        : state,
-    );
   },
 });
 
 export const {
   enterConsumerMode,
   enterCaregiverMode,
+  leaveCaregiverMode,
   setCaregiverActivityTime,
   recordPinFailure,
 } = modeSlice.actions;

@@ -53,6 +53,11 @@ export const runtimeSlice = createSlice({
       state.minute = truncateToMinute(payload.time);
       state.timeZone = payload.timeZone;
     },
+    queueAnnouncements(state, { payload: itemIds }: PayloadAction<string[]>) {
+      state.unannouncedItemIds = [
+        ...new Set([...state.unannouncedItemIds, ...itemIds]),
+      ];
+    },
     setTransfer(state, { payload: transfer }: PayloadAction<Transfer>) {
       state.transfers[transfer.ref] = transfer;
     },
@@ -77,5 +82,10 @@ export const runtimeSlice = createSlice({
   },
 });
 
-export const { setClock, setTransfer, clearTransfer, updateRuntime } =
-  runtimeSlice.actions;
+export const {
+  setClock,
+  queueAnnouncements,
+  setTransfer,
+  clearTransfer,
+  updateRuntime,
+} = runtimeSlice.actions;

@@ -10,8 +10,8 @@ import { buildNewPersonValues } from '../../components/PersonForm/personValues';
 import { useTeamCreation } from '../../hooks/useTeamCreation';
 import type { ScreenProps } from '../../navigation/stack';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { setPhoneUse } from '../../redux/slices/sessionSlice';
 import { createConsumer } from '../../redux/thunks/consumers';
+import { changePhoneUse } from '../../redux/thunks/mode';
 
 export function SelfSetupScreen({
   navigation,
@@ -34,7 +34,7 @@ export function SelfSetupScreen({
             display_name: values.display_name.trim(),
           }),
         );
-        dispatch(setPhoneUse({ consumerId, usesPhone: true }));
+        dispatch(changePhoneUse({ consumerId, usesPhone: true }));
       },
     }),
   );

@@ -24,12 +24,15 @@ const TASK_PAGE_INDEX = -1;
 interface StepPlayerProps {
   dayItem: DayItem;
   firstPage: 'task' | 'step';
+  /** Shown below the header. */
+  notice?: ReactNode;
   onClose(): void;
 }
 
 export function StepPlayer({
   dayItem,
   firstPage,
+  notice,
   onClose,
 }: StepPlayerProps): ReactNode {
   const store = useAppStore();
@@ -67,7 +70,10 @@ export function StepPlayer({
     <Screen
       width="wide"
       header={
-        <PlayerHeader task={task} pageIndex={pageIndex} onClose={onClose} />
+        <>
+          <PlayerHeader task={task} pageIndex={pageIndex} onClose={onClose} />
+          {notice}
+        </>
       }
       footer={
         <ButtonRow>

@@ -5,7 +5,6 @@ import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
 import { Button } from '../../components/Button/Button';
 import { DigitField } from '../../components/DigitField/DigitField';
 import { PIN_DIGITS } from '../../constants/limits';
-import { useConsumer } from '../../context/ConsumerContext';
 import { useServices } from '../../context/ServicesContext';
 import { formatCount } from '../../domain/formatting';
 import {
@@ -15,6 +14,7 @@ import {
 } from '../../domain/pin';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectPhoneUsers } from '../../redux/selectors/session';
 import {
   enterCaregiverMode,
   recordPinFailure,
@@ -24,7 +24,7 @@ export function PinSheet({ onClose }: { onClose(): void }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { clock } = useServices().adapters;
-  const consumer = useConsumer();
+  const phoneUsers = useAppSelector(selectPhoneUsers);
   const { pinFailureCount, pinLockTime } = useAppSelector(state => state.mode);
   const lockSeconds = useCountdown(pinLockTime, PIN_LOCK_DURATION_MS);
   const isLocked = lockSeconds > 0;
@@ -33,7 +33,9 @@ export function PinSheet({ onClose }: { onClose(): void }): ReactNode {
   function handlePinChange(digits: string): void {
     if (digits.length < PIN_DIGITS) {
       setPin(digits);
-    } else if (verifyPin(digits, consumer.pin_hash ?? '')) {
+    } else if (
+      phoneUsers.some(({ pin_hash }) => verifyPin(digits, pin_hash ?? ''))
+    ) {
       dispatch(enterCaregiverMode(clock.getTime()));
     } else {
       setPin('');

@@ -9,10 +9,12 @@ import { PreviewContext } from '../../context/PreviewContext';
 import type { ScreenProps } from '../../navigation/stack';
 import { useAppSelector } from '../../redux/hooks';
 import { selectDayChoices } from '../../redux/selectors/day';
+import { selectPhoneUsers } from '../../redux/selectors/session';
 import { Clock } from './Clock';
 import { DayList } from './DayList';
 import { DayProgress } from './DayProgress';
 import { ModeGate } from './ModeGate';
+import { PersonSwitcher } from './PersonSwitcher';
 import { UndoBar } from './UndoBar';
 
 export function TalkingPicturesScreen({
@@ -22,6 +24,9 @@ export function TalkingPicturesScreen({
   const preview = useContext(PreviewContext);
   const hasChoices = useAppSelector(
     state => selectDayChoices(state, consumer).length > 0,
+  );
+  const isSharedPhone = useAppSelector(
+    state => selectPhoneUsers(state).length > 1,
   );
   return (
     <Screen
@@ -40,6 +45,7 @@ export function TalkingPicturesScreen({
           <ModeGate>
             <Clock />
           </ModeGate>
+          {isSharedPhone && !preview && <PersonSwitcher />}
           <DayProgress />
         </>
       }
@@ -57,7 +63,7 @@ export function TalkingPicturesScreen({
         </>
       }
     >
-      <DayList />
+      <DayList key={consumer.id} />
     </Screen>
   );
 }

@@ -1,8 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { useConsumer } from '../../context/ConsumerContext';
+import { useServices } from '../../context/ServicesContext';
+import { formatList } from '../../domain/formatting';
 import { usePromptPlayer } from '../../hooks/usePromptPlayer';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { useAppSelector, useAppStore } from '../../redux/hooks';
 import type { DayItem } from '../../redux/selectors/day';
+import { selectDueItems } from '../../redux/selectors/dueItems';
 import { updateRuntime } from '../../redux/slices/runtimeSlice';
 import { ALERT_SOUND_DURATION_MS } from '../../services/audio/audioPlayer';
 
@@ -14,7 +18,9 @@ export function useDueAnnouncements(
   dayItems: DayItem[],
   scrollToItem: (itemIndex: number) => void,
 ): void {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const { audioPlayer } = useServices();
+  const consumer = useConsumer();
   const playPrompt = usePromptPlayer();
   const isFocused = useIsFocused();
   const itemIds = useAppSelector(state => state.runtime.unannouncedItemIds);
@@ -29,14 +35,32 @@ export function useDueAnnouncements(
     }
   });
 
+  /** Names only the person, because the task's own words would prompt whoever holds the phone. */
+  function speakOtherNames(): void {
+    const names = selectDueItems(store.getState())
+      .filter(
+        dueItem =>
+          dueItem.consumer.id !== consumer.id &&
+          itemIds.includes(dueItem.item.id),
+      )
+      .map(dueItem => dueItem.consumer.display_name);
+    if (names.length > 0) {
+      audioPlayer.speakText(
+        `There's a task for ${formatList([...new Set(names)])}.`,
+        consumer,
+      );
+    }
+  }
+
   const speakDueItems = useEffectEvent(async () => {
-    dispatch(updateRuntime({ unannouncedItemIds: [] }));
+    store.dispatch(updateRuntime({ unannouncedItemIds: [] }));
     for (const dayItem of dueItems) {
       const playedToEnd = await playPrompt(dayItem, 'automatic');
       if (!playedToEnd) {
         return;
       }
     }
+    speakOtherNames();
   });
 
   useEffect(() => {

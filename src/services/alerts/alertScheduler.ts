@@ -5,15 +5,15 @@ import {
 } from '../../domain/notificationSchedule';
 import { HOUR_MS } from '../../domain/time';
 import type { Unsubscribe } from '../../platform/adapters';
-import { selectDayItems, selectPersonRows } from '../../redux/selectors/day';
+import { selectDayItems } from '../../redux/selectors/day';
 import { selectPhoneUsers } from '../../redux/selectors/session';
-import { selectTasksById } from '../../redux/selectors/tasks';
 import { updateRuntime } from '../../redux/slices/runtimeSlice';
 import type { RootState } from '../../redux/store';
 import { watchState } from '../../redux/watchState';
 import type { CoreServices } from '../coreServices';
 import { createSerialTask } from '../serialTask';
 import { combineSubscriptions } from '../subscriptions';
+import { selectScheduleInput } from './scheduleInput';
 
 // Planning waits for the screen to show the change that caused it.
 const PLANNING_DELAY_MS = 100;
@@ -80,14 +80,9 @@ export function createAlertScheduler({
   const refreshAlerts = createSerialTask(async () => {
     try {
       const alertPermissions = await notifications.getPermissions();
-      const state = store.getState();
-      const schedule = buildNotificationSchedule({
-        people: selectPhoneUsers(state).map(consumer =>
-          selectPersonRows(state, consumer),
-        ),
-        tasksById: selectTasksById(state),
-        now: clock.getTime(),
-      });
+      const schedule = buildNotificationSchedule(
+        selectScheduleInput(store.getState(), clock.getTime()),
+      );
       store.dispatch(
         updateRuntime({ alertPermissions, alertsEndDate: schedule.endDate }),
       );

@@ -1,0 +1,17 @@
+import { SPACING } from '../../constants/tokens';
+import { createStylesHook } from '../../hooks/createStylesHook';
+
+export const useStyles = createStylesHook(({ colors }) => ({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    padding: SPACING.small,
+    paddingRight: SPACING.card,
+    borderWidth: 4,
+    borderColor: colors.danger,
+    borderRadius: 24,
+    backgroundColor: colors.card,
+  },
+  texts: { flex: 1 },
+}));
