@@ -12,10 +12,7 @@ import { captureScreen } from './captureScreen';
 function scrollToText(page, text) {
   return getVisibleText(page, text)
     .first()
-    .evaluate(element => {
-      element.scrollIntoView();
-      document.getElementById('root').scrollTop = 0;
-    });
+    .evaluate(element => element.scrollIntoView());
 }
 
 async function captureReport(page, name) {

@@ -10,6 +10,8 @@ body,
 #root {
   display: flex;
   flex-direction: column;
+  /* Unlike hidden, clip cannot be scrolled by focus or by a script. */
+  overflow: clip;
 }
 * {
   scrollbar-width: none;
