@@ -144,6 +144,14 @@ export function formatItemSummary(
     : `${items.length} items`;
 }
 
+/** Like formatItemSummary, for the middle of a sentence, where a title needs quotation marks. */
+export function formatQuotedItemSummary(
+  items: { task: Pick<Task, 'title'> }[],
+): string {
+  const summary = formatItemSummary(items);
+  return items.length === 1 ? `“${summary}”` : summary;
+}
+
 /** Returns "Rosa and Tom", or a count such as "9 people" when there are too many to name. */
 export function formatNames(people: { display_name: string }[]): string {
   return people.length > MAX_LISTED_NAMES

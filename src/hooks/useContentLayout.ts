@@ -1,5 +1,8 @@
 import { createContext, useContext } from 'react';
 import { SPACING } from '../constants/tokens';
+import { useTheme } from '../context/ThemeContext';
+
+const MIN_REGULAR_WIDTH = 300;
 
 interface ContentLayout {
   /** The width between the page margins. */
@@ -16,6 +19,12 @@ export const ContentLayoutContext = createContext<ContentLayout>({
 /** Returns the layout of the enclosing Screen. */
 export function useContentLayout(): ContentLayout {
   return useContext(ContentLayoutContext);
+}
+
+/** True on a small phone or with large text, where decoration gives way to text. */
+export function useIsCompact(): boolean {
+  const { textScale } = useTheme();
+  return useContentLayout().width / textScale < MIN_REGULAR_WIDTH;
 }
 
 /** Fits as many columns of at least `minColumnWidth` as the enclosing Screen allows. */

@@ -1,10 +1,13 @@
 import { SPACING } from '../../constants/tokens';
 import { createStylesHook } from '../../hooks/createStylesHook';
 
-export const useStyles = createStylesHook(({ colors, sizes }) => {
+const BORDER_WIDTH = 2;
+
+export const useStyles = createStylesHook(({ audience, colors, sizes }) => {
   const outlined = {
+    paddingVertical: SPACING.small - BORDER_WIDTH,
     backgroundColor: colors.card,
-    borderWidth: 2,
+    borderWidth: BORDER_WIDTH,
     borderColor: colors.outline,
   };
   return {
@@ -18,6 +21,8 @@ export const useStyles = createStylesHook(({ colors, sizes }) => {
       paddingVertical: SPACING.small,
       borderRadius: sizes.controlRadius,
     },
+    // A row stretches its buttons, so less padding only delays their stacking.
+    inRow: audience === 'caregiver' ? { paddingHorizontal: SPACING.small } : {},
     primary: { backgroundColor: colors.action },
     secondary: { backgroundColor: colors.tint },
     outline: outlined,

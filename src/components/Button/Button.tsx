@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { ActivityIndicator } from 'react-native';
 import type { ColorName } from '../../constants/tokens';
 import { useTheme } from '../../context/ThemeContext';
 import { AppText } from '../AppText/AppText';
+import { ButtonRowContext } from '../ButtonRow/ButtonRow';
 import { Icon } from '../Icon/Icon';
 import { Touchable, type TouchableProps } from '../Touchable/Touchable';
 import { useStyles } from './Button.styles';
@@ -36,12 +37,13 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const { audience, colors } = useTheme();
+  const isInRow = useContext(ButtonRowContext);
   const color = CONTENT_COLORS[variant];
   return (
     <Touchable
       aria-busy={isLoading}
       onPress={isLoading ? undefined : onPress}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, isInRow && styles.inRow, styles[variant], style]}
       {...touchableProps}
     >
       {isLoading ? (

@@ -16,7 +16,7 @@ export function CaregiverPhoneNotice({
   message,
 }: CaregiverPhoneNoticeProps): ReactNode {
   return (
-    <Screen header={<ScreenHeader title={title} />}>
+    <Screen width="wide" header={<ScreenHeader title={title} />}>
       <EmptyState
         illustration={phoneIllustration}
         title="This is on a caregiver's own phone"

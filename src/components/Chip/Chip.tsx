@@ -1,9 +1,12 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, useContext } from 'react';
 import { AppText } from '../AppText/AppText';
 import { Icon } from '../Icon/Icon';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './Chip.styles';
+
+/** Truncates long labels inside a parent that has no width of its own. */
+export const ChipMaxWidthContext = createContext<number | null>(null);
 
 interface ChipProps {
   label: string;
@@ -20,15 +23,25 @@ export function Chip({
   onPress,
 }: ChipProps): ReactNode {
   const styles = useStyles();
+  const maxWidth = useContext(ChipMaxWidthContext);
   const color = isSelected ? 'onAction' : 'text';
   return (
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[
+        styles.chip,
+        isSelected && styles.selected,
+        maxWidth !== null && { maxWidth },
+      ]}
     >
-      <AppText variant="smallLabel" color={color} style={styles.label}>
+      <AppText
+        variant="smallLabel"
+        numberOfLines={maxWidth ? 1 : undefined}
+        color={color}
+        style={styles.label}
+      >
         {label}
       </AppText>
       {role === 'button' && <Icon icon={ChevronDown} color={color} size={16} />}

@@ -1,6 +1,11 @@
 import type { ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
+import { useContentLayout } from '../../hooks/useContentLayout';
+import { ChipMaxWidthContext } from '../Chip/Chip';
 import { useStyles } from './ChipBar.styles';
+
+// Leaves part of the next chip in view.
+const MAX_CHIP_WIDTH_RATIO = 0.7;
 
 /** One line of chips that scrolls sideways into the page margins. */
 export function ChipBar({
@@ -11,6 +16,7 @@ export function ChipBar({
   children: ReactNode;
 }): ReactNode {
   const styles = useStyles();
+  const { width } = useContentLayout();
   return (
     <ScrollView
       ref={ref}
@@ -20,7 +26,9 @@ export function ChipBar({
       style={styles.bar}
       contentContainerStyle={styles.content}
     >
-      {children}
+      <ChipMaxWidthContext value={width * MAX_CHIP_WIDTH_RATIO}>
+        {children}
+      </ChipMaxWidthContext>
     </ScrollView>
   );
 }

@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import { MAX_ITEMS_PER_LIST } from '../../constants/limits';
-import { formatItemSummary, formatNames } from '../../domain/formatting';
+import {
+  formatItemSummary,
+  formatNames,
+  formatQuotedItemSummary,
+} from '../../domain/formatting';
 import type { Consumer, ListItem } from '../../domain/types';
 import { useAppStore } from '../../redux/hooks';
 import type { DayItem } from '../../redux/selectors/day';
@@ -56,7 +60,7 @@ export function CopySheet({
 
   return (
     <PeopleSheet
-      title={`Copy ${formatItemSummary(dayItems)} to…`}
+      title={`Copy ${formatQuotedItemSummary(dayItems)} to…`}
       confirmLabel="Copy with times and days"
       filterConsumer={consumer => countNewItems(items, consumer) > 0}
       onConfirm={copyToLists}

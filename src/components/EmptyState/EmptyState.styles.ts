@@ -9,6 +9,7 @@ export const useStyles = createStylesHook(() => ({
     gap: SPACING.page,
     paddingVertical: SPACING.page,
   },
+  compactContainer: { gap: SPACING.gap, paddingVertical: 0 },
   texts: { width: '100%', maxWidth: 330, gap: SPACING.small },
   action: { maxWidth: '100%', paddingHorizontal: 24 },
 }));

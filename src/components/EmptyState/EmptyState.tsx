@@ -2,11 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsCompact } from '../../hooks/useContentLayout';
 import type { MediaSource } from '../../platform/adapters';
 import { AppText } from '../AppText/AppText';
 import { Illustration } from '../Illustration/Illustration';
 import { Button, type ButtonProps } from '../Button/Button';
 import { useStyles } from './EmptyState.styles';
+
+const COMPACT_ILLUSTRATION_SIZE = 72;
 
 interface EmptyStateProps {
   illustration: MediaSource;
@@ -24,11 +27,17 @@ export function EmptyState({
   const styles = useStyles();
   const isConsumer = useTheme().audience === 'consumer';
   const frame = useSafeAreaFrame();
+  // Keeps the action above the tab bar.
+  const isCompact = useIsCompact() && !isConsumer;
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
       <Illustration
         source={illustration}
-        size={Math.min(frame.height * (isConsumer ? 0.28 : 0.18), 250)}
+        size={
+          isCompact
+            ? COMPACT_ILLUSTRATION_SIZE
+            : Math.min(frame.height * (isConsumer ? 0.28 : 0.18), 250)
+        }
       />
       <View style={styles.texts}>
         <AppText

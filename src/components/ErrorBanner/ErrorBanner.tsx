@@ -16,7 +16,8 @@ export function ErrorBanner({
   }
   return (
     <Banner
-      tone="danger"
+      // A failed refresh leaves earlier data on screen, like a failed sync.
+      tone={onRetry ? 'warning' : 'danger'}
       icon={CircleAlert}
       message={getErrorMessage(error)}
       action={onRetry && { label: 'Try again', onPress: onRetry }}

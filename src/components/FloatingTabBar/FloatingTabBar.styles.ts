@@ -11,6 +11,16 @@ export const useStyles = createStylesHook(({ colors, isDark }) => ({
     paddingHorizontal: 14,
     pointerEvents: 'box-none',
   },
+  // Hides the content that scrolls below the bar. The shadow fades its top edge.
+  backdrop: {
+    position: 'absolute',
+    top: 30,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.page,
+    boxShadow: `0 0 16px 16px ${colors.page}`,
+  },
   bar: {
     width: '100%',
     maxWidth: 520,

@@ -27,6 +27,7 @@ export function FloatingTabBar({
         { paddingBottom: Math.max(insets.bottom, SPACING.gap) },
       ]}
     >
+      <View style={styles.backdrop} />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const {

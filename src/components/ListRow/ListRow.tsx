@@ -16,9 +16,11 @@ export interface ListRowProps extends Pick<
   /** Shown on a tinted tile. `leading` takes any other picture. */
   icon?: LucideIcon;
   leading?: ReactNode;
-  /** A row with `onPress` has a chevron by default. */
+  /** A row with `onPress` has a chevron by default, unless it is destructive. */
   trailing?: ReactNode;
   isDestructive?: boolean;
+  /** The text that stays on one line, because it has no spaces to wrap at. */
+  truncatedText?: 'title' | 'description';
 }
 
 export function ListRow({
@@ -28,6 +30,7 @@ export function ListRow({
   leading,
   trailing,
   isDestructive,
+  truncatedText,
   ...touchableProps
 }: ListRowProps): ReactNode {
   const styles = useStyles();
@@ -43,17 +46,25 @@ export function ListRow({
         </View>
       )}
       <View style={styles.texts}>
-        <AppText variant="label" color={isDestructive ? 'danger' : 'text'}>
+        <AppText
+          variant="label"
+          color={isDestructive ? 'danger' : 'text'}
+          numberOfLines={truncatedText === 'title' ? 1 : undefined}
+        >
           {title}
         </AppText>
         {description ? (
-          <AppText variant="caption" color="mutedText">
+          <AppText
+            variant="caption"
+            color="mutedText"
+            numberOfLines={truncatedText === 'description' ? 1 : undefined}
+          >
             {description}
           </AppText>
         ) : null}
       </View>
       {trailing ??
-        (touchableProps.onPress && (
+        (touchableProps.onPress && !isDestructive && (
           <Icon icon={ChevronRight} color="mutedText" />
         ))}
     </Container>

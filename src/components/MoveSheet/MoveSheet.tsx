@@ -2,7 +2,10 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import { type ReactNode, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { Option } from '../../constants/options';
-import { formatItemSummary } from '../../domain/formatting';
+import {
+  formatItemSummary,
+  formatQuotedItemSummary,
+} from '../../domain/formatting';
 import type { Consumer } from '../../domain/types';
 import { createArrayEquality } from '../../redux/equality';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
@@ -106,7 +109,7 @@ export function MoveSheet({
 
   return (
     <BottomSheet
-      title={`Move ${formatItemSummary(dayItems)} to…`}
+      title={`Move ${formatQuotedItemSummary(dayItems)} to…`}
       onClose={onClose}
       footer={
         <>

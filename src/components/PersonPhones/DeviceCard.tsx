@@ -46,7 +46,7 @@ export function DeviceCard({ device }: { device: Device }): ReactNode {
   const revocation = device.profile_id
     ? {
         verb: 'Remove',
-        message: `It stays signed in, and shows here again if it's still in use. To stop its alerts, turn off "${consumer.display_name} uses this phone" on it.`,
+        message: `It stays signed in, and shows here again if it's still in use. To stop its alerts, turn off “${consumer.display_name} uses this phone” on it.`,
       }
     : {
         verb: 'Disconnect',
@@ -81,7 +81,7 @@ export function DeviceCard({ device }: { device: Device }): ReactNode {
       {isRevoking && (
         <ConfirmRequestSheet
           message={revocation.message}
-          confirmLabel={`Yes, ${revocation.verb.toLowerCase()}`}
+          confirmLabel={revocation.verb}
           title={`${revocation.verb} ${device.name}?`}
           sendRequest={() =>
             api.sendRequest('delete', '/devices/{device_id}', {

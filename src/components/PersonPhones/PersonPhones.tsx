@@ -7,9 +7,9 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectConsumerRows } from '../../redux/selectors/rows';
 import { selectCanManagePeople } from '../../redux/selectors/session';
 import { Banner } from '../Banner/Banner';
-import { Card } from '../Card/Card';
 import { ListRow } from '../ListRow/ListRow';
 import { PhoneUseSwitch } from '../PhoneUseSwitch/PhoneUseSwitch';
+import { RowGroup } from '../RowGroup/RowGroup';
 import { SectionHeader } from '../SectionHeader/SectionHeader';
 import { DeviceCard } from './DeviceCard';
 
@@ -35,7 +35,7 @@ export function PersonPhones(): ReactNode {
         <DeviceCard key={device.id} device={device} />
       ))}
       {canManage && (
-        <Card>
+        <RowGroup>
           <ListRow
             icon={Plus}
             title="Pair a phone"
@@ -45,7 +45,7 @@ export function PersonPhones(): ReactNode {
             }
           />
           <PhoneUseSwitch consumer={consumer} />
-        </Card>
+        </RowGroup>
       )}
     </>
   );

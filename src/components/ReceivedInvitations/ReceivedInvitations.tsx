@@ -42,7 +42,7 @@ function InvitationCard({ invitation }: { invitation: Invitation }): ReactNode {
         <ConfirmSheet
           title="Decline this invitation?"
           message={`To join ${team_name} later, you'll need a new one.`}
-          confirmLabel="Yes, decline"
+          confirmLabel="Decline invitation"
           isLoading={cancellation.isPending}
           onConfirm={() => cancellation.mutate(invitation)}
           onClose={() => setIsDeclining(false)}

@@ -8,6 +8,7 @@ export const useStyles = createStylesHook(() => ({
     alignItems: 'center',
     gap: SPACING.gap,
   },
+  compactHeader: { gap: SPACING.small },
   titles: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
   title: { flexShrink: 1 },

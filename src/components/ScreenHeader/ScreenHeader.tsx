@@ -2,11 +2,19 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useIsCompact } from '../../hooks/useContentLayout';
 import { AppText } from '../AppText/AppText';
 import { Icon } from '../Icon/Icon';
 import { IconButton } from '../IconButton/IconButton';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './ScreenHeader.styles';
+
+const MAX_NARROW_WIDTH = 350;
+const TITLE_VARIANTS = {
+  regular: { root: 'title', nested: 'section' },
+  narrow: { root: 'section', nested: 'largeLabel' },
+} as const;
 
 interface ScreenHeaderProps {
   title: string;
@@ -27,6 +35,11 @@ export function ScreenHeader({
   children,
 }: ScreenHeaderProps): ReactNode {
   const styles = useStyles();
+  const isCompact = useIsCompact();
+  const titleVariants =
+    TITLE_VARIANTS[
+      useSafeAreaFrame().width <= MAX_NARROW_WIDTH ? 'narrow' : 'regular'
+    ];
   const titles = (
     <>
       {overline && (
@@ -43,7 +56,7 @@ export function ScreenHeader({
         <AppText
           role="heading"
           style={styles.title}
-          variant={onBack ? 'section' : 'title'}
+          variant={onBack ? titleVariants.nested : titleVariants.root}
           numberOfLines={2}
           maxScale={1.3}
         >
@@ -54,7 +67,7 @@ export function ScreenHeader({
     </>
   );
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isCompact && styles.compactHeader]}>
       {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
       {menu ? (
         <Touchable

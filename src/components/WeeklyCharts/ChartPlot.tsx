@@ -51,6 +51,14 @@ function Bars({
   });
 }
 
+/** The line would cross a label above a point that is lower than both of its neighbors. */
+function isLocalMinimum(values: ChartSeries['values'], index: number): boolean {
+  const value = values[index] ?? Infinity;
+  return [values[index - 1], values[index + 1]].every(
+    neighbor => (neighbor ?? 0) > value,
+  );
+}
+
 /** Labels every value when the labels fit, and otherwise draws an axis. */
 export function ChartPlot({
   series: { kind, format, values, maxValue },
@@ -79,6 +87,13 @@ export function ChartPlot({
     ? []
     : calculatePoints([0, maxValue / 2, maxValue], maxValue, plot);
   const baseline = plot.y + plot.height;
+
+  function getLabelY(pointY: number, index: number): number {
+    const lowerY = pointY + fontSize + DOT_RADIUS;
+    return kind === 'line' && isLocalMinimum(values, index) && lowerY < baseline
+      ? lowerY
+      : pointY - 9;
+  }
 
   return (
     <Svg width={width} height={baseline + fontSize / 2}>
@@ -110,12 +125,17 @@ export function ChartPlot({
         </>
       )}
       {hasValueLabels &&
-        points.map(({ x, y, value }) => (
+        points.map(({ x, y, value }, index) => (
           <Fragment key={x}>
             {kind === 'line' && value !== null && (
               <Circle cx={x} cy={y} r={DOT_RADIUS} fill={colors.action} />
             )}
-            <Text {...labelProps} x={x} y={y - 9} textAnchor="middle">
+            <Text
+              {...labelProps}
+              x={x}
+              y={getLabelY(y, index)}
+              textAnchor="middle"
+            >
               {format.formatValue(value)}
             </Text>
           </Fragment>

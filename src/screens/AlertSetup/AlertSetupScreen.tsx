@@ -49,7 +49,7 @@ export function AlertSetupScreen(): ReactNode {
           illustration={bellIllustration}
           title="Let alerts ring on time"
           message={
-            'Allow "Alarms and reminders" for Steplark. Without it, an alert can be up to an hour late.'
+            'Allow “Alarms and reminders” for Steplark. Without it, an alert can be up to an hour late.'
           }
           action={{
             label: 'Open settings',

@@ -15,6 +15,7 @@ import { SyncBanner } from '../../components/SyncBanner/SyncBanner';
 import { TaskDraftBanners } from '../../components/TaskDraftBanners/TaskDraftBanners';
 import { TeamHeader } from '../../components/TeamHeader/TeamHeader';
 import { useTeam } from '../../context/TeamContext';
+import { useTheme } from '../../context/ThemeContext';
 import { getDayPeriod } from '../../domain/formatting';
 import { useAppSelector } from '../../redux/hooks';
 import { selectLocalDateTime } from '../../redux/selectors/day';
@@ -32,6 +33,7 @@ const MIN_CARD_WIDTH = 320;
 export function CaregiverHomeScreen(): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
+  const { textScale } = useTheme();
   const team = useTeam();
   const consumers = useAppSelector(selectTeamConsumers);
   const canAddPeople = useAppSelector(selectCanManagePeople);
@@ -67,7 +69,7 @@ export function CaregiverHomeScreen(): ReactNode {
         data={consumers}
         keyExtractor={consumer => consumer.id}
         renderItem={({ item }) => <PersonCard consumer={item} />}
-        minColumnWidth={MIN_CARD_WIDTH}
+        minColumnWidth={MIN_CARD_WIDTH * textScale}
         ListHeaderComponentStyle={styles.listHeader}
         ListHeaderComponent={
           <>

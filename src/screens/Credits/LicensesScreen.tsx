@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { RowGroup } from '../../components/RowGroup/RowGroup';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { ScreenList } from '../../components/ScreenList/ScreenList';
@@ -19,7 +20,11 @@ export function LicensesScreen({
       <ScreenList
         data={credits.packages}
         keyExtractor={credit => credit.name}
-        renderItem={({ item }) => <CreditRow credit={item} />}
+        renderItem={({ item }) => (
+          <RowGroup>
+            <CreditRow credit={item} />
+          </RowGroup>
+        )}
       />
     </Screen>
   );

@@ -19,12 +19,14 @@ export const useStyles = createStylesHook(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.outline,
   },
-  actions: {
+  groupHeader: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  selectButton: { paddingHorizontal: 0 },
+  actions: { paddingVertical: 6 },
   selectionBar: {
     width: '100%',
     maxWidth: 520,

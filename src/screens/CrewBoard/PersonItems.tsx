@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { AppText } from '../../components/AppText/AppText';
 import { Button } from '../../components/Button/Button';
+import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import type { Consumer } from '../../domain/types';
 import { useAppSelector } from '../../redux/hooks';
 import { selectMovedOccurrences } from '../../redux/selectors/assignments';
@@ -46,8 +46,8 @@ export function PersonItems({
   const styles = useStyles();
   const navigation = useNavigation();
   const canEdit = useAppSelector(selectCanEdit);
-  const hasOtherPeople = useAppSelector(
-    state => selectTeamConsumers(state).length > 1,
+  const canSelect = useAppSelector(
+    state => canEdit && selectTeamConsumers(state).length > 1,
   );
   const movedOccurrences = useAppSelector(
     state =>
@@ -68,7 +68,7 @@ export function PersonItems({
         dayItem={dayItem}
         isSelected={isSelected(dayItem)}
         onToggle={
-          canEdit && hasOtherPeople
+          canSelect
             ? () => onSelect([dayItem], !isSelected(dayItem))
             : undefined
         }
@@ -78,15 +78,10 @@ export function PersonItems({
 
   return (
     <View style={styles.items}>
-      {canEdit && (
-        <View style={styles.actions}>
-          <Button
-            variant="text"
-            icon={CalendarOff}
-            label="Day off"
-            onPress={() => onOpenDayOff(consumer.id)}
-          />
-          {hasOtherPeople && unfinishedItems.length > 0 && (
+      {unfinishedItems.length > 0 && (
+        <View style={styles.groupHeader}>
+          <GroupTitle title="To do" />
+          {canSelect && (
             <Button
               variant="text"
               label={isAllSelected ? 'Select none' : 'Select all left'}
@@ -96,6 +91,7 @@ export function PersonItems({
                   !isAllSelected,
                 )
               }
+              style={styles.selectButton}
             />
           )}
         </View>
@@ -107,14 +103,25 @@ export function PersonItems({
       {movedOccurrences.map(occurrence => (
         <MovedItemRow key={occurrence.list_item_id} occurrence={occurrence} />
       ))}
-      <Button
-        variant="text"
-        label="Open the whole list"
-        trailingIcon={ChevronRight}
-        onPress={() =>
-          navigation.navigate('ListEditor', { consumerId: consumer.id })
-        }
-      />
+      <View style={styles.actions}>
+        <ButtonRow>
+          {canEdit && (
+            <Button
+              variant="outline"
+              icon={CalendarOff}
+              label="Day off"
+              onPress={() => onOpenDayOff(consumer.id)}
+            />
+          )}
+          <Button
+            variant="secondary"
+            label="Open the list"
+            onPress={() =>
+              navigation.navigate('ListEditor', { consumerId: consumer.id })
+            }
+          />
+        </ButtonRow>
+      </View>
     </View>
   );
 }

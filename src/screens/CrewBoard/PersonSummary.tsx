@@ -12,6 +12,7 @@ import { Pill } from '../../components/Pill/Pill';
 import { ProgressRing } from '../../components/ProgressRing/ProgressRing';
 import { formatCount, formatItemSummary } from '../../domain/formatting';
 import type { Consumer } from '../../domain/types';
+import { useIsCompact } from '../../hooks/useContentLayout';
 import { useAppSelector } from '../../redux/hooks';
 import { selectIsAbsentToday } from '../../redux/selectors/assignments';
 import type { DayItem } from '../../redux/selectors/day';
@@ -46,6 +47,7 @@ export function PersonSummary({
   isExpanded,
 }: PersonSummaryProps): ReactNode {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const isAbsent = useAppSelector(state =>
     selectIsAbsentToday(state, consumer),
   );
@@ -65,14 +67,14 @@ export function PersonSummary({
   return (
     <>
       <View style={styles.row}>
-        <Avatar name={consumer.display_name} size={44} />
+        {!isCompact && <Avatar name={consumer.display_name} size={44} />}
         <View style={styles.texts}>
           <AppText variant="largeLabel">{consumer.display_name}</AppText>
           <AppText variant="caption" color="mutedText">
             {describeDay(dayItems, isAbsent)}
           </AppText>
           {nextItem && !isExpanded && !isAbsent && (
-            <AppText variant="caption" color="mutedText" numberOfLines={1}>
+            <AppText variant="caption" color="mutedText" numberOfLines={2}>
               Next: {nextItem.task.title}
             </AppText>
           )}

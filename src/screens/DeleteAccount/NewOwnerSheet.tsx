@@ -56,6 +56,7 @@ export function NewOwnerSheet({
           leading={<Avatar name={member.display_name} />}
           title={member.display_name}
           description={member.email}
+          truncatedText="description"
           isSelected={member.id === newOwner?.id}
           onPress={() => setNewOwner(member)}
         />

@@ -111,7 +111,7 @@ function describeDatedChange(
     subject = `${row.kind === 'include' ? 'Add' : 'Skip'} ${title}`;
   }
   const description = `${subject} for ${getPersonName(state, row.consumer_id)} (${formatDate(row.local_date, getToday(state))})`;
-  return entry.operation === 'delete' ? `Undo "${description}"` : description;
+  return entry.operation === 'delete' ? `Undo “${description}”` : description;
 }
 
 function describeTaskChange(state: RootState, entry: EntryOf<'tasks'>): string {

@@ -36,7 +36,7 @@ export function ForgotPinScreen({
           <ListRow
             icon={Smartphone}
             title="On a caregiver's own phone"
-            description={`Open ${consumer.display_name}'s settings and tap "Change PIN". The new PIN works here once this phone is online.`}
+            description={`Open ${consumer.display_name}'s settings and tap “Change PIN”. The new PIN works here once this phone is online.`}
           />
         </Card>
         <SectionHeader title="Or reset it here" />

@@ -111,7 +111,7 @@ test('an invitation that arrived in the background can be declined', async () =>
   await act(async () => adapters.appState.emitEvent(true));
 
   await pressButton('Decline');
-  await pressButton('Yes, decline');
+  await pressButton('Decline invitation');
 
   await waitFor(() => expect(screen.queryByText('Night crew')).toBeNull());
 });

@@ -2,17 +2,25 @@ import type { ReactNode } from 'react';
 import { Button } from '../../components/Button/Button';
 import { useConsumer } from '../../context/ConsumerContext';
 import type { ScreenProps } from '../../navigation/stack';
+import { useStyles } from './AddTasksScreen.styles';
 import { TaskBrowser } from './TaskBrowser';
 
 export function AddTasksScreen({
   navigation,
 }: ScreenProps<'AddTasks'>): ReactNode {
+  const styles = useStyles();
   const consumer = useConsumer();
   return (
     <TaskBrowser
       consumer={consumer}
       overline={`Add for ${consumer.display_name}`}
-      footer={<Button label="Done" onPress={navigation.goBack} />}
+      footer={
+        <Button
+          label="Done"
+          style={styles.doneButton}
+          onPress={navigation.goBack}
+        />
+      }
       onBack={navigation.goBack}
       onOpenEditor={params =>
         navigation.navigate('TaskEditor', {

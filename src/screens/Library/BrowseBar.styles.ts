@@ -2,8 +2,7 @@ import { SPACING } from '../../constants/tokens';
 import { createStylesHook } from '../../hooks/createStylesHook';
 
 export const useStyles = createStylesHook(({ colors, sizes }) => ({
-  // Both buttons fit on one line at a width of 320.
-  button: { minHeight: 48, paddingHorizontal: SPACING.small },
+  button: { minHeight: sizes.touchTarget },
   categoryHeader: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -117,7 +117,7 @@ export function TaskBrowser({
       )}
       {sheetTask && sheet?.kind === 'people' && (
         <PeopleSheet
-          title={`Add ${sheetTask.title} for…`}
+          title={`Add “${sheetTask.title}” for…`}
           confirmLabel="Add to list"
           onConfirm={consumers =>
             addToLists([{ entryKey: sheet.entryKey }], consumers)

@@ -5,13 +5,13 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
 import { Card } from '../../components/Card/Card';
 import { IconButton } from '../../components/IconButton/IconButton';
-import { Pill } from '../../components/Pill/Pill';
 import { TaskPicture } from '../../components/TaskPicture/TaskPicture';
 import { Touchable } from '../../components/Touchable/Touchable';
 import { formatCount } from '../../domain/formatting';
 import type { LibraryEntry } from '../../domain/library';
 import { useAppSelector } from '../../redux/hooks';
 import { selectItemCountsByEntryKey } from '../../redux/selectors/tasks';
+import { TaskBadge } from './TaskBadge';
 import { TaskUploadPill } from './TaskUploadPill';
 import { useStyles } from './TaskCard.styles';
 
@@ -61,10 +61,10 @@ export const TaskCard = memo(function TaskCard({
           />
         )}
       </View>
-      <View style={styles.badge}>
+      <View style={styles.badges}>
         {entry.source === 'custom' && <TaskUploadPill taskId={entry.key} />}
         {itemCount > 0 && (
-          <Pill
+          <TaskBadge
             tone="success"
             icon={Check}
             label={itemCount === 1 ? 'On list' : `On list ×${itemCount}`}

@@ -8,6 +8,7 @@ import {
 } from 'react';
 import type { FlatList } from 'react-native';
 import type { Routine } from '../../catalog/types';
+import { Column, Columns } from '../../components/Columns/Columns';
 import { ScreenList } from '../../components/ScreenList/ScreenList';
 import { TaskDraftBanners } from '../../components/TaskDraftBanners/TaskDraftBanners';
 import { useTheme } from '../../context/ThemeContext';
@@ -96,17 +97,24 @@ export const TaskGrid = memo(function TaskGrid({
         ListHeaderComponent={
           <>
             <TaskDraftBanners />
-            <FilterBar filters={filters} onChange={setFilters} />
-            {query ? (
+            <Columns>
+              <Column>
+                <FilterBar filters={filters} onChange={setFilters} />
+              </Column>
+              {query === '' && (
+                <Column>
+                  <BrowseBar
+                    categoryKey={categoryKey}
+                    onOpenSheet={setSheet}
+                    onClearCategory={() => setCategoryKey(null)}
+                  />
+                </Column>
+              )}
+            </Columns>
+            {query !== '' && (
               <RoutineMatches
                 routines={results.routines}
                 onOpen={setPreviewRoutine}
-              />
-            ) : (
-              <BrowseBar
-                categoryKey={categoryKey}
-                onOpenSheet={setSheet}
-                onClearCategory={() => setCategoryKey(null)}
               />
             )}
             {hasEntries && query !== '' && (

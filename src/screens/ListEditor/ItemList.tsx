@@ -21,7 +21,7 @@ const EMPTY_TEXTS: Record<ListFilter, { title: string; message: string }> = {
   },
   today: {
     title: 'Nothing for today',
-    message: 'Items for other days are under "All items".',
+    message: 'Items for other days are under “All items”.',
   },
   choices: {
     title: 'No choices yet',

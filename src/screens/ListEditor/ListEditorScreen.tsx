@@ -4,6 +4,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
+import { ChipBar } from '../../components/ChipBar/ChipBar';
 import { ChipGroup } from '../../components/ChipGroup/ChipGroup';
 import { DayOffSheet } from '../../components/DayOffSheet/DayOffSheet';
 import { DeliveryBanner } from '../../components/DeliveryBanner/DeliveryBanner';
@@ -69,12 +70,14 @@ export function ListEditorScreen({
             )}
           </ScreenHeader>
           {editorItems.length > 0 && (
-            <ChipGroup
-              label="Show"
-              options={FILTER_OPTIONS}
-              value={filter}
-              onChange={setFilter}
-            />
+            <ChipBar>
+              <ChipGroup
+                label="Show"
+                options={FILTER_OPTIONS}
+                value={filter}
+                onChange={setFilter}
+              />
+            </ChipBar>
           )}
           <DeliveryBanner changedConsumers={changedConsumers} />
         </>

@@ -49,7 +49,7 @@ export function PermissionList({
         title="On-time alerts"
         isGranted={permissions.exactAlarmsEnabled}
         problem={
-          'Alerts can be up to an hour late. Allow "Alarms and reminders".'
+          'Alerts can be up to an hour late. Allow “Alarms and reminders”.'
         }
         action={{
           label: 'Open alarm settings',
@@ -61,7 +61,7 @@ export function PermissionList({
           icon={BatteryMedium}
           title="Battery optimization"
           problem={
-            'It can hold back alerts and list changes. Set Steplark to "Unrestricted" or "Not optimized".'
+            'It can hold back alerts and list changes. Set Steplark to “Unrestricted” or “Not optimized”.'
           }
           action={{
             label: 'Open battery settings',

@@ -40,7 +40,7 @@ export function PairingScreen({
     >
       <Illustration source={phoneIllustration} size={130} />
       <AppText color="mutedText" isCentered>
-        On the caregiver's phone, open the person and tap "Pair a phone". Then
+        On the caregiver's phone, open the person and tap “Pair a phone”. Then
         type the 6 digits here.
       </AppText>
       <DigitField

@@ -77,7 +77,7 @@ export function PairingInstructions({
         />
         <ListRow
           icon={Pointer}
-          title={'2. Tap "I have a pairing code"'}
+          title="2. Tap “I have a pairing code”"
           description="No account or e-mail is needed"
         />
         <ListRow

@@ -1,10 +1,11 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
-import { Card } from '../../components/Card/Card';
+import { Avatar } from '../../components/Avatar/Avatar';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { PersonPhones } from '../../components/PersonPhones/PersonPhones';
 import { RemovePersonButton } from '../../components/RemovePersonButton/RemovePersonButton';
+import { RowGroup } from '../../components/RowGroup/RowGroup';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SyncBanner } from '../../components/SyncBanner/SyncBanner';
@@ -22,14 +23,13 @@ export function PersonScreen({
   return (
     <Screen
       header={
-        <ScreenHeader
-          title={consumer.display_name}
-          onBack={navigation.goBack}
-        />
+        <ScreenHeader title={consumer.display_name} onBack={navigation.goBack}>
+          <Avatar name={consumer.display_name} />
+        </ScreenHeader>
       }
     >
       <SyncBanner />
-      <Card>
+      <RowGroup>
         <ListRow
           icon={ListChecks}
           title="List"
@@ -44,7 +44,7 @@ export function PersonScreen({
             onPress={() => navigation.navigate('EditPerson', route.params)}
           />
         )}
-      </Card>
+      </RowGroup>
       <PersonPhones />
       <RemovePersonButton />
     </Screen>

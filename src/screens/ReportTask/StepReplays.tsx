@@ -2,8 +2,8 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
-import { Card } from '../../components/Card/Card';
 import { Pill } from '../../components/Pill/Pill';
+import { RowGroup } from '../../components/RowGroup/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { TaskPicture } from '../../components/TaskPicture/TaskPicture';
 import { formatCount } from '../../domain/formatting';
@@ -31,7 +31,7 @@ export function StepReplays({ task }: { task: ReportTask }): ReactNode {
           ? 'No step was replayed in the last 4 weeks.'
           : `Step ${mostReplayedIndex + 1} was replayed most in the last 4 weeks. Practicing it together, or a clearer picture or video, may help.`}
       </AppText>
-      <Card>
+      <RowGroup>
         {steps.map((step, index) => {
           const replays = formatCount(
             task.step_prompts[step.id] ?? 0,
@@ -62,7 +62,7 @@ export function StepReplays({ task }: { task: ReportTask }): ReactNode {
             </View>
           );
         })}
-      </Card>
+      </RowGroup>
     </>
   );
 }

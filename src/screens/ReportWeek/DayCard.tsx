@@ -4,8 +4,11 @@ import { AppText } from '../../components/AppText/AppText';
 import { Card } from '../../components/Card/Card';
 import { formatDate } from '../../domain/formatting';
 import type { ApiSchemas } from '../../domain/types';
+import { useColumnLayout } from '../../hooks/useContentLayout';
 import { DayItemRow } from './DayItemRow';
 import { useStyles } from './DayCard.styles';
+
+const MIN_CARD_WIDTH = 340;
 
 type ReportDay = ApiSchemas['ReportDay'];
 
@@ -32,8 +35,9 @@ export function DayCard({
   today: string;
 }): ReactNode {
   const styles = useStyles();
+  const { columnWidth } = useColumnLayout(MIN_CARD_WIDTH);
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { width: columnWidth }]}>
       <View accessible role="heading" style={styles.header}>
         <AppText variant="largeLabel">
           {formatDate(day.local_date, today)}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { FigureTiles } from '../../components/FigureTiles/FigureTiles';
 import { ReportBoundary } from '../../components/ReportBoundary/ReportBoundary';
 import { Screen } from '../../components/Screen/Screen';
@@ -13,6 +14,7 @@ import type { ScreenProps } from '../../navigation/stack';
 import { useAppSelector } from '../../redux/hooks';
 import { selectToday, selectZoneSuffix } from '../../redux/selectors/day';
 import { DayCard } from './DayCard';
+import { useStyles } from './DayCard.styles';
 
 function describeCounts({
   week: { counts },
@@ -30,6 +32,7 @@ export function ReportWeekScreen({
   navigation,
   route,
 }: ScreenProps<'ReportWeek'>): ReactNode {
+  const styles = useStyles();
   const { weekStart } = route.params;
   const consumer = useConsumer();
   const today = useAppSelector(state => selectToday(state, consumer));
@@ -37,6 +40,7 @@ export function ReportWeekScreen({
   const reportState = useWeekReport(consumer.id, weekStart);
   return (
     <Screen
+      width="wide"
       header={
         <ScreenHeader
           overline={consumer.display_name + zoneSuffix}
@@ -52,9 +56,11 @@ export function ReportWeekScreen({
         {report => (
           <>
             <FigureTiles period={report.week} notes={describeCounts(report)} />
-            {report.days.map(day => (
-              <DayCard key={day.local_date} day={day} today={today} />
-            ))}
+            <View style={styles.grid}>
+              {report.days.map(day => (
+                <DayCard key={day.local_date} day={day} today={today} />
+              ))}
+            </View>
           </>
         )}
       </ReportBoundary>

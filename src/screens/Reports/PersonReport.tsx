@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import reportsIllustration from '../../../assets/illustrations/reports.png';
 import { AppText } from '../../components/AppText/AppText';
-import { Card } from '../../components/Card/Card';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { FigureTiles } from '../../components/FigureTiles/FigureTiles';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { ReportBoundary } from '../../components/ReportBoundary/ReportBoundary';
+import { RowGroup } from '../../components/RowGroup/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { WeeklyCharts } from '../../components/WeeklyCharts/WeeklyCharts';
 import { describeWeek, listFigureFormats } from '../../domain/reportFigures';
@@ -105,13 +105,13 @@ export function PersonReport({
           ))}
         </View>
         <SectionHeader title="What the figures mean" />
-        <Card>
+        <RowGroup>
           {[...listFigureFormats(weeks), ...MARK_EXPLANATIONS].map(
             ({ label, explanation }) => (
               <ListRow key={label} title={label} description={explanation} />
             ),
           )}
-        </Card>
+        </RowGroup>
       </>
     );
   }

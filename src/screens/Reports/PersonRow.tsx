@@ -12,7 +12,7 @@ import {
   describeWeek,
 } from '../../domain/reportFigures';
 import type { ApiSchemas } from '../../domain/types';
-import { useColumnLayout } from '../../hooks/useContentLayout';
+import { useColumnLayout, useIsCompact } from '../../hooks/useContentLayout';
 import { useAppSelector } from '../../redux/hooks';
 import { selectRow } from '../../redux/selectors/rows';
 import { useStyles } from './ReportsScreen.styles';
@@ -32,6 +32,7 @@ export function PersonRow({
   onPress(): void;
 }): ReactNode {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const { columnWidth } = useColumnLayout(MIN_ROW_WIDTH);
   const name = useAppSelector(
     state => selectRow(state, 'consumers', consumer_id)?.display_name,
@@ -40,6 +41,7 @@ export function PersonRow({
     return null;
   }
   const firstPercent = percents.find(percent => percent !== null);
+  const hasRate = week.figures.completion_percent !== null;
   const descriptions = [
     name,
     describeWeek(week),
@@ -53,20 +55,22 @@ export function PersonRow({
       style={{ width: columnWidth }}
     >
       <Card style={styles.rowCard}>
-        <Avatar name={name} size={44} />
+        {!isCompact && <Avatar name={name} size={44} />}
         <View style={styles.texts}>
           <AppText variant="label">{name}</AppText>
-          <View style={styles.rate}>
-            <AppText variant="section">
-              {COMPLETED.formatValue(week.figures.completion_percent)}
-            </AppText>
-            <TrendPill
-              format={COMPLETED}
-              change={week.changes.completion_percent}
-            />
-          </View>
+          {hasRate && (
+            <View style={styles.rate}>
+              <AppText variant="section">
+                {COMPLETED.formatValue(week.figures.completion_percent)}
+              </AppText>
+              <TrendPill
+                format={COMPLETED}
+                change={week.changes.completion_percent}
+              />
+            </View>
+          )}
           <AppText variant="caption" color="mutedText">
-            {describeWeek(week)}
+            {hasRate ? describeWeek(week) : 'Nothing to report yet'}
           </AppText>
         </View>
         <Sparkline

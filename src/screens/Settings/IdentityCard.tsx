@@ -50,6 +50,7 @@ export function IdentityCard(): ReactNode {
         <ListRow
           {...rowProps}
           aria-label={`${name}, ${description}, change your name`}
+          truncatedText="description"
           trailing={<Icon icon={Pencil} color="action" />}
           onPress={() => setIsRenaming(true)}
         />

@@ -78,7 +78,7 @@ export function CatalogPictureModal({
                     task={{ image_ref: ref, category: task.category }}
                     style={styles.pictureTile}
                   />
-                  <AppText variant="caption" numberOfLines={2} isCentered>
+                  <AppText variant="caption" numberOfLines={3} isCentered>
                     {label}
                   </AppText>
                 </Touchable>

@@ -11,6 +11,7 @@ import {
   selectWritableTask,
 } from '../../redux/selectors/tasks';
 import { deleteTask } from '../../redux/thunks/tasks';
+import { useStyles } from './TaskEditorScreen.styles';
 
 function describeLists(consumers: Consumer[]): string {
   const names = consumers.map(consumer => `${consumer.display_name}'s`);
@@ -30,6 +31,7 @@ export function DeleteTaskButton({
   const dispatch = useAppDispatch();
   const row = useAppSelector(state => selectWritableTask(state, taskId));
   const consumers = useAppSelector(state => selectTaskConsumers(state, taskId));
+  const styles = useStyles();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmDeletion(task: Task): void {
@@ -45,11 +47,12 @@ export function DeleteTaskButton({
           variant="danger"
           icon={Trash2}
           label="Delete task"
+          style={styles.deleteButton}
           onPress={() => setIsConfirming(true)}
         />
         {isConfirming && (
           <ConfirmSheet
-            title={`Delete ${row.title}?`}
+            title={`Delete “${row.title}”?`}
             message={`${describeLists(consumers)} History still shows when it was done. This can't be undone.`}
             confirmLabel="Delete"
             onConfirm={() => confirmDeletion(row)}

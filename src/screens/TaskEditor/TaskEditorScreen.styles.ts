@@ -5,6 +5,7 @@ export const useStyles = createStylesHook(() => ({
   body: { flex: 1 },
   section: { gap: SPACING.gap, paddingVertical: SPACING.small },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
+  deleteButton: { marginTop: SPACING.gap },
   pictureRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,9 +3,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { Avatar } from '../../components/Avatar/Avatar';
 import { Button } from '../../components/Button/Button';
-import { Card } from '../../components/Card/Card';
 import { DisplayNameSheet } from '../../components/DisplayNameSheet/DisplayNameSheet';
 import { ListRow } from '../../components/ListRow/ListRow';
+import { RowGroup } from '../../components/RowGroup/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { ROLES } from '../../constants/roles';
 import { useAppSelector } from '../../redux/hooks';
@@ -38,7 +38,7 @@ export function MemberList(): ReactNode {
           />
         )}
       </SectionHeader>
-      <Card>
+      <RowGroup>
         {members.map(member => (
           <ListRow
             key={member.id}
@@ -56,7 +56,7 @@ export function MemberList(): ReactNode {
             }
           />
         ))}
-      </Card>
+      </RowGroup>
       {openMember &&
         (openMember === ownMembership ? (
           <DisplayNameSheet onClose={closeSheet} />

@@ -1,14 +1,14 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Crown from 'lucide-react-native/icons/crown';
-import UserMinus from 'lucide-react-native/icons/user-minus';
 import { type ReactNode, useState } from 'react';
 import { AppText } from '../../components/AppText/AppText';
 import { Avatar } from '../../components/Avatar/Avatar';
 import { Banner } from '../../components/Banner/Banner';
 import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
+import { Button } from '../../components/Button/Button';
+import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import { ConfirmRequestSheet } from '../../components/ConfirmRequestSheet/ConfirmRequestSheet';
 import { ErrorBanner } from '../../components/ErrorBanner/ErrorBanner';
-import { ListRow } from '../../components/ListRow/ListRow';
 import { RolePicker } from '../../components/RolePicker/RolePicker';
 import { useServices } from '../../context/ServicesContext';
 import { useTeam } from '../../context/TeamContext';
@@ -62,17 +62,19 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
         onChange={role => roleChange.mutate(role)}
       />
       <ErrorBanner error={roleChange.error} />
-      <ListRow
-        icon={Crown}
-        title="Make owner"
-        onPress={() => setConfirmation('transfer')}
-      />
-      <ListRow
-        icon={UserMinus}
-        title={`Remove from ${getTeamNoun(team)}`}
-        isDestructive
-        onPress={() => setConfirmation('removal')}
-      />
+      <ButtonRow>
+        <Button
+          variant="danger"
+          label={`Remove from ${getTeamNoun(team)}`}
+          onPress={() => setConfirmation('removal')}
+        />
+        <Button
+          variant="secondary"
+          icon={Crown}
+          label="Make owner"
+          onPress={() => setConfirmation('transfer')}
+        />
+      </ButtonRow>
       {confirmation === 'transfer' && (
         <ConfirmRequestSheet
           title={`Make ${name} the owner?`}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Column, Columns } from '../../components/Columns/Columns';
 import { Screen } from '../../components/Screen/Screen';
 import { SyncBanner } from '../../components/SyncBanner/SyncBanner';
 import { useAppSelector } from '../../redux/hooks';
@@ -8,24 +8,22 @@ import { MemberList } from './MemberList';
 import { PersonList } from './PersonList';
 import { SentInvitationList } from './SentInvitationList';
 import { TeamActions } from './TeamActions';
-import { useStyles } from './PeopleSection.styles';
 
 export function PeopleSection({ header }: { header: ReactNode }): ReactNode {
-  const styles = useStyles();
   const canInvite = useAppSelector(selectCanManagePeople);
   return (
     <Screen header={header} width="wide">
       <SyncBanner />
-      <View style={styles.columns}>
-        <View style={styles.column}>
+      <Columns>
+        <Column>
           <MemberList />
           {canInvite && <SentInvitationList />}
-        </View>
-        <View style={styles.column}>
+        </Column>
+        <Column>
           <PersonList />
           <TeamActions />
-        </View>
-      </View>
+        </Column>
+      </Columns>
     </Screen>
   );
 }

@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText/AppText';
 import { Avatar } from '../../components/Avatar/Avatar';
 import { Button } from '../../components/Button/Button';
-import { Card } from '../../components/Card/Card';
 import { Icon } from '../../components/Icon/Icon';
 import { ListRow } from '../../components/ListRow/ListRow';
+import { RowGroup } from '../../components/RowGroup/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { listDeviceProblems } from '../../domain/deviceHealth';
 import { formatCount } from '../../domain/formatting';
@@ -57,7 +57,7 @@ export function PersonList(): ReactNode {
           />
         )}
       </SectionHeader>
-      <Card>
+      <RowGroup>
         {consumers.map(consumer => (
           <PersonRow key={consumer.id} consumer={consumer} />
         ))}
@@ -66,7 +66,7 @@ export function PersonList(): ReactNode {
             The people you support show here once they're added.
           </AppText>
         )}
-      </Card>
+      </RowGroup>
     </>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText/AppText';
 import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
 import { Button } from '../../components/Button/Button';
+import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import { ErrorBanner } from '../../components/ErrorBanner/ErrorBanner';
 import type { Invitation } from '../../domain/types';
 import {
@@ -26,13 +27,7 @@ export function SentInvitationSheet({
       title="Not joined yet"
       onClose={onClose}
       footer={
-        <>
-          <Button
-            icon={Send}
-            label="Send again"
-            isLoading={sending.isPending}
-            onPress={() => sending.mutate(invitation, { onSuccess: onClose })}
-          />
+        <ButtonRow>
           <Button
             variant="danger"
             label="Cancel invitation"
@@ -41,14 +36,19 @@ export function SentInvitationSheet({
               cancellation.mutate(invitation, { onSuccess: onClose })
             }
           />
-        </>
+          <Button
+            icon={Send}
+            label="Send again"
+            isLoading={sending.isPending}
+            onPress={() => sending.mutate(invitation, { onSuccess: onClose })}
+          />
+        </ButtonRow>
       }
     >
+      <AppText>{invitation.email}</AppText>
       <AppText color="mutedText">
-        {invitation.inviter_name} invited{' '}
-        <AppText variant="label">{invitation.email}</AppText> as a{' '}
-        {invitation.role}. If you cancel, the link in their e-mail stops
-        working.
+        {invitation.inviter_name} invited them as a {invitation.role}. If you
+        cancel, the link in their e-mail stops working.
       </AppText>
       <ErrorBanner error={cancellation.error ?? sending.error} />
     </BottomSheet>

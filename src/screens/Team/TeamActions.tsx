@@ -1,10 +1,10 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
-import { Card } from '../../components/Card/Card';
 import { ConfirmRequestSheet } from '../../components/ConfirmRequestSheet/ConfirmRequestSheet';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { RenameSheet } from '../../components/RenameSheet/RenameSheet';
+import { RowGroup } from '../../components/RowGroup/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { useServices } from '../../context/ServicesContext';
 import { useTeam } from '../../context/TeamContext';
@@ -35,7 +35,7 @@ export function TeamActions(): ReactNode {
   return (
     <>
       <SectionHeader title={`This ${noun}`} />
-      <Card>
+      <RowGroup>
         {isOwner && (
           <ListRow
             icon={Pencil}
@@ -53,7 +53,7 @@ export function TeamActions(): ReactNode {
           isDestructive={!isOwner}
           onPress={isOwner ? undefined : () => setOpenSheet('leave')}
         />
-      </Card>
+      </RowGroup>
       {openSheet === 'rename' && (
         <RenameSheet
           title={`Rename ${noun}`}
