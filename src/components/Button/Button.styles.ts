@@ -31,7 +31,7 @@ export const useStyles = createStylesHook(({ audience, colors, sizes }) => {
       minHeight: sizes.touchTarget,
       minWidth: sizes.touchTarget,
       gap: SPACING.tiny,
-      paddingHorizontal: SPACING.tiny,
+      paddingHorizontal: 0,
     },
     label: { flexShrink: 1 },
   };

@@ -28,7 +28,7 @@ import { SummaryCard } from './SummaryCard';
 import { useSignInLink } from './useSignInLink';
 import { useStyles } from './CaregiverHomeScreen.styles';
 
-const MIN_CARD_WIDTH = 320;
+const MIN_CARD_WIDTH = 340;
 
 export function CaregiverHomeScreen(): ReactNode {
   const styles = useStyles();

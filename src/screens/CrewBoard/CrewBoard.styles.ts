@@ -25,7 +25,6 @@ export const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  selectButton: { paddingHorizontal: 0 },
   actions: { paddingVertical: 6 },
   selectionBar: {
     width: '100%',

@@ -91,7 +91,6 @@ export function PersonItems({
                   !isAllSelected,
                 )
               }
-              style={styles.selectButton}
             />
           )}
         </View>

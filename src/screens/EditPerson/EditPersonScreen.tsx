@@ -1,13 +1,14 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button/Button';
-import { Card } from '../../components/Card/Card';
+import { Column, Columns } from '../../components/Columns/Columns';
 import { DiscardGuard } from '../../components/DiscardGuard/DiscardGuard';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { NewPinSheet } from '../../components/NewPinSheet/NewPinSheet';
 import { PersonForm } from '../../components/PersonForm/PersonForm';
 import { PersonPhones } from '../../components/PersonPhones/PersonPhones';
 import { RemovePersonButton } from '../../components/RemovePersonButton/RemovePersonButton';
+import { RowGroup } from '../../components/RowGroup/RowGroup';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
@@ -67,24 +68,33 @@ export function EditPersonScreen({
 
   return (
     <Screen
+      width="wide"
       header={
         <ScreenHeader title={consumer.display_name} onBack={navigation.goBack}>
           <Button label="Save" onPress={submitForm} />
         </ScreenHeader>
       }
     >
-      <PersonForm control={control} />
-      <SectionHeader title="Talking Pictures" />
-      <PresentationFields control={control} />
-      <Card>
-        <ListRow
-          icon={KeyRound}
-          title="Change PIN"
-          onPress={() => setIsChangingPin(true)}
-        />
-      </Card>
-      <PersonPhones />
-      <RemovePersonButton onRemoved={() => dispatch(deleteDraft(draftKey))} />
+      <Columns>
+        <Column>
+          <PersonForm control={control} />
+          <SectionHeader title="Talking Pictures" />
+          <PresentationFields control={control} />
+        </Column>
+        <Column>
+          <RowGroup>
+            <ListRow
+              icon={KeyRound}
+              title="Change PIN"
+              onPress={() => setIsChangingPin(true)}
+            />
+          </RowGroup>
+          <PersonPhones />
+          <RemovePersonButton
+            onRemoved={() => dispatch(deleteDraft(draftKey))}
+          />
+        </Column>
+      </Columns>
       {isChangingPin && (
         <NewPinSheet
           consumer={consumer}

@@ -1,7 +1,7 @@
 import { SPACING } from '../../constants/tokens';
 import { createStylesHook } from '../../hooks/createStylesHook';
 
-export const useStyles = createStylesHook(() => ({
+export const useStyles = createStylesHook(({ textScale }) => ({
   container: {
     gap: SPACING.small,
     paddingTop: SPACING.tiny,
@@ -11,7 +11,12 @@ export const useStyles = createStylesHook(() => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.gap,
+    columnGap: SPACING.tiny,
   },
-  texts: { flexGrow: 1, flexBasis: 150, gap: SPACING.tiny },
+  texts: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 150 * textScale,
+    gap: SPACING.tiny,
+  },
 }));
