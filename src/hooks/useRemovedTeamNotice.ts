@@ -4,7 +4,7 @@ import { useServices } from '../context/ServicesContext';
 import { listRemovedTeams } from '../domain/teams';
 import { watchState } from '../redux/watchState';
 
-/** Tells the user when a team disappears because they left it or were removed. */
+/** Tells the user when a team disappears because they left it, were removed or it was deleted. */
 export function useRemovedTeamNotice(): void {
   const { store } = useServices();
   useEffect(

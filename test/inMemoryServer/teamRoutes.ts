@@ -93,6 +93,11 @@ export const TEAM_ROUTES = {
     updateRows(server, 'teams', params, body);
   },
 
+  'delete /teams/:team_id'(server, { params }) {
+    deleteRows(server, 'devices', params);
+    deleteRows(server, 'memberships', params);
+  },
+
   'put /teams/:team_id/owner'(server, { params, body }) {
     const role =
       server.tables.teams[params.team_id].kind === 'work'

@@ -24,6 +24,12 @@ export function revokeTeamAccess({
   ]);
 }
 
+/** Foreign keys cascade to the team's other rows. The media cleanup deletes its files. */
+export async function deleteTeam(write: TeamWrite): Promise<void> {
+  await revokeTeamAccess(write);
+  await write.database.query('DELETE FROM teams WHERE id = $1', [write.teamId]);
+}
+
 export function revokeCredentials(
   database: Database,
   profileId: string,

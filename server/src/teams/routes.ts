@@ -1,3 +1,4 @@
+import { deleteTeam } from '../accountDeletion/queries.js';
 import { authenticateAccount } from '../auth/callers.js';
 import { runTransaction } from '../database/transaction.js';
 import { defineRoute } from '../http/route.js';
@@ -57,6 +58,23 @@ export const teamRoutes = [
         params.team_id,
         ['owner'],
         write => updateTeamName(write, body.name),
+      );
+    },
+  }),
+
+  defineRoute({
+    method: 'delete',
+    path: '/teams/:team_id',
+    summary: 'Delete a team with all its rows, and revoke its devices',
+    authenticate: authenticateAccount,
+    params: teamParamsSchema,
+    handle({ caller, params }, services) {
+      return runMemberWrite(
+        services,
+        caller,
+        params.team_id,
+        ['owner'],
+        deleteTeam,
       );
     },
   }),

@@ -36,6 +36,13 @@ export const TEAM_RULES = {
         api.patch(`/teams/${teamId}`).send({ name: 'Crew' }),
     },
   ],
+  'delete /teams/:team_id': [
+    {
+      action: 'delete the team',
+      allowed: OWNER,
+      send: ({ api, teamId }) => api.delete(`/teams/${teamId}`),
+    },
+  ],
   'put /teams/:team_id/owner': [
     {
       action: 'transfer the team',

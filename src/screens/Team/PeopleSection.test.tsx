@@ -140,6 +140,15 @@ test('the previous owner can leave after a transfer', async () => {
   expect(await screen.findByText('Who is it for?')).toBeOnTheScreen();
 });
 
+test('the owner deletes the team', async () => {
+  await renderPeopleSection();
+
+  await pressButton('Delete team');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Who is it for?')).toBeOnTheScreen();
+});
+
 test('the owner renames the team', async () => {
   await renderPeopleSection();
 

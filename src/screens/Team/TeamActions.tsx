@@ -1,5 +1,6 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
 import { ConfirmRequestSheet } from '../../components/ConfirmRequestSheet/ConfirmRequestSheet';
 import { ListRow } from '../../components/ListRow/ListRow';
@@ -13,6 +14,7 @@ import { getTeamNoun } from '../../domain/teams';
 import { useAppSelector } from '../../redux/hooks';
 import { selectUnsentEntries } from '../../redux/selectors/outbox';
 import { selectOwnMembership } from '../../redux/selectors/session';
+import { DeleteTeamSheet } from './DeleteTeamSheet';
 import { removeMember } from './members';
 
 export function TeamActions(): ReactNode {
@@ -24,7 +26,9 @@ export function TeamActions(): ReactNode {
       selectUnsentEntries(state).filter(entry => entry.team_id === team.id)
         .length,
   );
-  const [openSheet, setOpenSheet] = useState<'rename' | 'leave' | null>(null);
+  const [openSheet, setOpenSheet] = useState<
+    'rename' | 'leave' | 'delete' | null
+  >(null);
   const noun = getTeamNoun(team);
   const isOwner = membership?.role === 'owner';
   const unsentNote =
@@ -53,7 +57,18 @@ export function TeamActions(): ReactNode {
           isDestructive={!isOwner}
           onPress={isOwner ? undefined : () => setOpenSheet('leave')}
         />
+        {isOwner && (
+          <ListRow
+            icon={Trash2}
+            title={`Delete ${noun}`}
+            isDestructive
+            onPress={() => setOpenSheet('delete')}
+          />
+        )}
       </RowGroup>
+      {openSheet === 'delete' && (
+        <DeleteTeamSheet onClose={() => setOpenSheet(null)} />
+      )}
       {openSheet === 'rename' && (
         <RenameSheet
           title={`Rename ${noun}`}
