@@ -36,6 +36,7 @@ test('a new user goes from sign-in to a completion in History on the preview pag
   await test.step('add a person', async () => {
     await pressButton(caregiverPhone, /^Support others/);
     await caregiverPhone.getByLabel('Team name').fill('Our family');
+    await caregiverPhone.getByLabel('Your name').fill('Dana');
     await pressButton(caregiverPhone, 'Create team');
     await pressButton(caregiverPhone, 'Add person');
     await caregiverPhone.getByLabel('Name').fill('Sam');

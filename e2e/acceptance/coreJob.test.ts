@@ -26,7 +26,7 @@ test('acceptance check 1: a new person starts with an empty list', async ({
   const page = await openSignedInPhone(generateEmail());
   await pressButton(page, /^Set up for myself/);
   await page.getByLabel('Name').fill('Sam');
-  await page.getByLabel('Caregiver PIN').fill('2580');
+  await page.getByLabel('Your PIN').fill('2580');
   await pressButton(page, 'Continue');
   await pressButton(page, 'Not now');
 

@@ -25,6 +25,7 @@ test('signing in and pairing', async ({ openPhone }) => {
   await captureScreen(page, 'setup-role-choice');
   await pressButton(page, /^Support others/);
   await page.getByLabel('Team name').fill('Our family');
+  await page.getByLabel('Your name').fill('Dana');
   await captureScreen(page, 'setup-new-team');
   await pressButton(page, 'Create team');
   await expect(page.getByText('Who do you support?')).toBeVisible();

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { PIN_DIGITS } from '../../constants/limits';
 import { hashPin } from '../../domain/pin';
 import type { Consumer } from '../../domain/types';
+import { useIsSelf } from '../../hooks/useIsSelf';
 import { useAppDispatch } from '../../redux/hooks';
 import { updateConsumer } from '../../redux/thunks/consumers';
 import { BottomSheet } from '../BottomSheet/BottomSheet';
@@ -19,6 +20,7 @@ export function NewPinSheet({
   onClose,
 }: NewPinSheetProps): ReactNode {
   const dispatch = useAppDispatch();
+  const isSelf = useIsSelf(consumer);
   const [pin, setPin] = useState('');
 
   function savePin(): void {
@@ -29,7 +31,7 @@ export function NewPinSheet({
 
   return (
     <BottomSheet
-      title={`New PIN for ${consumer.display_name}`}
+      title={isSelf ? 'Your new PIN' : `New PIN for ${consumer.display_name}`}
       isTitleCentered
       onClose={onClose}
       footer={

@@ -10,8 +10,10 @@ import { useStyles } from './NewPinField.styles';
 
 /** The form gets only the hash, so a stored draft never holds the digits. */
 export function NewPinField({
+  label,
   control,
 }: {
+  label: string;
   control: Control<PersonValues>;
 }): ReactNode {
   const styles = useStyles();
@@ -34,13 +36,13 @@ export function NewPinField({
 
   return (
     <Field
-      label="Caregiver PIN"
+      label={label}
       hint="You type it to leave Talking Pictures and change the list."
       error={pin.length < PIN_DIGITS ? fieldState.error?.message : undefined}
     >
       <View style={styles.digits}>
         <DigitField
-          label="Caregiver PIN"
+          label={label}
           digitCount={PIN_DIGITS}
           value={pin}
           onChange={handleChange}

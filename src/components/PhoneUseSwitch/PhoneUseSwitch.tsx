@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Consumer } from '../../domain/types';
+import { useIsSelf } from '../../hooks/useIsSelf';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { changePhoneUse } from '../../redux/thunks/mode';
 import { SwitchRow } from '../SwitchRow/SwitchRow';
@@ -11,16 +12,21 @@ export function PhoneUseSwitch({
   consumer: Consumer;
 }): ReactNode {
   const dispatch = useAppDispatch();
+  const isSelf = useIsSelf(consumer);
   const isOn = useAppSelector(
     state => state.session.phoneUse[consumer.id] ?? false,
   );
   return (
     <SwitchRow
-      title={`${consumer.display_name} uses this phone`}
+      title={
+        isSelf
+          ? 'You use this phone'
+          : `${consumer.display_name} uses this phone`
+      }
       description={
         isOn
-          ? 'Their alerts ring here, and their list opens after 5 minutes without a touch'
-          : "Their alerts don't ring here"
+          ? 'Alerts ring here, and the list opens after 5 minutes without a touch'
+          : "Alerts don't ring here"
       }
       value={isOn}
       onChange={usesPhone =>

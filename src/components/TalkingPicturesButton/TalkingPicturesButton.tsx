@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, useState } from 'react';
 import type { Consumer } from '../../domain/types';
+import { useIsSelf } from '../../hooks/useIsSelf';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectCanEdit } from '../../redux/selectors/session';
 import { enterConsumerMode } from '../../redux/slices/modeSlice';
@@ -17,6 +18,7 @@ export function TalkingPicturesButton({
   consumer: Consumer;
 }): ReactNode {
   const dispatch = useAppDispatch();
+  const isSelf = useIsSelf(consumer);
   const navigation = useNavigation();
   const knownAnswer = useAppSelector(
     state => selectCanEdit(state) && state.session.phoneUse[consumer.id],
@@ -47,7 +49,7 @@ export function TalkingPicturesButton({
       />
       {isAsking && (
         <BottomSheet
-          title={`Will ${consumer.display_name} use this phone?`}
+          title={`Will ${isSelf ? 'you' : consumer.display_name} use this phone?`}
           onClose={() => setIsAsking(false)}
           footer={
             <>
@@ -64,8 +66,8 @@ export function TalkingPicturesButton({
           }
         >
           <AppText color="mutedText">
-            If so, their alerts ring here and Done is recorded. To come back,
-            hold the bird at the top left, tap the gear and type the PIN.
+            If so, alerts ring here and Done is recorded. To come back, hold the
+            bird at the top left, tap the gear and type the PIN.
           </AppText>
         </BottomSheet>
       )}

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { formatList } from '../../domain/formatting';
 import type { RootState } from '../store';
 import { selectRows } from './rows';
+import { selectIsSelf } from './self';
 import { selectPhoneUsers } from './session';
 import { selectTeams } from './teams';
 
@@ -32,9 +33,11 @@ export const selectConsumerGroups = createSelector(
       .filter(group => group.consumers.length > 0),
 );
 
-/** Returns "Maya and Walter", or "" when nobody uses this phone. */
+/** Returns "Maya and Walter", "you", or "" when nobody uses this phone. */
 export function selectPhoneUserList(state: RootState): string {
   return formatList(
-    selectPhoneUsers(state).map(consumer => consumer.display_name),
+    selectPhoneUsers(state).map(consumer =>
+      selectIsSelf(state, consumer) ? 'you' : consumer.display_name,
+    ),
   );
 }

@@ -13,9 +13,9 @@ import { enqueueChanges } from './changes';
 export function createConsumer(
   teamId: string,
   fields: Fields<'consumers'>,
+  id: string = generateId(),
 ): AppThunk<string> {
   return dispatch => {
-    const id = generateId();
     dispatch(
       enqueueChanges([
         buildCreate('consumers', { id, team_id: teamId }, fields),

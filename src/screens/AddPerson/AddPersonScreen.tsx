@@ -43,7 +43,7 @@ export function AddPersonScreen({
       footer={<Button label="Save" onPress={submitForm} />}
     >
       <PersonForm control={control} />
-      <NewPinField control={control} />
+      <NewPinField label="Caregiver PIN" control={control} />
       <DiscardGuard draftKey={DRAFT_KEY} />
     </Screen>
   );

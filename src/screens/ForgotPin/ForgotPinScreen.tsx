@@ -12,6 +12,7 @@ import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { CaregiverScope } from '../../context/CaregiverScope';
 import { useConsumer } from '../../context/ConsumerContext';
 import { useServices } from '../../context/ServicesContext';
+import { useIsSelf } from '../../hooks/useIsSelf';
 import type { ScreenProps } from '../../navigation/stack';
 import { useAppDispatch } from '../../redux/hooks';
 import { enterCaregiverMode } from '../../redux/slices/modeSlice';
@@ -22,6 +23,7 @@ export function ForgotPinScreen({
   const dispatch = useAppDispatch();
   const { adapters, api } = useServices();
   const consumer = useConsumer();
+  const isSelf = useIsSelf(consumer);
   const [email, setEmail] = useState<string | null>(null);
   const [isVerified, setIsVerified] = useState(false);
 
@@ -32,14 +34,18 @@ export function ForgotPinScreen({
           <ScreenHeader title="Forgot the PIN?" onBack={navigation.goBack} />
         }
       >
-        <Card>
-          <ListRow
-            icon={Smartphone}
-            title="On a caregiver's own phone"
-            description={`Open ${consumer.display_name}'s settings and tap “Change PIN”. The new PIN works here once this phone is online.`}
-          />
-        </Card>
-        <SectionHeader title="Or reset it here" />
+        {!isSelf && (
+          <>
+            <Card>
+              <ListRow
+                icon={Smartphone}
+                title="On a caregiver's own phone"
+                description={`Open ${consumer.display_name}'s settings and tap “Change PIN”. The new PIN works here once this phone is online.`}
+              />
+            </Card>
+            <SectionHeader title="Or reset it here" />
+          </>
+        )}
         {email ? (
           <EmailProofForm
             email={email}

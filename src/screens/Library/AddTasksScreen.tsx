@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button/Button';
 import { useConsumer } from '../../context/ConsumerContext';
+import { useIsSelf } from '../../hooks/useIsSelf';
 import type { ScreenProps } from '../../navigation/stack';
 import { useStyles } from './AddTasksScreen.styles';
 import { TaskBrowser } from './TaskBrowser';
@@ -10,17 +11,14 @@ export function AddTasksScreen({
 }: ScreenProps<'AddTasks'>): ReactNode {
   const styles = useStyles();
   const consumer = useConsumer();
+  const isSelf = useIsSelf(consumer);
   return (
     <TaskBrowser
       consumer={consumer}
-      overline={`Add for ${consumer.display_name}`}
-      footer={
-        <Button
-          label="Done"
-          style={styles.doneButton}
-          onPress={navigation.goBack}
-        />
+      overline={
+        isSelf ? 'Add to your list' : `Add for ${consumer.display_name}`
       }
+      footer={<Button label="Done" style={styles.doneButton} onPress={navigation.goBack} />}
       onBack={navigation.goBack}
       onOpenEditor={params =>
         navigation.navigate('TaskEditor', {

@@ -4,6 +4,7 @@ import { MAX_ITEMS_PER_LIST } from '../../constants/limits';
 import type { Consumer } from '../../domain/types';
 import { useAppStore } from '../../redux/hooks';
 import { selectOwnItems } from '../../redux/selectors/listItems';
+import { selectPossessive } from '../../redux/selectors/self';
 import { selectEntryTask } from '../../redux/selectors/tasks';
 import {
   addListItem,
@@ -49,8 +50,8 @@ export function useAddToLists(): (
       const subject =
         items.length === 1 ? items[0]?.task.title : `${items.length} tasks`;
       const destination =
-        consumers.length === 1
-          ? `${consumers[0]?.display_name}'s list`
+        consumers[0] && consumers.length === 1
+          ? `${selectPossessive(state, consumers[0])} list`
           : `${consumers.length} lists`;
       showToast(`${subject} added to ${destination}`, {
         label: 'Undo',

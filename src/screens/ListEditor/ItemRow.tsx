@@ -15,6 +15,7 @@ import {
   formatTimestamp,
 } from '../../domain/formatting';
 import type { Consumer } from '../../domain/types';
+import { useIsSelf } from '../../hooks/useIsSelf';
 import { useAppSelector } from '../../redux/hooks';
 import {
   type EditorItem,
@@ -30,8 +31,11 @@ interface ItemRowProps {
 
 function getStatusPill(
   { item, completion, isOverdue, isSkippedToday, isOnToday }: EditorItem,
-  consumer: Consumer,
-  assigneeName: string | undefined,
+  {
+    consumer,
+    isSelf,
+    assigneeName,
+  }: { consumer: Consumer; isSelf: boolean; assigneeName: string | undefined },
 ): PillProps | null {
   if (completion) {
     return {
@@ -50,7 +54,9 @@ function getStatusPill(
     return {
       tone: 'warning',
       icon: Hand,
-      label: isOnToday ? 'Chosen today' : `${consumer.display_name} can choose`,
+      label: isOnToday
+        ? 'Chosen today'
+        : `${isSelf ? 'You' : consumer.display_name} can choose`,
     };
   }
   if (!item.daily_time) {
@@ -68,12 +74,13 @@ export const ItemRow = memo(function ItemRow({
   onOpen,
 }: ItemRowProps): ReactNode {
   const consumer = useConsumer();
+  const isSelf = useIsSelf(consumer);
   const { item, task, occurrence, isOwn } = editorItem;
   const assigneeName = useAppSelector(state =>
     selectAssigneeName(state, editorItem),
   );
   const ownerName = useAppSelector(state => selectOwnerName(state, editorItem));
-  const pill = getStatusPill(editorItem, consumer, assigneeName);
+  const pill = getStatusPill(editorItem, { consumer, isSelf, assigneeName });
   const recurrence = isOwn
     ? formatRecurrence(item, occurrence.local_date)
     : `Just today, from ${ownerName}'s list`;

@@ -18,6 +18,7 @@ import { showToast } from '../../components/ToastHost/showToast';
 import { TransferButtons } from '../../components/TransferButtons/TransferButtons';
 import { useConsumer } from '../../context/ConsumerContext';
 import { pickChangedFields } from '../../domain/changes';
+import { useIsSelf } from '../../hooks/useIsSelf';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectTeamConsumers } from '../../redux/selectors/session';
 import {
@@ -51,6 +52,7 @@ export function ItemSheet({
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const consumer = useConsumer();
+  const isSelf = useIsSelf(consumer);
   const {
     item,
     task,
@@ -160,7 +162,11 @@ export function ItemSheet({
           <PositionRow item={item} />
           <SwitchRow
             leading={<Icon icon={Hand} />}
-            title={`Let ${consumer.display_name} choose it`}
+            title={
+              isSelf
+                ? 'Make it a choice'
+                : `Let ${consumer.display_name} choose it`
+            }
             description="Shows under Choose until picked"
             value={schedule.choosable}
             onChange={choosable => updateSchedule({ choosable })}

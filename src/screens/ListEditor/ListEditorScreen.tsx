@@ -15,6 +15,7 @@ import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { TalkingPicturesButton } from '../../components/TalkingPicturesButton/TalkingPicturesButton';
 import type { Option } from '../../constants/options';
 import { useConsumer } from '../../context/ConsumerContext';
+import { useIsSelf } from '../../hooks/useIsSelf';
 import type { ScreenProps } from '../../navigation/stack';
 import { useAppSelector } from '../../redux/hooks';
 import {
@@ -36,6 +37,9 @@ export function ListEditorScreen({
   route,
 }: ScreenProps<'ListEditor'>): ReactNode {
   const consumer = useConsumer();
+  const possessive = useIsSelf(consumer)
+    ? 'Your'
+    : `${consumer.display_name}'s`;
   const canEdit = useAppSelector(selectCanEdit);
   const isPairedDevice = useAppSelector(selectIsPairedDevice);
   const changedConsumers = useChangedConsumers();
@@ -52,10 +56,7 @@ export function ListEditorScreen({
       scrolling="custom"
       header={
         <>
-          <ScreenHeader
-            title={`${consumer.display_name}'s list`}
-            onBack={navigation.goBack}
-          >
+          <ScreenHeader title={`${possessive} list`} onBack={navigation.goBack}>
             <IconButton
               icon={History}
               label="History"
@@ -64,7 +65,7 @@ export function ListEditorScreen({
             {canEdit && (
               <IconButton
                 icon={SlidersHorizontal}
-                label={`${consumer.display_name}'s settings`}
+                label={`${possessive} settings`}
                 onPress={() => navigation.navigate('EditPerson', route.params)}
               />
             )}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import supportIllustration from '../../../assets/illustrations/support.png';
 import { AppText } from '../../components/AppText/AppText';
@@ -15,6 +15,8 @@ import { TEAM_KIND_OPTIONS } from '../../constants/options';
 import type { Team } from '../../domain/types';
 import { useTeamCreation } from '../../hooks/useTeamCreation';
 import type { ScreenProps } from '../../navigation/stack';
+import { useAppStore } from '../../redux/hooks';
+import { selectHasDefaultName } from '../../redux/selectors/self';
 
 const NAME_PLACEHOLDERS: Record<Team['kind'], string> = {
   family: 'Our family',
@@ -26,8 +28,12 @@ export function NewTeamScreen({
   navigation,
 }: ScreenProps<'NewTeam'>): ReactNode {
   const creation = useTeamCreation();
-  const { control, handleSubmit } = useForm<Pick<Team, 'name' | 'kind'>>({
-    defaultValues: { name: '', kind: 'family' },
+  const store = useAppStore();
+  const [asksOwnName] = useState(() => selectHasDefaultName(store.getState()));
+  const { control, handleSubmit } = useForm<
+    Pick<Team, 'name' | 'kind'> & { ownName: string }
+  >({
+    defaultValues: { name: '', kind: 'family', ownName: '' },
   });
   const kind = useController({ control, name: 'kind' }).field;
   const submitForm = handleSubmit(values => creation.mutate(values));
@@ -58,6 +64,19 @@ export function NewTeamScreen({
         autoCapitalize="words"
         onSubmitEditing={() => submitForm()}
       />
+      {asksOwnName && (
+        <FormTextField
+          control={control}
+          name="ownName"
+          label="Your name"
+          hint="Other members see it on your messages and invitations."
+          requiredMessage="Type your name."
+          maxLength={MAX_NAME_LENGTH}
+          autoCapitalize="words"
+          autoComplete="name"
+          onSubmitEditing={() => submitForm()}
+        />
+      )}
       <ErrorBanner error={creation.error} />
       <Button
         label="Create team"

@@ -9,14 +9,15 @@ import { NewPinField } from '../../components/PersonForm/NewPinField';
 import { buildNewPersonValues } from '../../components/PersonForm/personValues';
 import { useTeamCreation } from '../../hooks/useTeamCreation';
 import type { ScreenProps } from '../../navigation/stack';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { useAppSelector, useAppStore } from '../../redux/hooks';
+import { selectOwnConsumerId } from '../../redux/selectors/self';
 import { createConsumer } from '../../redux/thunks/consumers';
 import { changePhoneUse } from '../../redux/thunks/mode';
 
 export function SelfSetupScreen({
   navigation,
 }: ScreenProps<'SelfSetup'>): ReactNode {
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
   const creation = useTeamCreation();
   const timeZone = useAppSelector(state => state.runtime.timeZone);
   const { control, handleSubmit } = useForm({
@@ -27,12 +28,17 @@ export function SelfSetupScreen({
     creation.mutate({
       name: 'My team',
       kind: 'family',
+      ownName: values.display_name,
       onCreated(teamId) {
         const consumerId = dispatch(
-          createConsumer(teamId, {
-            ...values,
-            display_name: values.display_name.trim(),
-          }),
+          createConsumer(
+            teamId,
+            {
+              ...values,
+              display_name: values.display_name.trim(),
+            },
+            selectOwnConsumerId(getState(), teamId),
+          ),
         );
         dispatch(changePhoneUse({ consumerId, usesPhone: true }));
       },
@@ -54,7 +60,7 @@ export function SelfSetupScreen({
       }
     >
       <PersonForm control={control} />
-      <NewPinField control={control} />
+      <NewPinField label="Your PIN" control={control} />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
 import { Button } from '../../components/Button/Button';
 import { DigitField } from '../../components/DigitField/DigitField';
 import { PIN_DIGITS } from '../../constants/limits';
+import { useConsumer } from '../../context/ConsumerContext';
 import { useServices } from '../../context/ServicesContext';
 import { formatCount } from '../../domain/formatting';
 import {
@@ -13,6 +14,7 @@ import {
   verifyPin,
 } from '../../domain/pin';
 import { useCountdown } from '../../hooks/useCountdown';
+import { useIsSelf } from '../../hooks/useIsSelf';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectPhoneUsers } from '../../redux/selectors/session';
 import {
@@ -24,6 +26,8 @@ export function PinSheet({ onClose }: { onClose(): void }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { clock } = useServices().adapters;
+  const consumer = useConsumer();
+  const isSelf = useIsSelf(consumer);
   const phoneUsers = useAppSelector(selectPhoneUsers);
   const { pinFailureCount, pinLockTime } = useAppSelector(state => state.mode);
   const lockSeconds = useCountdown(pinLockTime, PIN_LOCK_DURATION_MS);
@@ -49,7 +53,11 @@ export function PinSheet({ onClose }: { onClose(): void }): ReactNode {
   }
 
   return (
-    <BottomSheet title="Caregiver PIN" isTitleCentered onClose={onClose}>
+    <BottomSheet
+      title={isSelf ? 'Your PIN' : 'Caregiver PIN'}
+      isTitleCentered
+      onClose={onClose}
+    >
       {/* The key remounts the field when the lock ends, which focuses it again. */}
       <DigitField
         key={String(isLocked)}
