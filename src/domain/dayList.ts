@@ -1,4 +1,4 @@
-import { getTimestamp, getWeekday, HOUR_MS } from './time';
+import { getTimestamp, getWeekday, HOUR_MS, type LocalDateTime } from './time';
 import type { Absence, Completion, ListItem, ScheduleException } from './types';
 
 const EARLY_COMPLETION_THRESHOLD_MS = 2 * HOUR_MS;
@@ -25,6 +25,10 @@ export function matchesRecurrence(
     return item.on_date === date;
   }
   return item.weekdays === null || item.weekdays.includes(getWeekday(date));
+}
+
+export function hasDatePassed(item: ListItem, today: string): boolean {
+  return item.on_date !== null && item.on_date < today;
 }
 
 export function filterByDay<
@@ -95,6 +99,19 @@ export function isOverdue({
 }): boolean {
   return (
     item.daily_time !== null && !completion && localTime >= item.daily_time
+  );
+}
+
+/** Returns true when `schedule` makes an unfinished item overdue at the given local time. */
+export function hasTimePassed(
+  schedule: Pick<ListItem, 'daily_time' | 'weekdays' | 'on_date' | 'choosable'>,
+  { date, time }: LocalDateTime,
+): boolean {
+  return (
+    schedule.daily_time !== null &&
+    schedule.daily_time <= time &&
+    !schedule.choosable &&
+    matchesRecurrence(schedule, date)
   );
 }
 

@@ -90,3 +90,9 @@ export function getWeekday(date: string): number {
 export function truncateToMinute(timestamp: number): number {
   return timestamp - (timestamp % MINUTE_MS);
 }
+
+/** Returns the next full hour of the same day, or its last minute. */
+export function getNextHour(time: string): string {
+  const hour = parseInt(time, 10) + 1;
+  return hour < 24 ? `${String(hour).padStart(2, '0')}:00` : '23:59';
+}

@@ -15,15 +15,15 @@ const BOTTOM_OFFSET = 92;
 
 function ToastCard({
   text1,
-  props: { action },
+  props: { actions = [] },
   hide,
   isVisible,
-}: ToastConfigParams<{ action?: ToastAction }>): ReactNode {
+}: ToastConfigParams<{ actions?: ToastAction[] }>): ReactNode {
   const styles = useStyles();
 
-  function handlePress(): void {
+  function handlePress(action: ToastAction): void {
     hide();
-    action?.onPress();
+    action.onPress();
   }
 
   return (
@@ -31,17 +31,18 @@ function ToastCard({
       <AppText variant="caption" color="page" style={styles.message}>
         {text1}
       </AppText>
-      {action && (
+      {actions.map(action => (
         <Touchable
+          key={action.label}
           disabled={!isVisible}
-          onPress={handlePress}
+          onPress={() => handlePress(action)}
           style={styles.action}
         >
           <AppText variant="label" color="tint">
             {action.label}
           </AppText>
         </Touchable>
-      )}
+      ))}
     </View>
   );
 }

@@ -10,13 +10,14 @@ const MESSAGE_DURATION_MS = 3500;
 const ACTION_DURATION_MS = 7000;
 
 /** Confirms a change on a caregiver screen. An open BottomSheet covers the toast. */
-export function showToast(message: string, action?: ToastAction): void {
+export function showToast(message: string, ...actions: ToastAction[]): void {
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: 'info',
     text1: message,
-    props: { action },
-    visibilityTime: action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
+    props: { actions },
+    visibilityTime:
+      actions.length > 0 ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
   });
 }
 

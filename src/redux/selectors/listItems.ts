@@ -1,8 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { compareItemPositions } from '../../domain/dayList';
+import { compareItemPositions, hasDatePassed } from '../../domain/dayList';
 import type { ListItem } from '../../domain/types';
 import type { RootState } from '../store';
-import { selectConsumerRows } from './rows';
+import { selectToday } from './day';
+import { selectConsumerRows, selectRow } from './rows';
 
 export function selectOwnItems(
   state: RootState,
@@ -11,8 +12,22 @@ export function selectOwnItems(
   return selectConsumerRows(state, 'list_items', consumerId);
 }
 
-export const selectOrderedItemIds = createSelector([selectOwnItems], items =>
-  [...items].sort(compareItemPositions).map(item => item.id),
+/** Returns a person's own items without those whose one date has passed. */
+export const selectCurrentItems = createSelector(
+  [
+    selectOwnItems,
+    (state: RootState, consumerId: string) => {
+      const consumer = selectRow(state, 'consumers', consumerId);
+      return consumer && selectToday(state, consumer);
+    },
+  ],
+  (items, today) =>
+    today ? items.filter(item => !hasDatePassed(item, today)) : [],
+);
+
+export const selectOrderedItemIds = createSelector(
+  [selectCurrentItems],
+  items => [...items].sort(compareItemPositions).map(item => item.id),
 );
 
 export function selectNextPosition(

@@ -11,7 +11,7 @@ import { getTaskDraftPrefix, type TaskDraft } from '../../domain/taskDraft';
 import { buildBuiltinTask, resolveTask } from '../../domain/tasks';
 import type { Task } from '../../domain/types';
 import type { RootState } from '../store';
-import { selectOwnItems } from './listItems';
+import { selectCurrentItems } from './listItems';
 import { selectQueuedEntries } from './outbox';
 import { selectRow, selectRows } from './rows';
 import {
@@ -93,7 +93,7 @@ export function selectLibraryTask(
 
 /** Returns how often each task is on a person's list, by Library key. */
 export const selectItemCountsByEntryKey = createSelector(
-  [selectOwnItems, selectTasksById],
+  [selectCurrentItems, selectTasksById],
   (items, tasksById) => {
     const itemCounts = new Map<string, number>();
     for (const task of items.flatMap(item => tasksById[item.task_id] ?? [])) {

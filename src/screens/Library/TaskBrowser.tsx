@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
@@ -6,6 +7,7 @@ import { PeopleSheet } from '../../components/PeopleSheet/PeopleSheet';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SearchField } from '../../components/SearchField/SearchField';
+import { hideToast } from '../../components/ToastHost/showToast';
 import type { Consumer, Task } from '../../domain/types';
 import type { StackParams } from '../../navigation/stack';
 import { useAppSelector } from '../../redux/hooks';
@@ -15,9 +17,10 @@ import {
   selectLibraryEntries,
 } from '../../redux/selectors/tasks';
 import { getTaskSearch } from './libraryResults';
+import { ScheduleSheet } from './ScheduleSheet';
 import { TaskGrid } from './TaskGrid';
 import { TaskPreviewSheet } from './TaskPreviewSheet';
-import { useAddToLists } from './useAddToLists';
+import { type AddedItems, useAddToLists } from './useAddToLists';
 
 interface TaskBrowserProps {
   /** Whose list a task is added to. Without it, a sheet asks. */
@@ -42,13 +45,19 @@ export function TaskBrowser({
 }: TaskBrowserProps): ReactNode {
   const entries = useAppSelector(selectLibraryEntries);
   const canEdit = useAppSelector(selectCanEdit);
-  const addToLists = useAddToLists();
+  const [itemsToSchedule, setItemsToSchedule] = useState<AddedItems | null>(
+    null,
+  );
+  const addToLists = useAddToLists(setItemsToSchedule);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
   const [sheet, setSheet] = useState<TaskSheet | null>(null);
   const sheetTask = useAppSelector(
     state => sheet && selectEntryTask(state, sheet.entryKey),
   );
+
+  // The toast's "Set time" opens a sheet of this screen.
+  useFocusEffect(useCallback(() => hideToast, []));
 
   // Stable callbacks let the memoized grid and cards skip renders.
   const openPreview = useCallback(
@@ -123,6 +132,12 @@ export function TaskBrowser({
             addToLists([{ entryKey: sheet.entryKey }], consumers)
           }
           onClose={() => setSheet(null)}
+        />
+      )}
+      {itemsToSchedule && (
+        <ScheduleSheet
+          addedItems={itemsToSchedule}
+          onClose={() => setItemsToSchedule(null)}
         />
       )}
     </Screen>

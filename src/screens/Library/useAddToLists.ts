@@ -1,7 +1,10 @@
 import { useCallback } from 'react';
-import { showToast } from '../../components/ToastHost/showToast';
+import {
+  showToast,
+  type ToastAction,
+} from '../../components/ToastHost/showToast';
 import { MAX_ITEMS_PER_LIST } from '../../constants/limits';
-import type { Consumer } from '../../domain/types';
+import type { Consumer, Task } from '../../domain/types';
 import { useAppStore } from '../../redux/hooks';
 import { selectOwnItems } from '../../redux/selectors/listItems';
 import { selectPossessive } from '../../redux/selectors/self';
@@ -18,11 +21,22 @@ interface NewItem {
   schedule?: Partial<ItemSchedule>;
 }
 
-/** Returns a function that appends each item to each person's list and offers Undo. */
-export function useAddToLists(): (
-  newItems: NewItem[],
-  consumers: Consumer[],
-) => void {
+interface AddedItem {
+  id: string;
+  team_id: string;
+  task: Task;
+  consumer: Consumer;
+}
+
+export type AddedItems = [AddedItem, ...AddedItem[]];
+
+/**
+ * Returns a function that appends each item to each person's list and offers Undo.
+ * With `onSetTime`, it also offers "Set time".
+ */
+export function useAddToLists(
+  onSetTime?: (addedItems: AddedItems) => void,
+): (newItems: NewItem[], consumers: Consumer[]) => void {
   const store = useAppStore();
   return useCallback(
     (newItems, consumers) => {
@@ -45,6 +59,8 @@ export function useAddToLists(): (
         items.map(({ task, schedule }) => ({
           id: store.dispatch(addListItem(consumer.id, task, schedule)),
           team_id: task.team_id,
+          task,
+          consumer,
         })),
       );
       const subject =
@@ -53,12 +69,22 @@ export function useAddToLists(): (
         consumers[0] && consumers.length === 1
           ? `${selectPossessive(state, consumers[0])} list`
           : `${consumers.length} lists`;
-      showToast(`${subject} added to ${destination}`, {
-        label: 'Undo',
-        onPress: () =>
-          addedItems.forEach(item => store.dispatch(removeListItem(item))),
-      });
+      const actions: ToastAction[] = [
+        {
+          label: 'Undo',
+          onPress: () =>
+            addedItems.forEach(item => store.dispatch(removeListItem(item))),
+        },
+      ];
+      const [firstItem, ...otherItems] = addedItems;
+      if (onSetTime && firstItem) {
+        actions.unshift({
+          label: 'Set time',
+          onPress: () => onSetTime([firstItem, ...otherItems]),
+        });
+      }
+      showToast(`${subject} added to ${destination}`, ...actions);
     },
-    [store],
+    [onSetTime, store],
   );
 }

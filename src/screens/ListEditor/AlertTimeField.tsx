@@ -9,6 +9,7 @@ import { useConsumer } from '../../context/ConsumerContext';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { formatTime } from '../../domain/formatting';
+import { getNextHour } from '../../domain/time';
 import { useAppSelector } from '../../redux/hooks';
 import {
   selectLocalDateTime,
@@ -32,7 +33,7 @@ export function AlertTimeField({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function togglePicker(): void {
-    onChange(value ?? localTime);
+    onChange(value ?? getNextHour(localTime));
     setIsPickerOpen(!isPickerOpen);
   }
 

@@ -25,7 +25,11 @@ const EMPTY_TEXTS: Record<ListFilter, { title: string; message: string }> = {
   },
   choices: {
     title: 'No choices yet',
-    message: 'Open an item to let them choose it for themselves.',
+    message: 'Open an item to offer it under Choose.',
+  },
+  past: {
+    title: 'No past items',
+    message: 'An item for one date moves here after that date.',
   },
 };
 

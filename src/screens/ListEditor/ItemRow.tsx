@@ -17,6 +17,7 @@ import {
 import type { Consumer } from '../../domain/types';
 import { useIsSelf } from '../../hooks/useIsSelf';
 import { useAppSelector } from '../../redux/hooks';
+import { selectIsPairedDevice } from '../../redux/selectors/session';
 import {
   type EditorItem,
   selectAssigneeName,
@@ -29,13 +30,16 @@ interface ItemRowProps {
   onOpen?(itemId: string): void;
 }
 
+interface StatusContext {
+  consumer: Consumer;
+  isSelf: boolean;
+  isPairedDevice: boolean;
+  assigneeName: string | undefined;
+}
+
 function getStatusPill(
   { item, completion, isOverdue, isSkippedToday, isOnToday }: EditorItem,
-  {
-    consumer,
-    isSelf,
-    assigneeName,
-  }: { consumer: Consumer; isSelf: boolean; assigneeName: string | undefined },
+  { consumer, isSelf, isPairedDevice, assigneeName }: StatusContext,
 ): PillProps | null {
   if (completion) {
     return {
@@ -48,7 +52,14 @@ function getStatusPill(
     return { icon: ArrowRightLeft, label: `With ${assigneeName} today` };
   }
   if (isSkippedToday) {
-    return { icon: SkipForward, label: 'Skipped today' };
+    // A paired device cannot read other lists, so it cannot tell a skip from a move.
+    return {
+      icon: SkipForward,
+      label:
+        isPairedDevice && item.recent_moves.length > 0
+          ? 'Moved or skipped today'
+          : 'Skipped today',
+    };
   }
   if (item.choosable && !isOverdue) {
     return {
@@ -75,12 +86,18 @@ export const ItemRow = memo(function ItemRow({
 }: ItemRowProps): ReactNode {
   const consumer = useConsumer();
   const isSelf = useIsSelf(consumer);
+  const isPairedDevice = useAppSelector(selectIsPairedDevice);
   const { item, task, occurrence, isOwn } = editorItem;
   const assigneeName = useAppSelector(state =>
     selectAssigneeName(state, editorItem),
   );
   const ownerName = useAppSelector(state => selectOwnerName(state, editorItem));
-  const pill = getStatusPill(editorItem, { consumer, isSelf, assigneeName });
+  const pill = getStatusPill(editorItem, {
+    consumer,
+    isSelf,
+    isPairedDevice,
+    assigneeName,
+  });
   const recurrence = isOwn
     ? formatRecurrence(item, occurrence.local_date)
     : `Just today, from ${ownerName}'s list`;

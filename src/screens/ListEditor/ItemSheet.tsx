@@ -18,8 +18,10 @@ import { showToast } from '../../components/ToastHost/showToast';
 import { TransferButtons } from '../../components/TransferButtons/TransferButtons';
 import { useConsumer } from '../../context/ConsumerContext';
 import { pickChangedFields } from '../../domain/changes';
+import { hasTimePassed } from '../../domain/dayList';
 import { useIsSelf } from '../../hooks/useIsSelf';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectLocalDateTime } from '../../redux/selectors/day';
 import { selectTeamConsumers } from '../../redux/selectors/session';
 import {
   getItemSchedule,
@@ -36,6 +38,7 @@ import {
   selectAssigneeName,
   selectOwnerName,
 } from './editorItems';
+import { PassedTimeBanner } from './PassedTimeBanner';
 import { PositionRow } from './PositionRow';
 import { RecurrenceField } from './RecurrenceField';
 
@@ -76,6 +79,15 @@ export function ItemSheet({
     state => selectTeamConsumers(state).length > 1,
   );
   const changedFields = pickChangedFields(initialSchedule, schedule);
+  const becomesOverdue = useAppSelector(state => {
+    const now = selectLocalDateTime(state, consumer.timezone);
+    return (
+      !completion &&
+      !isSkippedToday &&
+      !hasTimePassed(initialSchedule, now) &&
+      hasTimePassed(schedule, now)
+    );
+  });
 
   /** The schedule in the sheet is the one that is moved or copied, so it is saved too. */
   function handleTransfer(consumerIds: string[]): void {
@@ -148,6 +160,12 @@ export function ItemSheet({
             value={schedule.daily_time}
             onChange={daily_time => updateSchedule({ daily_time })}
           />
+          {becomesOverdue && (
+            <PassedTimeBanner
+              skipsToday={skipsToday}
+              onChange={setSkipChoice}
+            />
+          )}
           <RecurrenceField
             value={schedule}
             today={occurrence.local_date}
@@ -177,15 +195,16 @@ export function ItemSheet({
           This item is from {ownerName}'s list, just for today.
         </AppText>
       )}
-      {!assigneeName && (isSkippedToday || (isOnToday && !completion)) && (
-        <SwitchRow
-          leading={<Icon icon={SkipForward} />}
-          title="Skip today"
-          description="No card and no alert today"
-          value={skipsToday}
-          onChange={setSkipChoice}
-        />
-      )}
+      {!assigneeName &&
+        (isSkippedToday || skipsToday || (isOnToday && !completion)) && (
+          <SwitchRow
+            leading={<Icon icon={SkipForward} />}
+            title="Skip today"
+            description="No card and no alert today"
+            value={skipsToday}
+            onChange={setSkipChoice}
+          />
+        )}
       {hasOtherPeople && (
         <TransferButtons
           dayItems={[{ ...editorItem, item: { ...item, ...changedFields } }]}

@@ -22,7 +22,11 @@ import {
   selectCanEdit,
   selectIsPairedDevice,
 } from '../../redux/selectors/session';
-import { type ListFilter, selectEditorItems } from './editorItems';
+import {
+  type ListFilter,
+  matchesListFilter,
+  selectEditorItems,
+} from './editorItems';
 import { ItemList } from './ItemList';
 import { ItemSheet } from './ItemSheet';
 
@@ -30,6 +34,7 @@ const FILTER_OPTIONS: Option<ListFilter>[] = [
   { value: 'all', label: 'All items' },
   { value: 'today', label: 'Today' },
   { value: 'choices', label: 'Choices' },
+  { value: 'past', label: 'Past' },
 ];
 
 export function ListEditorScreen({
@@ -49,6 +54,9 @@ export function ListEditorScreen({
   const [filter, setFilter] = useState<ListFilter>('all');
   const [openItemId, setOpenItemId] = useState<string | null>(null);
   const [isDayOffOpen, setIsDayOffOpen] = useState(false);
+  const showsPastFilter =
+    filter === 'past' ||
+    editorItems.some(editorItem => matchesListFilter(editorItem, 'past'));
   const openItem = editorItems.find(({ item }) => item.id === openItemId);
 
   return (
@@ -74,7 +82,7 @@ export function ListEditorScreen({
             <ChipBar>
               <ChipGroup
                 label="Show"
-                options={FILTER_OPTIONS}
+                options={FILTER_OPTIONS.filter(({ value }) => value !== 'past' || showsPastFilter)}
                 value={filter}
                 onChange={setFilter}
               />

@@ -1,5 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { compareItemPositions, filterByDay } from '../../domain/dayList';
+import {
+  compareItemPositions,
+  filterByDay,
+  hasDatePassed,
+} from '../../domain/dayList';
 import { selectDayAssignee } from '../../redux/selectors/assignments';
 import {
   type DayItem,
@@ -11,7 +15,7 @@ import { selectRow } from '../../redux/selectors/rows';
 import { selectTasksById } from '../../redux/selectors/tasks';
 import type { RootState } from '../../redux/store';
 
-export type ListFilter = 'all' | 'today' | 'choices';
+export type ListFilter = 'all' | 'today' | 'choices' | 'past';
 
 export interface EditorItem extends DayItem {
   isOnToday: boolean;
@@ -61,12 +65,16 @@ export const selectEditorItems = createSelector(
 );
 
 export function matchesListFilter(
-  { item, isOnToday, isOwn }: EditorItem,
+  { item, occurrence, isOnToday, isOwn }: EditorItem,
   filter: ListFilter,
 ): boolean {
-  return { all: isOwn, today: isOnToday, choices: isOwn && item.choosable }[
-    filter
-  ];
+  const isPast = hasDatePassed(item, occurrence.local_date);
+  return {
+    all: isOwn && !isPast,
+    today: isOnToday,
+    choices: isOwn && !isPast && item.choosable,
+    past: isOwn && isPast,
+  }[filter];
 }
 
 /** Returns the name of the person who has the item today instead of its owner. */

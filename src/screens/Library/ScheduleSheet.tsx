@@ -1,0 +1,91 @@
+import { type ReactNode, useState } from 'react';
+import { shallowEqual } from 'react-redux';
+import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
+import { Button } from '../../components/Button/Button';
+import { TaskPicture } from '../../components/TaskPicture/TaskPicture';
+import { ConsumerContext } from '../../context/ConsumerContext';
+import { hasTimePassed } from '../../domain/dayList';
+import { getNextHour } from '../../domain/time';
+import { useAppSelector, useAppStore } from '../../redux/hooks';
+import { selectLocalDateTime } from '../../redux/selectors/day';
+import { selectRow } from '../../redux/selectors/rows';
+import {
+  DEFAULT_SCHEDULE,
+  type ItemSchedule,
+  setScheduleException,
+  updateListItem,
+} from '../../redux/thunks/listItems';
+import { AlertTimeField } from '../ListEditor/AlertTimeField';
+import { PassedTimeBanner } from '../ListEditor/PassedTimeBanner';
+import { RecurrenceField } from '../ListEditor/RecurrenceField';
+import type { AddedItems } from './useAddToLists';
+
+/** Sets one schedule for a task that was just added to one or more lists. */
+export function ScheduleSheet({
+  addedItems,
+  onClose,
+}: {
+  addedItems: AddedItems;
+  onClose(): void;
+}): ReactNode {
+  const store = useAppStore();
+  const [{ task, consumer: firstConsumer }] = addedItems;
+  const now = useAppSelector(
+    state => selectLocalDateTime(state, firstConsumer.timezone),
+    shallowEqual,
+  );
+  const [schedule, setSchedule] = useState<ItemSchedule>({
+    ...DEFAULT_SCHEDULE,
+    daily_time: getNextHour(now.time),
+  });
+  const [skipsToday, setSkipsToday] = useState(false);
+
+  function saveSchedule(): void {
+    for (const { id, team_id, consumer } of addedItems) {
+      const item = selectRow(store.getState(), 'list_items', id);
+      if (!item) {
+        continue;
+      }
+      const localNow = selectLocalDateTime(store.getState(), consumer.timezone);
+      if (skipsToday && hasTimePassed(schedule, localNow)) {
+        store.dispatch(
+          setScheduleException(
+            team_id,
+            {
+              list_item_id: id,
+              consumer_id: consumer.id,
+              local_date: localNow.date,
+            },
+            'exclude',
+          ),
+        );
+      }
+      store.dispatch(updateListItem(item, schedule));
+    }
+    onClose();
+  }
+
+  return (
+    <ConsumerContext value={firstConsumer}>
+      <BottomSheet
+        title={task.title}
+        leading={<TaskPicture task={task} size={56} />}
+        footer={<Button label="Save" onPress={saveSchedule} />}
+        onClose={onClose}
+      >
+        <AlertTimeField
+          value={schedule.daily_time}
+          onChange={daily_time => setSchedule({ ...schedule, daily_time })}
+        />
+        {hasTimePassed(schedule, now) && (
+          <PassedTimeBanner skipsToday={skipsToday} onChange={setSkipsToday} />
+        )}
+        <RecurrenceField
+          value={schedule}
+          today={now.date}
+          onChange={fields => setSchedule({ ...schedule, ...fields })}
+        />
+      </BottomSheet>
+    </ConsumerContext>
+  );
+}

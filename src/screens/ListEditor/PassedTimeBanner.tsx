@@ -1,0 +1,29 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import type { ReactNode } from 'react';
+import { Banner } from '../../components/Banner/Banner';
+
+/** Warns that a new time is earlier than now, and offers to leave today out. */
+export function PassedTimeBanner({
+  skipsToday,
+  onChange,
+}: {
+  skipsToday: boolean;
+  onChange(skipsToday: boolean): void;
+}): ReactNode {
+  return skipsToday ? (
+    <Banner
+      tone="neutral"
+      icon={SkipForward}
+      message="It won't be on today's list."
+      action={{ label: 'Keep today', onPress: () => onChange(false) }}
+    />
+  ) : (
+    <Banner
+      tone="warning"
+      icon={BellRing}
+      message="That time has passed today, so it will show as due now."
+      action={{ label: 'Not today', onPress: () => onChange(true) }}
+    />
+  );
+}
