@@ -1,8 +1,11 @@
 import { formatDate, formatElapsedTime } from './formatting';
-import { addDays, DAY_MS, getLocalDateTime } from './time';
+import { addDays, DAY_MS, getLocalDateTime, MINUTE_MS } from './time';
 import type { Consumer, Device } from './types';
 
 const STALE_SYNC_THRESHOLD_MS = DAY_MS;
+
+// An open app reports its status every 5 minutes.
+const RECENT_SYNC_THRESHOLD_MS = 15 * MINUTE_MS;
 
 export interface DeviceProblem {
   kind:
@@ -19,6 +22,15 @@ export function getLastSyncTime(devices: Device[]): number | null {
   return devices.length === 0
     ? null
     : Math.max(...devices.map(device => Date.parse(device.last_sync_at)));
+}
+
+/** Returns true when the phones have been silent for long enough to hold a completion that has not arrived. */
+export function mayHaveUnsentCompletions(
+  devices: Device[],
+  now: number,
+): boolean {
+  const lastSyncTime = getLastSyncTime(devices);
+  return lastSyncTime !== null && now - lastSyncTime > RECENT_SYNC_THRESHOLD_MS;
 }
 
 /** Lists what a caregiver must know about a person's phones, most serious first. */

@@ -82,7 +82,7 @@ export function selectSyncDescription(
     return null;
   }
   const delivery = selectIsListDelivered(state, consumer)
-    ? 'Phone is up to date'
+    ? 'Phone has this list'
     : 'Latest change not on the phone yet';
   return `${delivery} · synced ${formatElapsedTime(lastSyncTime, state.runtime.minute)}`;
 }

@@ -4,6 +4,7 @@ import {
   buildUpdates,
   type UpdateFields,
 } from '../../domain/changes';
+import { hasTimePassed } from '../../domain/dayList';
 import {
   deriveOccurrenceId,
   generateId,
@@ -12,10 +13,12 @@ import {
 import { getTaskFields } from '../../domain/tasks';
 import type {
   Change,
+  Consumer,
   ListItem,
   ScheduleException,
   Task,
 } from '../../domain/types';
+import { selectLocalDateTime } from '../selectors/day';
 import {
   selectNextPosition,
   selectOrderedItemIds,
@@ -129,4 +132,28 @@ export function setScheduleException(
       ? buildCreate('schedule_exceptions', key, { ...occurrence, kind })
       : buildDelete('schedule_exceptions', key),
   ]);
+}
+
+/** Excludes the item from today's list when `schedule` would make it overdue at once. */
+export function skipPassedOccurrence(
+  itemId: string,
+  consumer: Consumer,
+  schedule: Partial<ItemSchedule> = {},
+): AppThunk {
+  return (dispatch, getState) => {
+    const now = selectLocalDateTime(getState(), consumer.timezone);
+    if (hasTimePassed({ ...DEFAULT_SCHEDULE, ...schedule }, now)) {
+      dispatch(
+        setScheduleException(
+          consumer.team_id,
+          {
+            list_item_id: itemId,
+            consumer_id: consumer.id,
+            local_date: now.date,
+          },
+          'exclude',
+        ),
+      );
+    }
+  };
 }

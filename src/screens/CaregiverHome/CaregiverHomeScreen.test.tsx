@@ -32,6 +32,15 @@ test("a caregiver two zones away sees the person's day", async () => {
   ).toBeOnTheScreen();
 });
 
+test('an overdue item on a phone that has not synced may be done already', async () => {
+  await renderCaregiverApp({
+    list_items: [buildListItem({ daily_time: '08:00' })],
+    devices: [buildDevice({ last_sync_at: '2027-01-12T07:00:00-06:00' })],
+  });
+
+  expect(screen.getByText(/This may be done already/)).toBeOnTheScreen();
+});
+
 test("denied notifications show on the person's card", async () => {
   await renderCaregiverApp({
     devices: [buildDevice({ notifications_enabled: false })],

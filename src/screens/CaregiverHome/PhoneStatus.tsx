@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText/AppText';
 import { DeviceProblemPill } from '../../components/DeviceProblemPill/DeviceProblemPill';
-import { listDeviceProblems } from '../../domain/deviceHealth';
+import {
+  listDeviceProblems,
+  mayHaveUnsentCompletions,
+} from '../../domain/deviceHealth';
 import type { Consumer } from '../../domain/types';
 import { useAppSelector } from '../../redux/hooks';
+import { selectDayItems } from '../../redux/selectors/day';
 import { selectSyncDescription } from '../../redux/selectors/devices';
 import { selectConsumerRows } from '../../redux/selectors/rows';
 
@@ -15,8 +19,22 @@ export function PhoneStatus({ consumer }: { consumer: Consumer }): ReactNode {
   const syncDescription = useAppSelector(state =>
     selectSyncDescription(state, consumer),
   );
+  const mayBeDone = useAppSelector(
+    state =>
+      selectDayItems(state, consumer).some(({ isOverdue }) => isOverdue) &&
+      mayHaveUnsentCompletions(
+        selectConsumerRows(state, 'devices', consumer.id),
+        state.runtime.minute,
+      ),
+  );
   return (
     <>
+      {mayBeDone && (
+        <AppText variant="caption">
+          This may be done already. The phone hasn't synced lately, so ask
+          before you remind.
+        </AppText>
+      )}
       {listDeviceProblems(consumer, devices, now).map(problem => (
         <DeviceProblemPill key={problem.kind} problem={problem} />
       ))}

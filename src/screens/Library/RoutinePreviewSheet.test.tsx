@@ -59,6 +59,19 @@ test('Use suggested times sets the alert times', async () => {
   ]);
 });
 
+test('Not today skips only the tasks whose time has passed', async () => {
+  jest.setSystemTime(new Date('2027-01-12T19:45:00-06:00'));
+  const server = await openRoutine(/^Bedtime/);
+  await pressControl('switch', /^Use suggested times/);
+  await pressButton('Not today');
+
+  await pressButton('Add 5 tasks');
+
+  expect(server.listLiveRows('schedule_exceptions')).toMatchObject([
+    { kind: 'exclude', list_item_id: getItemValues(server, 'id')[0] },
+  ]);
+});
+
 test('a school routine repeats from Monday to Friday', async () => {
   const server = await openRoutine(/^After school/);
 

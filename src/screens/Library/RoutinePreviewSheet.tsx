@@ -5,13 +5,17 @@ import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
 import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import { SwitchRow } from '../../components/SwitchRow/SwitchRow';
+import { hasTimePassed } from '../../domain/dayList';
 import { formatCount } from '../../domain/formatting';
 import type { Consumer } from '../../domain/types';
 import { useAppSelector } from '../../redux/hooks';
+import { selectLocalDateTime } from '../../redux/selectors/day';
 import {
   selectCanEdit,
   selectTeamConsumers,
 } from '../../redux/selectors/session';
+import { DEFAULT_SCHEDULE } from '../../redux/thunks/listItems';
+import { PassedTimeBanner } from '../ListEditor/PassedTimeBanner';
 import { PeopleChips } from './PeopleChips';
 import { RoutineItemRow } from './RoutineItemRow';
 import { useAddToLists } from './useAddToLists';
@@ -38,26 +42,34 @@ export function RoutinePreviewSheet({
   const isWeekdayRoutine = routine.setting !== 'home';
   const [isWeekdaysOnly, setIsWeekdaysOnly] = useState(isWeekdayRoutine);
   const [usesSuggestedTimes, setUsesSuggestedTimes] = useState(false);
+  const [skipsPassedTime, setSkipsPassedTime] = useState(false);
   const [consumerIds, setConsumerIds] = useState(consumer ? [consumer.id] : []);
   const consumers = useAppSelector(selectTeamConsumers).filter(({ id }) =>
     consumerIds.includes(id),
   );
   const { items, toggleItem } = useRoutineItems(routine, consumers);
   const selectedItems = items.filter(item => item.isSelected);
+  const newItems = selectedItems.map(({ taskKey, suggestedTime = null }) => ({
+    entryKey: taskKey,
+    skipsPassedTime,
+    schedule: {
+      ...DEFAULT_SCHEDULE,
+      daily_time: usesSuggestedTimes ? suggestedTime : null,
+      weekdays: isWeekdaysOnly ? MONDAY_TO_FRIDAY : null,
+    },
+  }));
+  const hasPassedTime = useAppSelector(state =>
+    consumers.some(({ timezone }) =>
+      newItems.some(({ schedule }) =>
+        hasTimePassed(schedule, selectLocalDateTime(state, timezone)),
+      ),
+    ),
+  );
 
   function addSelectedItems(): void {
     onClose();
     onAdded?.();
-    addToLists(
-      selectedItems.map(({ taskKey, suggestedTime = null }) => ({
-        entryKey: taskKey,
-        schedule: {
-          daily_time: usesSuggestedTimes ? suggestedTime : null,
-          weekdays: isWeekdaysOnly ? MONDAY_TO_FRIDAY : null,
-        },
-      })),
-      consumers,
-    );
+    addToLists(newItems, consumers);
   }
 
   return (
@@ -89,6 +101,12 @@ export function RoutinePreviewSheet({
             value={usesSuggestedTimes}
             onChange={setUsesSuggestedTimes}
           />
+          {hasPassedTime && (
+            <PassedTimeBanner
+              skipsToday={skipsPassedTime}
+              onChange={setSkipsPassedTime}
+            />
+          )}
           {isWeekdayRoutine && (
             <SwitchRow
               title="Monday to Friday only"

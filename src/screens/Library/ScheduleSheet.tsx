@@ -12,7 +12,7 @@ import { selectRow } from '../../redux/selectors/rows';
 import {
   DEFAULT_SCHEDULE,
   type ItemSchedule,
-  setScheduleException,
+  skipPassedOccurrence,
   updateListItem,
 } from '../../redux/thunks/listItems';
 import { AlertTimeField } from '../ListEditor/AlertTimeField';
@@ -41,26 +41,14 @@ export function ScheduleSheet({
   const [skipsToday, setSkipsToday] = useState(false);
 
   function saveSchedule(): void {
-    for (const { id, team_id, consumer } of addedItems) {
+    for (const { id, consumer } of addedItems) {
       const item = selectRow(store.getState(), 'list_items', id);
-      if (!item) {
-        continue;
+      if (item) {
+        if (skipsToday) {
+          store.dispatch(skipPassedOccurrence(id, consumer, schedule));
+        }
+        store.dispatch(updateListItem(item, schedule));
       }
-      const localNow = selectLocalDateTime(store.getState(), consumer.timezone);
-      if (skipsToday && hasTimePassed(schedule, localNow)) {
-        store.dispatch(
-          setScheduleException(
-            team_id,
-            {
-              list_item_id: id,
-              consumer_id: consumer.id,
-              local_date: localNow.date,
-            },
-            'exclude',
-          ),
-        );
-      }
-      store.dispatch(updateListItem(item, schedule));
     }
     onClose();
   }

@@ -13,12 +13,14 @@ import {
   addListItem,
   type ItemSchedule,
   removeListItem,
+  skipPassedOccurrence,
 } from '../../redux/thunks/listItems';
 import { ERROR_MESSAGES } from '../../services/api/errorMessages';
 
 interface NewItem {
   entryKey: string;
   schedule?: Partial<ItemSchedule>;
+  skipsPassedTime?: boolean;
 }
 
 interface AddedItem {
@@ -41,9 +43,9 @@ export function useAddToLists(
   return useCallback(
     (newItems, consumers) => {
       const state = store.getState();
-      const items = newItems.flatMap(({ entryKey, schedule }) => {
+      const items = newItems.flatMap(({ entryKey, ...options }) => {
         const task = selectEntryTask(state, entryKey);
-        return task ? { task, schedule } : [];
+        return task ? { task, ...options } : [];
       });
       if (
         consumers.some(
@@ -56,12 +58,13 @@ export function useAddToLists(
         return;
       }
       const addedItems = consumers.flatMap(consumer =>
-        items.map(({ task, schedule }) => ({
-          id: store.dispatch(addListItem(consumer.id, task, schedule)),
-          team_id: task.team_id,
-          task,
-          consumer,
-        })),
+        items.map(({ task, schedule, skipsPassedTime }) => {
+          const id = store.dispatch(addListItem(consumer.id, task, schedule));
+          if (skipsPassedTime) {
+            store.dispatch(skipPassedOccurrence(id, consumer, schedule));
+          }
+          return { id, team_id: task.team_id, task, consumer };
+        }),
       );
       const subject =
         items.length === 1 ? items[0]?.task.title : `${items.length} tasks`;

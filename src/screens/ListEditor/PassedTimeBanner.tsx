@@ -15,14 +15,14 @@ export function PassedTimeBanner({
     <Banner
       tone="neutral"
       icon={SkipForward}
-      message="It won't be on today's list."
+      message="A task whose time has passed is skipped today."
       action={{ label: 'Keep today', onPress: () => onChange(false) }}
     />
   ) : (
     <Banner
       tone="warning"
       icon={BellRing}
-      message="That time has passed today, so it will show as due now."
+      message="A task whose time has passed today shows as due right away."
       action={{ label: 'Not today', onPress: () => onChange(true) }}
     />
   );

@@ -8,7 +8,7 @@ import { useConsumer } from '../../context/ConsumerContext';
 import { PreviewContext } from '../../context/PreviewContext';
 import type { ScreenProps } from '../../navigation/stack';
 import { useAppSelector } from '../../redux/hooks';
-import { selectDayChoices } from '../../redux/selectors/day';
+import { selectDayChoices, selectToday } from '../../redux/selectors/day';
 import { selectPhoneUsers } from '../../redux/selectors/session';
 import { Clock } from './Clock';
 import { DayList } from './DayList';
@@ -25,6 +25,7 @@ export function TalkingPicturesScreen({
   const hasChoices = useAppSelector(
     state => selectDayChoices(state, consumer).length > 0,
   );
+  const today = useAppSelector(state => selectToday(state, consumer));
   const isSharedPhone = useAppSelector(
     state => selectPhoneUsers(state).length > 1,
   );
@@ -63,7 +64,8 @@ export function TalkingPicturesScreen({
         </>
       }
     >
-      <DayList key={consumer.id} />
+      {/* The key makes each day's list start at its first card. */}
+      <DayList key={`${consumer.id}:${today}`} />
     </Screen>
   );
 }
