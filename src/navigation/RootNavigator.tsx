@@ -5,12 +5,14 @@ import { useRemovedTeamNotice } from '../hooks/useRemovedTeamNotice';
 import { useAppSelector } from '../redux/hooks';
 import {
   selectActiveTeam,
+  selectIsListRemoved,
   selectModeConsumer,
   selectPhoneUsers,
 } from '../redux/selectors/session';
 import type { RootState } from '../redux/store';
 import { AlertSetupScreen } from '../screens/AlertSetup/AlertSetupScreen';
 import { FirstSyncScreen } from '../screens/FirstSync/FirstSyncScreen';
+import { ListRemovedScreen } from '../screens/ListRemoved/ListRemovedScreen';
 import { CaregiverStack } from './CaregiverStack';
 import { ConsumerMode } from './ConsumerStack';
 import { InvitationStack } from './InvitationStack';
@@ -18,6 +20,7 @@ import { SetupStack } from './SetupStack';
 import { SignInStack } from './SignInStack';
 
 const FLOWS = {
+  listRemoved: ListRemovedScreen,
   invitation: InvitationStack,
   signIn: SignInStack,
   firstSync: FirstSyncScreen,
@@ -28,6 +31,9 @@ const FLOWS = {
 };
 
 function selectFlowName(state: RootState): keyof typeof FLOWS {
+  if (selectIsListRemoved(state)) {
+    return 'listRemoved';
+  }
   // In consumer mode a link waits until a caregiver passes the Mode gate.
   if (
     state.runtime.pendingLink?.kind === 'invitation' &&

@@ -85,11 +85,27 @@ export function selectUserId({
     : (identity?.deviceId ?? null);
 }
 
+/** Returns the person whose Talking Pictures was last open, or else anyone who uses this phone. */
+export function selectLastPhoneUser(state: RootState): Consumer | undefined {
+  const phoneUsers = selectPhoneUsers(state);
+  return (
+    phoneUsers.find(({ id }) => id === state.mode.consumerId) ?? phoneUsers[0]
+  );
+}
+
 /** Returns the person whose Talking Pictures is open, or undefined in caregiver mode. */
 export function selectModeConsumer(state: RootState): Consumer | undefined {
-  const { consumerId, caregiverActivityTime } = state.mode;
-  const phoneUsers = selectPhoneUsers(state);
-  return caregiverActivityTime === null
-    ? (phoneUsers.find(consumer => consumer.id === consumerId) ?? phoneUsers[0])
+  return state.mode.caregiverActivityTime === null
+    ? selectLastPhoneUser(state)
     : undefined;
+}
+
+/** True when a sync took away a signed-in phone's last list, and its PIN, in consumer mode. */
+export function selectIsListRemoved(state: RootState): boolean {
+  return (
+    state.session.identity?.kind === 'account' &&
+    state.mode.consumerId !== null &&
+    state.mode.caregiverActivityTime === null &&
+    selectPhoneUsers(state).length === 0
+  );
 }

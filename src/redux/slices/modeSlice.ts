@@ -31,9 +31,7 @@ export const modeSlice = createSlice({
       state.pinFailureCount = 0;
       state.pinLockTime = null;
     },
-    leaveCaregiverMode(state) {
-      state.caregiverActivityTime = null;
-    },
+    resetMode: () => initialState,
     setCaregiverActivityTime(state, { payload: time }: PayloadAction<number>) {
       state.caregiverActivityTime = time;
     },
@@ -57,7 +55,7 @@ export const modeSlice = createSlice({
 export const {
   enterConsumerMode,
   enterCaregiverMode,
-  leaveCaregiverMode,
+  resetMode,
   setCaregiverActivityTime,
   recordPinFailure,
 } = modeSlice.actions;

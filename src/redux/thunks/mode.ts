@@ -1,10 +1,11 @@
 import { MINUTE_MS, SECOND_MS } from '../../domain/time';
 import type { Consumer } from '../../domain/types';
 import { selectDayItems } from '../selectors/day';
+import { selectLastPhoneUser } from '../selectors/session';
 import {
   enterCaregiverMode,
   enterConsumerMode,
-  leaveCaregiverMode,
+  resetMode,
   setCaregiverActivityTime,
 } from '../slices/modeSlice';
 import { queueAnnouncements } from '../slices/runtimeSlice';
@@ -38,7 +39,8 @@ export function leaveIdleCaregiverMode(): AppThunk {
       Math.abs(clock.getTime() - caregiverActivityTime) >=
         CAREGIVER_IDLE_TIMEOUT_MS
     ) {
-      dispatch(leaveCaregiverMode());
+      const consumer = selectLastPhoneUser(getState());
+      dispatch(consumer ? enterConsumerMode(consumer.id) : resetMode());
     }
   };
 }

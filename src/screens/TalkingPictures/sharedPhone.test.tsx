@@ -47,19 +47,35 @@ beforeEach(async () => {
   await advanceTime(CAREGIVER_IDLE_TIMEOUT_MS);
 });
 
+function removeConsumers(consumers) {
+  return act(async () =>
+    server.putRows(
+      'consumers',
+      consumers.map(consumer => ({
+        ...consumer,
+        deleted_at: new Date().toISOString(),
+      })),
+    ),
+  );
+}
+
 test('an idle phone opens Talking Pictures although it was never opened', () => {
   expect(screen.getByLabelText("Maya's list. Switch person")).toBeOnTheScreen();
 });
 
 test("removing the person whose list is open opens the other person's", async () => {
-  await act(async () =>
-    server.putRows('consumers', [
-      { ...MAYA, deleted_at: new Date().toISOString() },
-    ]),
-  );
+  await removeConsumers([MAYA]);
 
   expect(
     await screen.findByLabelText('Listen: Take medicine'),
+  ).toBeOnTheScreen();
+});
+
+test('removing everyone does not open caregiver mode', async () => {
+  await removeConsumers([MAYA, AMIR]);
+
+  expect(
+    await screen.findByText("Your list isn't on this phone any more"),
   ).toBeOnTheScreen();
 });
 
