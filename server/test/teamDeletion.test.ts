@@ -7,8 +7,8 @@ import { dumpDatabase } from './support/databaseDump.js';
 import { createPopulatedTeam } from './support/populatedTeam.js';
 import { services } from './support/testServer.js';
 
-function deleteTeam({ owner, teamId }) {
-  return owner.api.delete(`/teams/${teamId}`).expect(204);
+function deleteTeam({ owner }) {
+  return owner.api.delete(`/teams/${owner.teamId}`).expect(204);
 }
 
 test('no row names a deleted team', async () => {
@@ -17,7 +17,7 @@ test('no row names a deleted team', async () => {
   await deleteTeam(team);
 
   expect(await dumpDatabase()).not.toContainEqual(
-    expect.stringContaining(team.teamId),
+    expect.stringContaining(team.owner.teamId),
   );
 });
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useConsumer } from '../../context/ConsumerContext';
 import type { DueItem } from '../../redux/selectors/dueItems';
 import { AppText } from '../AppText/AppText';
+import { Avatar } from '../Avatar/Avatar';
 import { Icon } from '../Icon/Icon';
 import { TaskPicture } from '../TaskPicture/TaskPicture';
 import { Touchable } from '../Touchable/Touchable';
@@ -30,7 +31,12 @@ export function DueNotice({
       onPress={onPress}
       style={styles.notice}
     >
-      <TaskPicture task={task} size={56} />
+      {/* Another person's picture of medicine would prompt someone who cannot read the name. */}
+      {isOwnItem ? (
+        <TaskPicture task={task} size={56} />
+      ) : (
+        <Avatar name={consumer.display_name} size={56} />
+      )}
       <View style={styles.texts}>
         <AppText
           variant="largeLabel"

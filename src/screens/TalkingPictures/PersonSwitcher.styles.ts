@@ -9,8 +9,10 @@ export const useStyles = createStylesHook(({ colors, sizes }) => ({
     gap: SPACING.gap,
     padding: SPACING.small,
     paddingRight: SPACING.card,
-    borderRadius: sizes.touchTarget / 2,
-    backgroundColor: colors.tint,
+    borderRadius: 24,
+    borderWidth: 2,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
   },
   name: { flex: 1 },
 }));

@@ -47,14 +47,14 @@ export function PersonSwitcher(): ReactNode {
         <Avatar name={name} />
         <AppText
           variant="section"
-          color="onTint"
+
           maxScale={1.2}
           numberOfLines={1}
           style={styles.name}
         >
           {name}'s list
         </AppText>
-        <Icon icon={ArrowRightLeft} color="onTint" />
+        <Icon icon={ArrowRightLeft} color="action" />
       </Touchable>
       <OtherPersonNotice onPress={openSheet} />
       {isSheetOpen && (
@@ -67,7 +67,7 @@ export function PersonSwitcher(): ReactNode {
               style={styles.person}
             >
               <Avatar name={consumer.display_name} size={64} />
-              <AppText variant="cardTitle" color="onTint" style={styles.name}>
+              <AppText variant="cardTitle" style={styles.name}>
                 {consumer.display_name}
               </AppText>
               {dueConsumerIds.includes(consumer.id) && (
