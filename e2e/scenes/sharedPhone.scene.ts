@@ -34,7 +34,9 @@ test('a phone that two people use', async ({ openSignedInPhone }) => {
   await tapButton(page, 'For Leo: Take medicine');
   await captureScreen(page, 'shared-phone-switch');
 
-  await team.owner.sendRequest('DELETE', `/teams/${team.id}`);
+  await team.owner.sendRequest('delete', '/teams/{team_id}', {
+    path: { team_id: team.id },
+  });
   await page.getByText("Your list isn't on this phone any more").waitFor();
   await captureScreen(page, 'shared-phone-list-removed');
 });

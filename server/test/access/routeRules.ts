@@ -2,7 +2,6 @@ import { AUTH_RULES, DEVICE_RULES } from './authRules.js';
 import { DATA_RULES } from './dataRules.js';
 import { MEDIA_RULES } from './mediaRules.js';
 import { REPORT_RULES } from './reportRules.js';
-import { MEDIA_RULES } from './mediaRules.js';
 import { MESSAGE_ROUTE_RULES } from './messageRules.js';
 import { SUBSCRIPTION_RULES } from './subscriptionRules.js';
 import { INVITATION_RULES, TEAM_RULES } from './teamRules.js';
@@ -18,7 +17,6 @@ export const ROUTE_RULES = {
   ...DATA_RULES,
   ...MEDIA_RULES,
   ...REPORT_RULES,
-  ...MEDIA_RULES,
   ...DEVICE_RULES,
   ...INVITATION_RULES,
   ...MESSAGE_ROUTE_RULES,

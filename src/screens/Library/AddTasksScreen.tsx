@@ -18,7 +18,13 @@ export function AddTasksScreen({
       overline={
         isSelf ? 'Add to your list' : `Add for ${consumer.display_name}`
       }
-      footer={<Button label="Done" style={styles.doneButton} onPress={navigation.goBack} />}
+      footer={
+        <Button
+          label="Done"
+          style={styles.doneButton}
+          onPress={navigation.goBack}
+        />
+      }
       onBack={navigation.goBack}
       onOpenEditor={params =>
         navigation.navigate('TaskEditor', {

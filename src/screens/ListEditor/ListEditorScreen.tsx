@@ -82,7 +82,9 @@ export function ListEditorScreen({
             <ChipBar>
               <ChipGroup
                 label="Show"
-                options={FILTER_OPTIONS.filter(({ value }) => value !== 'past' || showsPastFilter)}
+                options={FILTER_OPTIONS.filter(
+                  ({ value }) => value !== 'past' || showsPastFilter,
+                )}
                 value={filter}
                 onChange={setFilter}
               />
