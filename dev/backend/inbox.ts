@@ -1,7 +1,7 @@
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import getPort from 'get-port';
-import PostalMime from 'postal-mime';
+import PostalMime, { type Attachment } from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 import type { InboxMessage } from '../demo/inboxClient';
 
@@ -14,6 +14,14 @@ interface Inbox {
   stopInbox(): void;
 }
 
+/** Resolves cid: URLs, as a mail client does. */
+function embedAttachments(html: string, attachments: Attachment[]): string {
+  return html.replace(/cid:([^"]+)/g, (url, id) => {
+    const file = attachments.find(({ contentId }) => contentId === `<${id}>`);
+    return file ? `data:${file.mimeType};base64,${file.content}` : url;
+  });
+}
+
 export async function startInbox(): Promise<Inbox> {
   const messages: InboxMessage[] = [];
   const smtpServer = new SMTPServer({
@@ -24,13 +32,16 @@ export async function startInbox(): Promise<Inbox> {
         subject = '',
         text = '',
         html = '',
-      } = await PostalMime.parse(await buffer(stream));
+        attachments,
+      } = await PostalMime.parse(await buffer(stream), {
+        attachmentEncoding: 'base64',
+      });
       messages.unshift({
         id: session.id,
         to: session.envelope.rcptTo[0]?.address ?? '',
         subject,
         text,
-        html,
+        html: embedAttachments(html, attachments),
       });
       callback();
     },

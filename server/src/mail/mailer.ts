@@ -22,6 +22,7 @@ export function createSmtpMailer(config: Config): Mailer {
       greetingTimeout: SMTP_TIMEOUT_MS,
       socketTimeout: SMTP_TIMEOUT_MS,
     },
-    { from: config.MAIL_FROM },
+    // Mail clients block data URLs, so the template's icon travels as an inline attachment.
+    { from: config.MAIL_FROM, attachDataUrls: true },
   );
 }
