@@ -6,6 +6,7 @@ import { Provider } from 'react-redux';
 import { ActivityTracker } from './components/ActivityTracker/ActivityTracker';
 import { CrashBoundary } from './components/CrashBoundary/CrashBoundary';
 import { ToastHost } from './components/ToastHost/ToastHost';
+import { MotionProvider } from './context/MotionContext';
 import { ServicesContext } from './context/ServicesContext';
 import { ThemeProvider } from './context/ThemeContext';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -21,14 +22,16 @@ export function App({ services }: { services: AppServices }): ReactNode {
           <GestureHandlerRootView>
             <KeyboardProvider>
               <ThemeProvider audience="caregiver">
-                <ActivityTracker>
-                  <StartupBoundary>
-                    <CrashBoundary>
-                      <RootNavigator />
-                    </CrashBoundary>
-                  </StartupBoundary>
-                  <ToastHost />
-                </ActivityTracker>
+                <MotionProvider>
+                  <ActivityTracker>
+                    <StartupBoundary>
+                      <CrashBoundary>
+                        <RootNavigator />
+                      </CrashBoundary>
+                    </StartupBoundary>
+                    <ToastHost />
+                  </ActivityTracker>
+                </MotionProvider>
               </ThemeProvider>
             </KeyboardProvider>
           </GestureHandlerRootView>

@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { START_TIME } from './factories';
 
 // Each library ships the mock of its own native part.
@@ -13,6 +14,8 @@ jest.mock(
 );
 
 beforeEach(() => {
+  // Under reduced motion, no test has to wait for an animation.
+  jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(true);
   jest.useFakeTimers({
     now: new Date(START_TIME),
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],

@@ -57,8 +57,13 @@ const DARK_COLORS: Colors = {
 export const COLORS: Record<Audience, Record<'light' | 'dark', Colors>> = {
   caregiver: { light: LIGHT_COLORS, dark: DARK_COLORS },
   consumer: {
-    light: { ...LIGHT_COLORS, action: '#065F46' },
-    dark: { ...DARK_COLORS, action: '#A7F3D0' },
+    light: {
+      ...LIGHT_COLORS,
+      action: '#065F46',
+      mutedText: '#414B59',
+      danger: '#A81818',
+    },
+    dark: { ...DARK_COLORS, action: '#A7F3D0', danger: '#FA8A8A' },
   },
 };
 
@@ -96,6 +101,8 @@ export const TEXT_VARIANTS = {
   tab: { size: 12, font: FONTS.medium },
 };
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+/** On consumer screens, a longer task title is set one size smaller. */
+export const MAX_SHORT_TITLE_LENGTH = 28;
 
 export const SPACING = { page: 20, card: 16, gap: 12, small: 8, tiny: 4 };
 

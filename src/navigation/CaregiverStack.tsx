@@ -22,7 +22,7 @@ import { ConsumerBoundary } from './ConsumerBoundary';
 import { PreviewStack } from './PreviewStack';
 import { SETTINGS_SCREENS } from './settingsScreens';
 import { SIGN_IN_SCREENS } from './SignInStack';
-import { Stack, STACK_OPTIONS } from './stack';
+import { Stack, useStackOptions } from './stack';
 
 function renderConsumerLayout({
   route,
@@ -39,13 +39,14 @@ function renderConsumerLayout({
 }
 
 export function CaregiverStack(): ReactNode {
+  const stackOptions = useStackOptions();
   const team = useAppSelector(selectActiveTeam);
   if (!team) {
     return null;
   }
   return (
     <TeamContext value={team}>
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen name="Tabs" component={CaregiverTabs} />
         <Stack.Screen name="AddPerson" component={AddPersonScreen} />
         <Stack.Screen

@@ -7,13 +7,14 @@ import { ForgotPinScreen } from '../screens/ForgotPin/ForgotPinScreen';
 import { SelfSelectScreen } from '../screens/SelfSelect/SelfSelectScreen';
 import { StepPlayerScreen } from '../screens/StepPlayer/StepPlayerScreen';
 import { TalkingPicturesScreen } from '../screens/TalkingPictures/TalkingPicturesScreen';
-import { Stack, STACK_OPTIONS } from './stack';
+import { Stack, useStackOptions } from './stack';
 
 /** The screens of the person in ConsumerContext. */
 export function ConsumerStack(): ReactNode {
+  const stackOptions = useStackOptions();
   return (
     <ConsumerScope>
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen
           name="TalkingPictures"
           component={TalkingPicturesScreen}

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { CheckEmailScreen } from '../screens/CheckEmail/CheckEmailScreen';
 import { InvitationScreen } from '../screens/Invitation/InvitationScreen';
-import { Stack, STACK_OPTIONS } from './stack';
+import { Stack, useStackOptions } from './stack';
 
 export function InvitationStack(): ReactNode {
+  const stackOptions = useStackOptions();
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Invitation" component={InvitationScreen} />
       <Stack.Screen name="CheckEmail" component={CheckEmailScreen} />
     </Stack.Navigator>

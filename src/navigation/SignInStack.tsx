@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { CheckEmailScreen } from '../screens/CheckEmail/CheckEmailScreen';
 import { PairingScreen } from '../screens/Pairing/PairingScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
-import { Stack, STACK_OPTIONS } from './stack';
+import { Stack, useStackOptions } from './stack';
 
 /** Caregiver mode has these too, for signing in again after a token expires. */
 export const SIGN_IN_SCREENS = (
@@ -14,8 +14,9 @@ export const SIGN_IN_SCREENS = (
 );
 
 export function SignInStack(): ReactNode {
+  const stackOptions = useStackOptions();
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator screenOptions={stackOptions}>
       {SIGN_IN_SCREENS}
     </Stack.Navigator>
   );

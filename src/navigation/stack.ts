@@ -1,10 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
+  type NativeStackNavigationOptions,
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { TaskEditorParams } from '../domain/taskDraft';
 import type { Attachment, Task } from '../domain/types';
+import { useMotion } from '../context/MotionContext';
 import type { DayItem } from '../redux/selectors/day';
 
 export type TeamSectionName = 'Today' | 'People' | 'Resources';
@@ -67,7 +69,11 @@ export type ScreenProps<Name extends keyof StackParams> =
   NativeStackScreenProps<StackParams, Name>;
 
 export const Stack = createNativeStackNavigator<StackParams>();
-export const STACK_OPTIONS = { headerShown: false };
+
+export function useStackOptions(): NativeStackNavigationOptions {
+  const { isReduced } = useMotion();
+  return { headerShown: false, animation: isReduced ? 'none' : 'default' };
+}
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads this namespace.

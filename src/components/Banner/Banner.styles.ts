@@ -1,7 +1,7 @@
 import { SPACING } from '../../constants/tokens';
 import { createStylesHook } from '../../hooks/createStylesHook';
 
-export const useStyles = createStylesHook(() => ({
+export const useStyles = createStylesHook(({ sizes }) => ({
   banner: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -13,8 +13,8 @@ export const useStyles = createStylesHook(() => ({
   },
   message: { flex: 1, minWidth: '55%', paddingVertical: SPACING.gap },
   action: {
-    minHeight: 48,
-    minWidth: 48,
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
   },

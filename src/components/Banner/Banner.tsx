@@ -22,7 +22,8 @@ export function Banner({
   action,
 }: BannerProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { audience, colors } = useTheme();
+  const isConsumer = audience === 'consumer';
   const { background, content } = TONE_COLORS[tone];
   return (
     <View
@@ -30,13 +31,17 @@ export function Banner({
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
       <Icon icon={icon} color={content} />
-      <AppText variant="caption" color={content} style={styles.message}>
+      <AppText
+        variant={isConsumer ? 'largeBody' : 'caption'}
+        color={content}
+        style={styles.message}
+      >
         {message}
       </AppText>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
           <AppText
-            variant="smallLabel"
+            variant={isConsumer ? 'largeLabel' : 'smallLabel'}
             color={content}
             style={styles.actionLabel}
           >

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/tokens';
+import { useMotion, useTransitionStyle } from '../../context/MotionContext';
 import { ActivityTracker } from '../ActivityTracker/ActivityTracker';
 import { AppText } from '../AppText/AppText';
 import { Touchable } from '../Touchable/Touchable';
+import { DismissalContext, useDismissal } from './useDismissal';
 import { useStyles } from './BottomSheet.styles';
-
-const ANIMATION_DURATION_MS = 220;
 
 interface BottomSheetProps {
   title: string;
@@ -33,6 +33,9 @@ export function BottomSheet({
 }: BottomSheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const motion = useMotion();
+  const transitionStyle = useTransitionStyle();
+  const { isClosing, dismissSheet } = useDismissal(onClose);
   return (
     <Modal
       aria-label={title}
@@ -40,12 +43,16 @@ export function BottomSheet({
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
+      onRequestClose={dismissSheet}
     >
       <ActivityTracker>
         <Animated.View
-          entering={FadeIn.duration(ANIMATION_DURATION_MS)}
-          style={styles.backdrop}
+          entering={motion.fadeIn}
+          style={[
+            styles.backdrop,
+            transitionStyle,
+            isClosing && styles.closingBackdrop,
+          ]}
         />
         <KeyboardAvoidingView
           behavior="padding"
@@ -53,36 +60,45 @@ export function BottomSheet({
         >
           <Touchable
             aria-label="Close"
-            onPress={onClose}
+            onPress={dismissSheet}
             style={styles.dismissArea}
           />
-          <Animated.View
-            entering={SlideInDown.duration(ANIMATION_DURATION_MS)}
-            onAccessibilityEscape={onClose}
-            style={[
-              styles.sheet,
-              { paddingBottom: Math.max(insets.bottom, SPACING.card) },
-            ]}
-          >
-            <View style={styles.handle} />
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
+          <Animated.View entering={motion.slideIn} style={styles.frame}>
+            <Animated.View
+              onAccessibilityEscape={dismissSheet}
+              style={[
+                styles.sheet,
+                transitionStyle,
+                isClosing && styles.closingSheet,
+                { paddingBottom: Math.max(insets.bottom, SPACING.card) },
+              ]}
             >
-              <View style={styles.header}>
-                {leading}
-                <AppText
-                  role="heading"
-                  variant="section"
-                  isCentered={isTitleCentered}
-                  style={styles.title}
-                >
-                  {title}
-                </AppText>
-              </View>
-              {children}
-            </ScrollView>
-            {footer && <View style={styles.footer}>{footer}</View>}
+              <View style={styles.handle} />
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                <View style={styles.header}>
+                  {leading}
+                  <AppText
+                    role="heading"
+                    variant="section"
+                    isCentered={isTitleCentered}
+                    style={styles.title}
+                  >
+                    {title}
+                  </AppText>
+                </View>
+                {children}
+              </ScrollView>
+              {footer && (
+                <View style={styles.footer}>
+                  <DismissalContext value={dismissSheet}>
+                    {footer}
+                  </DismissalContext>
+                </View>
+              )}
+            </Animated.View>
           </Animated.View>
         </KeyboardAvoidingView>
       </ActivityTracker>

@@ -17,7 +17,8 @@ export const useStyles = createStylesHook(({ audience, colors, sizes }) => {
       alignItems: 'center',
       justifyContent: 'center',
       gap: SPACING.small,
-      paddingHorizontal: SPACING.card,
+      // Steps and Done must fit side by side on a 320-point screen.
+      paddingHorizontal: audience === 'consumer' ? 10 : SPACING.card,
       paddingVertical: SPACING.small,
       borderRadius: sizes.controlRadius,
     },

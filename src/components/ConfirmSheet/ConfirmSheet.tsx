@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { AppText } from '../AppText/AppText';
 import { BottomSheet } from '../BottomSheet/BottomSheet';
+import { DismissButton } from '../BottomSheet/DismissButton';
 import { Button } from '../Button/Button';
 import { ButtonRow } from '../ButtonRow/ButtonRow';
 
@@ -38,7 +39,7 @@ export function ConfirmSheet({
             isLoading={isLoading}
             onPress={onConfirm}
           />
-          <Button label={cancelLabel} onPress={onClose} />
+          <DismissButton label={cancelLabel} />
         </ButtonRow>
       }
     >

@@ -3,6 +3,8 @@ import { createStylesHook } from '../../hooks/createStylesHook';
 
 export const useStyles = createStylesHook(({ colors }) => ({
   row: { justifyContent: 'center', gap: SPACING.small },
+  // The input lies over the cells, which draw its digits.
+  input: { color: 'transparent' },
   cell: {
     width: 60,
     height: 66,

@@ -40,6 +40,7 @@ export function DigitField({
       autoComplete={isMasked ? 'off' : 'one-time-code'}
       keyboardType="number-pad"
       rootStyle={styles.row}
+      textInputStyle={styles.input}
       renderCell={({ index, symbol, isFocused }) => (
         <View
           key={index}

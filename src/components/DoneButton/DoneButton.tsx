@@ -10,6 +10,7 @@ import { useAppDispatch } from '../../redux/hooks';
 import type { DayItem } from '../../redux/selectors/day';
 import { completeOccurrence } from '../../redux/thunks/completions';
 import { BottomSheet } from '../BottomSheet/BottomSheet';
+import { DismissButton } from '../BottomSheet/DismissButton';
 import { Button } from '../Button/Button';
 import { TaskPicture } from '../TaskPicture/TaskPicture';
 
@@ -57,10 +58,15 @@ export function DoneButton({
 
   return (
     <>
-      <Button icon={Check} label={label} onPress={handlePress} />
+      <Button
+        icon={Check}
+        label={label}
+        accessibilityValue={{ text: task.title }}
+        onPress={handlePress}
+      />
       {earlyMessage && (
         <BottomSheet
-          title={earlyMessage}
+          title={earlyMessage.replace(/ (?=[AP]M)/, '\u00A0')}
           leading={<TaskPicture task={task} size={96} />}
           onClose={closeSheet}
           footer={
@@ -71,7 +77,7 @@ export function DoneButton({
                 label="Done anyway"
                 onPress={recordCompletion}
               />
-              <Button icon={Clock} label="Wait" onPress={closeSheet} />
+              <DismissButton icon={Clock} label="Wait" />
             </>
           }
         />

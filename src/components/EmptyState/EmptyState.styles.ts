@@ -9,7 +9,10 @@ export const useStyles = createStylesHook(() => ({
     gap: SPACING.page,
     paddingVertical: SPACING.page,
   },
-  compactContainer: { gap: SPACING.gap, paddingVertical: 0 },
-  texts: { width: '100%', maxWidth: 330, gap: SPACING.small },
+  compact: { gap: SPACING.gap, paddingVertical: 0 },
+  horizontal: { flexDirection: 'row', gap: SPACING.page },
+  details: { width: '100%', alignItems: 'center', gap: SPACING.page },
+  sideDetails: { width: 'auto', flexShrink: 1 },
+  texts: { maxWidth: 330, gap: SPACING.small },
   action: { maxWidth: '100%', paddingHorizontal: 24 },
 }));

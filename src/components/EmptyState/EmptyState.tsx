@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { useIsCompact } from '../../hooks/useContentLayout';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import type { MediaSource } from '../../platform/adapters';
 import { AppText } from '../AppText/AppText';
 import { Illustration } from '../Illustration/Illustration';
@@ -27,10 +28,17 @@ export function EmptyState({
   const styles = useStyles();
   const isConsumer = useTheme().audience === 'consumer';
   const frame = useSafeAreaFrame();
+  const { isShort, isLandscapePhone } = useScreenShape();
   // Keeps the action above the tab bar.
   const isCompact = useIsCompact() && !isConsumer;
   return (
-    <View style={[styles.container, isCompact && styles.compactContainer]}>
+    <View
+      style={[
+        styles.container,
+        (isShort || isCompact) && styles.compact,
+        isLandscapePhone && styles.horizontal,
+      ]}
+    >
       <Illustration
         source={illustration}
         size={
@@ -39,25 +47,27 @@ export function EmptyState({
             : Math.min(frame.height * (isConsumer ? 0.28 : 0.18), 250)
         }
       />
-      <View style={styles.texts}>
-        <AppText
-          role="heading"
-          variant={isConsumer ? 'step' : 'section'}
-          isCentered
-        >
-          {title}
-        </AppText>
-        {message && (
+      <View style={[styles.details, isLandscapePhone && styles.sideDetails]}>
+        <View style={styles.texts}>
           <AppText
-            variant={isConsumer ? 'largeBody' : 'body'}
-            color="mutedText"
+            role="heading"
+            variant={isConsumer ? 'step' : 'section'}
             isCentered
           >
-            {message}
+            {title}
           </AppText>
-        )}
+          {message && (
+            <AppText
+              variant={isConsumer ? 'largeBody' : 'body'}
+              color="mutedText"
+              isCentered
+            >
+              {message}
+            </AppText>
+          )}
+        </View>
+        {action && <Button style={styles.action} {...action} />}
       </View>
-      {action && <Button style={styles.action} {...action} />}
     </View>
   );
 }

@@ -7,4 +7,12 @@ export const useStyles = createStylesHook(({ colors }) => ({
   body: { flex: 1 },
   content: { flexGrow: 1, gap: SPACING.gap, paddingTop: SPACING.small },
   footer: { gap: SPACING.small, paddingTop: SPACING.small },
+  fade: {
+    position: 'absolute',
+    top: -SPACING.gap,
+    left: 0,
+    right: 0,
+    height: SPACING.gap,
+    pointerEvents: 'none',
+  },
 }));

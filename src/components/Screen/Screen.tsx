@@ -8,6 +8,7 @@ import {
 } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/tokens';
 import { ContentLayoutContext } from '../../hooks/useContentLayout';
+import { FooterFade } from './FooterFade';
 import { useStyles } from './Screen.styles';
 
 const MAX_CONTENT_WIDTHS = { narrow: 600, wide: 1120 };
@@ -64,6 +65,8 @@ export function Screen({
           <View style={styles.body}>{children}</View>
         ) : (
           <KeyboardAwareScrollView
+            // A keyboard must be able to scroll a page that has no control.
+            tabIndex={0}
             bottomOffset={KEYBOARD_OFFSET}
             keyboardShouldPersistTaps="handled"
             style={styles.body}
@@ -80,6 +83,7 @@ export function Screen({
               { paddingBottom: Math.max(bottomInset, SPACING.gap) },
             ]}
           >
+            <FooterFade />
             {footer}
           </View>
         )}

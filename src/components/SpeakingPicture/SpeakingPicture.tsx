@@ -12,6 +12,8 @@ import { useStyles } from './SpeakingPicture.styles';
 interface SpeakingPictureProps {
   task: Pick<Task, 'image_ref' | 'category'>;
   label: string;
+  /** Read by a screen reader after the label. */
+  valueText?: string;
   /** The badge shows when this clip is playing. */
   clipId: string;
   style: StyleProp<ViewStyle>;
@@ -23,6 +25,7 @@ interface SpeakingPictureProps {
 export function SpeakingPicture({
   task,
   label,
+  valueText,
   clipId,
   style,
   onPress,
@@ -33,6 +36,7 @@ export function SpeakingPicture({
   return (
     <Touchable
       aria-label={`Listen: ${label}`}
+      accessibilityValue={{ text: valueText }}
       changesLayout={false}
       onPress={onPress}
       style={style}

@@ -7,7 +7,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: 16,
     backgroundColor: colors.controlOutline,
   },
-  activeTrack: { alignItems: 'flex-end', backgroundColor: colors.action },
+  activeTrack: { backgroundColor: colors.action },
   thumb: {
     width: 26,
     height: 26,
@@ -15,5 +15,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: 13,
     backgroundColor: colors.card,
+    transform: [{ translateX: 0 }],
   },
+  activeThumb: { transform: [{ translateX: 20 }] },
 }));

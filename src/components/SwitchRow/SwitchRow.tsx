@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useTransitionStyle } from '../../context/MotionContext';
 import { Icon } from '../Icon/Icon';
 import { ListRow, type ListRowProps } from '../ListRow/ListRow';
 import { useStyles } from './SwitchRow.styles';
@@ -17,17 +18,22 @@ export function SwitchRow({
   ...rowProps
 }: SwitchRowProps): ReactNode {
   const styles = useStyles();
+  const transitionStyle = useTransitionStyle();
   return (
     <ListRow
       role="switch"
       aria-checked={value}
       onPress={() => onChange(!value)}
       trailing={
-        <View style={[styles.track, value && styles.activeTrack]}>
-          <View style={styles.thumb}>
+        <Animated.View
+          style={[styles.track, transitionStyle, value && styles.activeTrack]}
+        >
+          <Animated.View
+            style={[styles.thumb, transitionStyle, value && styles.activeThumb]}
+          >
             {value && <Icon icon={Check} color="action" size={16} />}
-          </View>
-        </View>
+          </Animated.View>
+        </Animated.View>
       }
       {...rowProps}
     />

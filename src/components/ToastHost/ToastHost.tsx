@@ -5,6 +5,7 @@ import Toast, {
   type ToastConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
+import { useMotion } from '../../context/MotionContext';
 import { AppText } from '../AppText/AppText';
 import { Touchable } from '../Touchable/Touchable';
 import type { ToastAction } from './showToast';
@@ -51,10 +52,12 @@ const TOAST_CONFIG: ToastConfig = { info: params => <ToastCard {...params} /> };
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  const { durationMs } = useMotion();
   return (
     <Toast
       config={TOAST_CONFIG}
       type="info"
+      animationConfig={{ type: 'timing', duration: durationMs }}
       position="bottom"
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
     />

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { AppText } from '../../components/AppText/AppText';
 import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
-import { Button } from '../../components/Button/Button';
+import { DismissButton } from '../../components/BottomSheet/DismissButton';
 import { ListRow } from '../../components/ListRow/ListRow';
 import credits from './credits.generated.json';
 
@@ -22,9 +22,7 @@ export function CreditRow({ credit }: { credit: Credit }): ReactNode {
         <BottomSheet
           title={credit.name}
           onClose={closeSheet}
-          footer={
-            <Button variant="secondary" label="Done" onPress={closeSheet} />
-          }
+          footer={<DismissButton variant="secondary" label="Done" />}
         >
           {credit.paragraphIndexes.map((paragraphIndex, index) => (
             <AppText key={index} variant="caption" color="mutedText">

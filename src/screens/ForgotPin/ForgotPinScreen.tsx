@@ -60,7 +60,7 @@ export function ForgotPinScreen({
         ) : (
           <>
             <AppText color="mutedText">
-              Use the address that you sign in to Steplark with.
+              Use the address that you sign in with.
             </AppText>
             <EmailForm onSent={setEmail} />
           </>

@@ -57,18 +57,20 @@ export function ChoiceCard({
       style={styles.container}
     >
       <Card style={[styles.card, isAdded && styles.addedCard]}>
-        <TaskPicture task={task} style={styles.picture} />
+        <View>
+          <TaskPicture task={task} style={styles.picture} />
+          {isAdded && (
+            <View style={styles.badge}>
+              <Icon icon={Check} color="onAction" size={18} />
+              <AppText variant="largeLabel" color="onAction">
+                {completion ? 'Done' : 'Added'}
+              </AppText>
+            </View>
+          )}
+        </View>
         <AppText variant="largeLabel" isCentered style={styles.title}>
           {task.title}
         </AppText>
-        {isAdded && (
-          <View style={styles.badge}>
-            <Icon icon={Check} color="onAction" size={18} />
-            <AppText variant="largeLabel" color="onAction">
-              {completion ? 'Done' : 'Added'}
-            </AppText>
-          </View>
-        )}
       </Card>
     </Touchable>
   );

@@ -8,18 +8,23 @@ import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { ScreenList } from '../../components/ScreenList/ScreenList';
 import { useConsumer } from '../../context/ConsumerContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import type { ScreenProps } from '../../navigation/stack';
 import { useAppSelector } from '../../redux/hooks';
 import { selectDayChoices } from '../../redux/selectors/day';
 import { ChoiceCard } from './ChoiceCard';
 
 const MIN_CARD_WIDTH = 160;
+const MIN_COMPACT_CARD_WIDTH = 130;
 
 export function SelfSelectScreen({
   navigation,
 }: ScreenProps<'SelfSelect'>): ReactNode {
   const consumer = useConsumer();
   const { textScale } = useTheme();
+  const minCardWidth = useScreenShape().isShort
+    ? MIN_COMPACT_CARD_WIDTH
+    : MIN_CARD_WIDTH;
   const choices = useAppSelector(state => selectDayChoices(state, consumer));
   return (
     <Screen
@@ -27,7 +32,7 @@ export function SelfSelectScreen({
       width="wide"
       header={
         <ScreenHeader
-          title="What would you like to do?"
+          title={'What would you like to\u00A0do?'}
           onBack={navigation.goBack}
         />
       }
@@ -39,11 +44,11 @@ export function SelfSelectScreen({
         data={choices}
         keyExtractor={choice => choice.item.id}
         renderItem={({ item }) => <ChoiceCard choice={item} />}
-        minColumnWidth={MIN_CARD_WIDTH * textScale}
+        minColumnWidth={minCardWidth * textScale}
         ListEmptyComponent={
           <EmptyState
             illustration={restIllustration}
-            title="Nothing to choose right now"
+            title={'Nothing to choose right\u00A0now'}
           />
         }
       />

@@ -2,7 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactNode, useState } from 'react';
 import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
-import { Button } from '../../components/Button/Button';
+import { DismissButton } from '../../components/BottomSheet/DismissButton';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { PhoneUseSwitch } from '../../components/PhoneUseSwitch/PhoneUseSwitch';
 import { RowGroup } from '../../components/RowGroup/RowGroup';
@@ -49,7 +49,7 @@ export function PeopleGroup(): ReactNode {
         <BottomSheet
           title="Who uses this phone?"
           onClose={closeSheet}
-          footer={<Button label="Done" onPress={closeSheet} />}
+          footer={<DismissButton label="Done" />}
         >
           {consumers.map(consumer => (
             <PhoneUseSwitch key={consumer.id} consumer={consumer} />

@@ -5,7 +5,7 @@ export const useStyles = createStylesHook(() => ({
   page: { flexGrow: 1, gap: SPACING.small },
   landscapePage: { flexDirection: 'row', gap: SPACING.page },
   column: { flexGrow: 1, flexBasis: 0 },
-  picture: { flexGrow: 1, minHeight: 150 },
+  picture: { flexGrow: 1, minHeight: 130 },
   details: { justifyContent: 'center', gap: SPACING.small },
-  words: { justifyContent: 'center' },
+  words: { justifyContent: 'center', paddingVertical: SPACING.tiny },
 }));

@@ -3,13 +3,15 @@ import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText/AppText';
 import { SpeakingPicture } from '../../components/SpeakingPicture/SpeakingPicture';
+import type { TextVariant } from '../../constants/tokens';
 import type { Task } from '../../domain/types';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import { useStyles } from './PageLayout.styles';
 
 interface PageLayoutProps {
   picture: Pick<Task, 'image_ref' | 'category'>;
   text: string;
-  textVariant: 'step' | 'clock';
+  textVariant: TextVariant;
   clipId: string;
   /** Covers the picture. */
   video?: ReactNode;
@@ -28,8 +30,8 @@ export function PageLayout({
   children,
 }: PageLayoutProps): ReactNode {
   const styles = useStyles();
-  const { width, height } = useSafeAreaFrame();
-  const isLandscape = width > height;
+  const { height } = useSafeAreaFrame();
+  const { isLandscape } = useScreenShape();
   return (
     <View style={[styles.page, isLandscape && styles.landscapePage]}>
       <SpeakingPicture

@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { ProgressSegments } from '../../components/ProgressSegments/ProgressSegments';
+import { MAX_SHORT_TITLE_LENGTH } from '../../constants/tokens';
 import type { Task } from '../../domain/types';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStyles } from './PlayerHeader.styles';
 
 interface PlayerHeaderProps {
@@ -21,6 +23,9 @@ export function PlayerHeader({
   const styles = useStyles();
   const stepCount = task.steps.length;
   const stepNumber = Math.min(pageIndex + 1, stepCount);
+  const stepText = `Step ${stepNumber} of ${stepCount}`;
+  // The player speaks the step's words itself.
+  useAnnouncement(task.steps[pageIndex] && stepText);
   return (
     <>
       <View style={styles.row}>
@@ -28,15 +33,18 @@ export function PlayerHeader({
         <View style={styles.titles}>
           <AppText
             role="heading"
-            variant="section"
-            numberOfLines={2}
+            variant={
+              task.title.length > MAX_SHORT_TITLE_LENGTH
+                ? 'largeLabel'
+                : 'section'
+            }
             maxScale={1.3}
           >
             {task.title}
           </AppText>
           {stepNumber > 0 && (
             <AppText variant="largeBody" maxScale={1.3}>
-              Step {stepNumber} of {stepCount}
+              {stepText}
             </AppText>
           )}
         </View>

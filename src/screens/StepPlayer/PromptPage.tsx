@@ -5,6 +5,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
+import type { TextVariant } from '../../constants/tokens';
 import { useServices } from '../../context/ServicesContext';
 import { getSpokenText } from '../../domain/tasks';
 import {
@@ -12,9 +13,20 @@ import {
   type Prompt,
   usePromptPlayer,
 } from '../../hooks/usePromptPlayer';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import { PageLayout } from './PageLayout';
 import { usePromptVideo } from './usePromptVideo';
 import { VideoFrame } from './VideoFrame';
+
+const MAX_SHORT_TEXT_LENGTH = 80;
+
+/** A long text or a short screen gets smaller type, so that the words stay in view with their picture. */
+function getTextVariant(text: string, isShortScreen: boolean): TextVariant {
+  if (text.length > MAX_SHORT_TEXT_LENGTH) {
+    return isShortScreen ? 'largeLabel' : 'section';
+  }
+  return isShortScreen ? 'cardTitle' : 'step';
+}
 
 /** Speaks its prompt when it opens, then plays the prompt's video once. */
 export function PromptPage({
@@ -28,7 +40,9 @@ export function PromptPage({
   const playPrompt = usePromptPlayer();
   const [hasSpoken, setHasSpoken] = useState(false);
   const video = usePromptVideo(prompt, { mayAutoplay: hasSpoken });
+  const { isShort } = useScreenShape();
   const { task, step } = prompt;
+  const text = step?.text ?? getSpokenText(task);
   const clipId = getPromptClipId(prompt);
   const isVideoPlaying = video.status === 'playing';
   const repeatSpeech = (): void => void playPrompt(prompt, 'requested');
@@ -54,8 +68,8 @@ export function PromptPage({
         category: task.category,
         image_ref: step?.image_ref ?? task.image_ref,
       }}
-      text={step?.text ?? getSpokenText(task)}
-      textVariant="step"
+      text={text}
+      textVariant={getTextVariant(text, isShort)}
       clipId={clipId}
       video={
         video.uri && (

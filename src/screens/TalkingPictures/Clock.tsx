@@ -9,6 +9,7 @@ import {
   getWeekdayName,
 } from '../../domain/formatting';
 import { getWeekday } from '../../domain/time';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import { useAppSelector } from '../../redux/hooks';
 import { selectLocalDateTime } from '../../redux/selectors/day';
 import { useStyles } from './Clock.styles';
@@ -16,6 +17,7 @@ import { useStyles } from './Clock.styles';
 export function Clock(): ReactNode {
   const styles = useStyles();
   const { audioPlayer } = useServices();
+  const { isLandscapePhone } = useScreenShape();
   const consumer = useConsumer();
   const { date, time } = useAppSelector(state =>
     selectLocalDateTime(state, consumer.timezone),
@@ -29,7 +31,7 @@ export function Clock(): ReactNode {
       aria-label={sentence}
       changesLayout={false}
       onPress={() => audioPlayer.speakText(sentence, consumer)}
-      style={styles.clock}
+      style={[styles.clock, isLandscapePhone && styles.inlineClock]}
     >
       <AppText variant="clock" maxScale={1} isCentered>
         {digits}

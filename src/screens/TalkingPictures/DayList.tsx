@@ -6,9 +6,12 @@ import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { ScreenList } from '../../components/ScreenList/ScreenList';
 import { SPACING } from '../../constants/tokens';
 import { useConsumer } from '../../context/ConsumerContext';
+import { useMotion } from '../../context/MotionContext';
 import { useColumnLayout } from '../../hooks/useContentLayout';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import { useAppSelector } from '../../redux/hooks';
 import { type DayItem, selectDayItems } from '../../redux/selectors/day';
+import { AnimatedCell } from './AnimatedCell';
 import { FinishedSection } from './FinishedSection';
 import { PictureCard } from './PictureCard';
 import { TaskSummary } from './TaskSummary';
@@ -17,12 +20,17 @@ import { useStyles } from './DayList.styles';
 
 const MIN_CARD_WIDTH = 320;
 
-export function DayList(): ReactNode {
+/** `children` go between the cards and the Finished section. */
+export function DayList({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const consumer = useConsumer();
   const dayItems = useAppSelector(state => selectDayItems(state, consumer));
   const listRef = useRef<FlatList<DayItem>>(null);
-  const { columnCount } = useColumnLayout(MIN_CARD_WIDTH);
+  const motion = useMotion();
+  const minCardWidth = useScreenShape().isLandscapePhone
+    ? Infinity
+    : MIN_CARD_WIDTH;
+  const { columnCount } = useColumnLayout(minCardWidth);
   const isOneAtATime = consumer.list_layout === 'one_at_a_time';
 
   const unfinishedItems = useMemo(() => {
@@ -43,6 +51,7 @@ export function DayList(): ReactNode {
     listRef.current?.scrollToIndex({
       index: Math.floor(itemIndex / columnCount),
       viewOffset: SPACING.card,
+      animated: !motion.isReduced,
     }),
   );
 
@@ -59,24 +68,26 @@ export function DayList(): ReactNode {
       data={visibleItems}
       keyExtractor={dayItem => dayItem.item.id}
       renderItem={renderCard}
-      minColumnWidth={MIN_CARD_WIDTH}
+      CellRendererComponent={AnimatedCell}
+      minColumnWidth={minCardWidth}
       initialNumToRender={3}
       contentContainerStyle={styles.content}
       onScrollToIndexFailed={({ index, averageItemLength }) =>
         listRef.current?.scrollToOffset({
           offset: index * (averageItemLength + SPACING.card),
+          animated: !motion.isReduced,
         })
       }
       ListEmptyComponent={
         dayItems.length === 0 ? (
           <EmptyState
             illustration={restIllustration}
-            title="Nothing to do right now"
+            title={'Nothing to do right\u00A0now'}
           />
         ) : (
           <EmptyState
             illustration={finishedIllustration}
-            title="All done for today"
+            title={'All done for\u00A0today'}
           />
         )
       }
@@ -84,6 +95,7 @@ export function DayList(): ReactNode {
       ListFooterComponent={
         <>
           {nextItem && <TaskSummary task={nextItem.task} overline="Then" />}
+          {children}
           <FinishedSection dayItems={dayItems} />
         </>
       }

@@ -1,10 +1,11 @@
 import Settings from 'lucide-react-native/icons/settings';
 import { type ReactNode, useContext, useEffect, useState } from 'react';
 import { Pressable, View } from 'react-native';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { AppIcon } from '../../components/AppIcon/AppIcon';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { CaregiverScope } from '../../context/CaregiverScope';
+import { useMotion } from '../../context/MotionContext';
 import { PreviewContext } from '../../context/PreviewContext';
 import { useServices } from '../../context/ServicesContext';
 import { PinSheet } from './PinSheet';
@@ -17,6 +18,7 @@ const GEAR_TIMEOUT_MS = 5000;
 export function ModeGate({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const { audioPlayer } = useServices();
+  const motion = useMotion();
   const preview = useContext(PreviewContext);
   const [stage, setStage] = useState<'hidden' | 'gear' | 'pin'>('hidden');
   const openGate = preview?.closePreview ?? (() => setStage('pin'));
@@ -52,7 +54,7 @@ export function ModeGate({ children }: { children: ReactNode }): ReactNode {
       {children}
       <View style={styles.corner}>
         {stage !== 'hidden' && (
-          <Animated.View entering={FadeIn} exiting={FadeOut}>
+          <Animated.View entering={motion.fadeIn} exiting={motion.fadeOut}>
             <IconButton
               icon={Settings}
               label="Caregiver mode"

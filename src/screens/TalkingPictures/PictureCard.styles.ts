@@ -3,6 +3,10 @@ import { createStylesHook } from '../../hooks/createStylesHook';
 
 export const useStyles = createStylesHook(({ colors, sizes }) => ({
   card: { flexGrow: 1, gap: 0, padding: SPACING.gap },
+  horizontalCard: { flexDirection: 'row', gap: SPACING.gap },
+  sidePicture: { width: '34%', minHeight: 140 },
+  sideDetails: { flex: 1 },
+  details: { flexGrow: 1 },
   titleRow: {
     minHeight: sizes.touchTarget,
     flexGrow: 1,
@@ -15,10 +19,12 @@ export const useStyles = createStylesHook(({ colors, sizes }) => ({
     paddingHorizontal: 6,
     paddingVertical: SPACING.gap,
   },
+  besideBell: { paddingRight: 40 },
   title: { flexShrink: 1 },
   overdueRing: {
     position: 'absolute',
     inset: -5,
+    zIndex: 1,
     borderWidth: 5,
     borderColor: colors.danger,
     borderRadius: sizes.cardRadius + 5,

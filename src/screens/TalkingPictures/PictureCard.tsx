@@ -14,8 +14,10 @@ import { Icon } from '../../components/Icon/Icon';
 import { Pill } from '../../components/Pill/Pill';
 import { SpeakingPicture } from '../../components/SpeakingPicture/SpeakingPicture';
 import { Touchable } from '../../components/Touchable/Touchable';
+import { MAX_SHORT_TITLE_LENGTH } from '../../constants/tokens';
 import { formatTime } from '../../domain/formatting';
 import { getPromptClipId, usePromptPlayer } from '../../hooks/usePromptPlayer';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import { areDayItemsEqual, type DayItem } from '../../redux/selectors/day';
 import { useStyles } from './PictureCard.styles';
 
@@ -30,65 +32,18 @@ export const PictureCard = memo(
     const navigation = useNavigation();
     const playPrompt = usePromptPlayer();
     const frame = useSafeAreaFrame();
+    const { isLandscapePhone } = useScreenShape();
     const { item, task, isOverdue } = dayItem;
+    const timeText = item.daily_time ? formatTime(item.daily_time) : undefined;
     const pictureHeight = Math.max(frame.height * (isLarge ? 0.33 : 0.2), 140);
     const speakTask = (): void => void playPrompt(dayItem, 'requested');
 
     return (
-      <Card role="group" aria-label={task.title} style={styles.card}>
-        <SpeakingPicture
-          task={task}
-          label={task.title}
-          clipId={getPromptClipId(dayItem)}
-          style={{ height: pictureHeight }}
-          onPress={speakTask}
-        />
-        <Touchable
-          changesLayout={false}
-          onPress={speakTask}
-          style={styles.titleRow}
-        >
-          <AppText variant="cardTitle" style={styles.title}>
-            {task.title}
-          </AppText>
-          {item.daily_time && (
-            <View>
-              <Pill
-                label={formatTime(item.daily_time)}
-                tone={isOverdue ? 'danger' : 'neutral'}
-              />
-            </View>
-          )}
-        </Touchable>
-        <ButtonRow>
-          {task.video_ref && (
-            <Button
-              variant="secondary"
-              icon={Clapperboard}
-              label="Watch it all"
-              onPress={() =>
-                navigation.navigate('StepPlayer', {
-                  dayItem,
-                  firstPage: 'task',
-                })
-              }
-            />
-          )}
-          {task.steps.length > 0 && (
-            <Button
-              variant="secondary"
-              icon={Footprints}
-              label="Steps"
-              onPress={() =>
-                navigation.navigate('StepPlayer', {
-                  dayItem,
-                  firstPage: 'step',
-                })
-              }
-            />
-          )}
-          <DoneButton dayItem={dayItem} label="Done" />
-        </ButtonRow>
+      <Card
+        role="group"
+        aria-label={task.title}
+        style={[styles.card, isLandscapePhone && styles.horizontalCard]}
+      >
         {isOverdue && (
           <View style={styles.overdueRing}>
             <View
@@ -101,6 +56,79 @@ export const PictureCard = memo(
             </View>
           </View>
         )}
+        <SpeakingPicture
+          task={task}
+          label={task.title}
+          valueText={timeText}
+          clipId={getPromptClipId(dayItem)}
+          style={
+            isLandscapePhone ? styles.sidePicture : { height: pictureHeight }
+          }
+          onPress={speakTask}
+        />
+        <View style={isLandscapePhone ? styles.sideDetails : styles.details}>
+          {/* The picture is the screen reader's one stop for the title and time. */}
+          <Touchable
+            aria-hidden
+            tabIndex={-1}
+            changesLayout={false}
+            onPress={speakTask}
+            style={[
+              styles.titleRow,
+              isLandscapePhone && isOverdue && styles.besideBell,
+            ]}
+          >
+            <AppText
+              variant={
+                task.title.length > MAX_SHORT_TITLE_LENGTH
+                  ? 'section'
+                  : 'cardTitle'
+              }
+              style={styles.title}
+            >
+              {task.title}
+            </AppText>
+            {timeText && (
+              <View>
+                <Pill
+                  label={timeText}
+                  tone={isOverdue ? 'danger' : 'neutral'}
+                />
+              </View>
+            )}
+          </Touchable>
+          <ButtonRow>
+            {task.video_ref && (
+              <Button
+                variant="secondary"
+                icon={Clapperboard}
+                label="Watch it all"
+                accessibilityValue={{ text: task.title }}
+                onPress={() =>
+                  navigation.navigate('StepPlayer', {
+                    dayItem,
+                    firstPage: 'task',
+                  })
+                }
+              />
+            )}
+            {task.steps.length > 0 && (
+              <Button
+                variant="secondary"
+                icon={Footprints}
+                label="Steps"
+                accessibilityValue={{ text: task.title }}
+                onPress={() =>
+                  navigation.navigate('StepPlayer', {
+                    dayItem,
+                    firstPage: 'step',
+                  })
+                }
+              />
+            )}
+            <DoneButton dayItem={dayItem} label="Done" />
+          </ButtonRow>
+        </View>
       </Card>
     );
   },

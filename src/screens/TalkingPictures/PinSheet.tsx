@@ -13,6 +13,7 @@ import {
   PIN_LOCK_DURATION_MS,
   verifyPin,
 } from '../../domain/pin';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useIsSelf } from '../../hooks/useIsSelf';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
@@ -33,6 +34,11 @@ export function PinSheet({ onClose }: { onClose(): void }): ReactNode {
   const lockSeconds = useCountdown(pinLockTime, PIN_LOCK_DURATION_MS);
   const isLocked = lockSeconds > 0;
   const [pin, setPin] = useState('');
+  const failureText =
+    pinFailureCount > 0
+      ? `That PIN isn't right. ${formatCount(MAX_PIN_FAILURES - pinFailureCount, 'try', 'tries')} left.`
+      : undefined;
+  useAnnouncement(isLocked ? 'Too many tries. Wait a minute.' : failureText);
 
   function handlePinChange(digits: string): void {
     if (digits.length < PIN_DIGITS) {
@@ -71,14 +77,12 @@ export function PinSheet({ onClose }: { onClose(): void }): ReactNode {
       />
       {isLocked && (
         <AppText role="timer" color="danger" isCentered>
-          Too many tries. Try again in {formatCount(lockSeconds, 'second')}.
+          {`Too many tries.\nTry again in ${formatCount(lockSeconds, 'second')}.`}
         </AppText>
       )}
-      {pinFailureCount > 0 && (
+      {failureText && (
         <AppText role="alert" color="danger" isCentered>
-          That PIN isn't right.{' '}
-          {formatCount(MAX_PIN_FAILURES - pinFailureCount, 'try', 'tries')}{' '}
-          left.
+          {failureText}
         </AppText>
       )}
       <Button variant="text" label="Forgot PIN?" onPress={openForgotPin} />

@@ -4,11 +4,13 @@ import { createStylesHook } from '../../hooks/createStylesHook';
 export const useStyles = createStylesHook(({ colors }) => ({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: SPACING.small,
     padding: SPACING.small,
     borderRadius: 24,
     backgroundColor: colors.tint,
   },
-  message: { flex: 1 },
+  message: { flexGrow: 1 },
 }));

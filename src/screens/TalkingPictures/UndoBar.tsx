@@ -1,15 +1,17 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { AppText } from '../../components/AppText/AppText';
 import { Button } from '../../components/Button/Button';
 import { TaskPicture } from '../../components/TaskPicture/TaskPicture';
 import { useConsumer } from '../../context/ConsumerContext';
+import { useMotion } from '../../context/MotionContext';
+import { useTheme } from '../../context/ThemeContext';
 import { formatTimestamp } from '../../domain/formatting';
-import { useCountdown } from '../../hooks/useCountdown';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { selectDayItems } from '../../redux/selectors/day';
+import { useScreenShape } from '../../hooks/useScreenShape';
+import { useAppDispatch } from '../../redux/hooks';
 import { removeCompletion } from '../../redux/thunks/completions';
+import { useRecentCompletion } from './useRecentCompletion';
 import { useStyles } from './UndoBar.styles';
 
 const UNDO_TIMEOUT_MS = 60_000;
@@ -19,24 +21,20 @@ export function UndoBar(): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const consumer = useConsumer();
-  const installationId = useAppSelector(state => state.installation.id);
-  const dayItems = useAppSelector(state => selectDayItems(state, consumer));
-  const [latest] = dayItems
-    .flatMap(({ task, completion }) =>
-      completion?.device_id === installationId &&
-      completion.source === 'consumer'
-        ? { task, completion, time: Date.parse(completion.completed_at) }
-        : [],
-    )
-    .sort((first, second) => second.time - first.time);
-  const remainingSeconds = useCountdown(latest?.time ?? null, UNDO_TIMEOUT_MS);
+  const motion = useMotion();
+  const { textScale } = useTheme();
+  const { isShort } = useScreenShape();
+  const latest = useRecentCompletion(UNDO_TIMEOUT_MS);
 
-  if (!latest || remainingSeconds === 0) {
+  if (!latest) {
     return null;
   }
   return (
-    <Animated.View entering={FadeInDown} style={styles.bar}>
-      <TaskPicture task={latest.task} size={64} />
+    <Animated.View entering={motion.fadeInDown} style={styles.bar}>
+      <TaskPicture
+        task={latest.task}
+        size={isShort || textScale > 1 ? 48 : 64}
+      />
       <AppText
         variant="largeLabel"
         color="onTint"

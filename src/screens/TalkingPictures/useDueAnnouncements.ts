@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useConsumer } from '../../context/ConsumerContext';
 import { useServices } from '../../context/ServicesContext';
 import { formatList } from '../../domain/formatting';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePromptPlayer } from '../../hooks/usePromptPlayer';
 import { useAppSelector, useAppStore } from '../../redux/hooks';
 import type { DayItem } from '../../redux/selectors/day';
@@ -26,6 +27,10 @@ export function useDueAnnouncements(
   const itemIds = useAppSelector(state => state.runtime.unannouncedItemIds);
   const dueItems = dayItems.filter(
     dayItem => dayItem.isOverdue && itemIds.includes(dayItem.item.id),
+  );
+  const dueTitles = dueItems.map(({ task }) => task.title).join(', ');
+  useAnnouncement(
+    isFocused && dueTitles ? `It's time: ${dueTitles}` : undefined,
   );
 
   const scrollToDueItem = useEffectEvent(() => {

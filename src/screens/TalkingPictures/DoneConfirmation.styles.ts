@@ -1,0 +1,28 @@
+import { SPACING } from '../../constants/tokens';
+import { createStylesHook } from '../../hooks/createStylesHook';
+
+export const useStyles = createStylesHook(({ colors }) => ({
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  content: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  scrim: {
+    position: 'absolute',
+    inset: 0,
+    opacity: 0.6,
+    backgroundColor: colors.page,
+  },
+  card: {
+    padding: SPACING.gap,
+    borderRadius: 44,
+    boxShadow: `0 8px 28px ${colors.strongShadow}`,
+  },
+  badge: {
+    position: 'absolute',
+    right: -18,
+    bottom: -14,
+    padding: SPACING.gap,
+    borderRadius: 36,
+    borderWidth: 4,
+    borderColor: colors.card,
+    backgroundColor: colors.action,
+  },
+}));
