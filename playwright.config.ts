@@ -1,5 +1,13 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type Project } from '@playwright/test';
 import { getLaunchOptions } from './dev/chromium';
+
+const SCENES = {
+  testDir: 'e2e/scenes',
+  testMatch: '*.scene.ts',
+  timeout: 600_000,
+  // No state is captured in the middle of an animation.
+  use: { contextOptions: { reducedMotion: 'reduce' } },
+} satisfies Project;
 
 export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
@@ -16,11 +24,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.test.ts' },
-    {
-      name: 'screenshots',
-      testDir: 'e2e/scenes',
-      testMatch: '*.scene.ts',
-      timeout: 600_000,
-    },
+    { name: 'accessibility', ...SCENES },
+    { name: 'screenshots', ...SCENES },
   ],
 });

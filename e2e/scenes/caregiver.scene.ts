@@ -6,7 +6,7 @@ import {
   setSwitches,
 } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-import { captureScreen } from './captureScreen';
+import { captureConsumerScreen, captureScreen } from './captureScreen';
 
 test('managing a list', async ({ openSignedInPhone }) => {
   const page = await openSignedInPhone(DEMO_LOGINS.familyOwner.email);
@@ -26,7 +26,7 @@ test('managing a list', async ({ openSignedInPhone }) => {
   await pressButton(page, 'Talking Pictures');
   await captureScreen(page, 'caregiver-phone-use');
   await pressButton(page, 'No, just preview');
-  await captureScreen(page, 'caregiver-preview');
+  await captureConsumerScreen(page, 'caregiver-preview');
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
   await setSwitches(page, { isOffline: true });

@@ -1,3 +1,4 @@
+import { MAX_PIN_FAILURES } from '../../src/domain/pin';
 import {
   enterPin,
   getCard,
@@ -8,7 +9,7 @@ import {
 } from '../support/actions';
 import { test } from '../support/fixtures';
 import { createTestPerson, createTestTeam } from '../support/teams';
-import { captureScreen } from './captureScreen';
+import { captureConsumerScreen, captureScreen } from './captureScreen';
 
 const CHOICES = [
   'listen-to-music',
@@ -26,18 +27,18 @@ test('the whole list', async ({ openPairedPhone }) => {
   const page = await openPairedPhone(
     await createTestPerson(await createTestTeam(), items),
   );
-  await captureScreen(page, 'consumer-list');
+  await captureConsumerScreen(page, 'consumer-list');
   await tapButton(getCard(page, 'Take medicine'), 'Done');
-  await captureScreen(page, 'consumer-undo');
+  await captureConsumerScreen(page, 'consumer-undo');
   await tapButton(page, 'Steps');
   await tapButton(page, 'Next');
-  await captureScreen(page, 'consumer-step');
+  await captureConsumerScreen(page, 'consumer-step');
   await tapButton(page, 'Close');
   await tapButton(page, 'Done');
-  await captureScreen(page, 'consumer-all-finished');
+  await captureConsumerScreen(page, 'consumer-all-finished');
   await tapButton(page, 'Choose');
   await tapControl(page.getByRole('checkbox', { name: 'Walk the dog' }));
-  await captureScreen(page, 'consumer-self-select');
+  await captureConsumerScreen(page, 'consumer-self-select');
 });
 
 test('one at a time', async ({ openPairedPhone }) => {
@@ -50,20 +51,31 @@ test('one at a time', async ({ openPairedPhone }) => {
       list_layout: 'one_at_a_time',
     }),
   );
-  await captureScreen(page, 'consumer-one-at-a-time');
+  await captureConsumerScreen(page, 'consumer-one-at-a-time');
   await tapButton(page, 'Done');
-  await captureScreen(page, 'consumer-early-done');
+  await captureConsumerScreen(page, 'consumer-early-done');
 });
 
 test('the Mode gate', async ({ openPairedPhone }) => {
-  const page = await openPairedPhone(
-    await createTestPerson(await createTestTeam()),
-  );
-  await captureScreen(page, 'consumer-empty');
+  const team = await createTestTeam();
+  const page = await openPairedPhone(await createTestPerson(team));
+  await captureConsumerScreen(page, 'consumer-empty');
   await openPinSheet(page);
   await enterPin(page, '0000');
   await enterPin(page, '12');
   await captureScreen(page, 'gate-wrong-pin');
+  for (
+    let failureCount = 1;
+    failureCount < MAX_PIN_FAILURES;
+    failureCount += 1
+  ) {
+    await enterPin(page, '0000');
+  }
+  await captureScreen(page, 'gate-locked');
   await pressButton(page, 'Forgot PIN?');
   await captureScreen(page, 'gate-forgot-pin');
+  await page.getByLabel('E-mail address').fill(team.email);
+  await pressButton(page, 'Send me a sign-in link');
+  await page.getByLabel('Code from the e-mail').waitFor();
+  await captureScreen(page, 'gate-forgot-pin-code');
 });

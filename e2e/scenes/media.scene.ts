@@ -2,7 +2,7 @@ import { openList, setSwitches } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { createCustomItem, uploadFixture } from '../support/media';
 import { createTestPerson, createTestTeam } from '../support/teams';
-import { captureScreen } from './captureScreen';
+import { captureConsumerScreen, captureScreen } from './captureScreen';
 
 test('a full disk', async ({ openPairedPhone, openSignedInPhone }) => {
   const person = await createTestPerson(await createTestTeam());
@@ -20,5 +20,5 @@ test('a full disk', async ({ openPairedPhone, openSignedInPhone }) => {
   await openList(page, 'Maya');
   await captureScreen(page, 'media-full-local');
   await setSwitches(personPage, { isStorageFull: false });
-  await captureScreen(personPage, 'media-photo-card');
+  await captureConsumerScreen(personPage, 'media-photo-card');
 });

@@ -14,7 +14,7 @@ import {
   createTestTeam,
   generateEmail,
 } from '../support/teams';
-import { captureScreen } from './captureScreen';
+import { captureConsumerScreen, captureScreen } from './captureScreen';
 
 async function captureTarget(page, buttonName, screenshotName) {
   await pressButton(page, buttonName);
@@ -90,5 +90,5 @@ test('a render error', async ({ openPairedPhone }) => {
   await failStepPlayerRender(page);
   await tapButton(page, 'Steps');
   await tapButton(page, 'Steps');
-  await captureScreen(page, 'crash-repeated');
+  await captureConsumerScreen(page, 'crash-repeated');
 });

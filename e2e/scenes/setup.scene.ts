@@ -1,8 +1,13 @@
+import { requestPairingCode } from '../../dev/demo/apiCaller';
 import { fetchLatestMessage } from '../../dev/demo/inboxClient';
-import { pressButton } from '../support/actions';
+import { pressButton, setSwitches } from '../support/actions';
 import { environment } from '../support/environment';
 import { expect, test } from '../support/fixtures';
-import { generateEmail } from '../support/teams';
+import {
+  createTestPerson,
+  createTestTeam,
+  generateEmail,
+} from '../support/teams';
 import { captureScreen } from './captureScreen';
 
 test('signing in and pairing', async ({ openPhone }) => {
@@ -47,4 +52,29 @@ test('signing in and pairing', async ({ openPhone }) => {
   await personPhone.getByLabel('Pairing code').fill(code);
   await expect(personPhone.getByText('Turn on alerts for Sam')).toBeVisible();
   await captureScreen(personPhone, 'setup-alerts');
+});
+
+test('the first sync and alert permissions', async ({ openPhone }) => {
+  const person = await createTestPerson(await createTestTeam());
+  const page = await openPhone();
+  // The request stays pending until the scene aborts it.
+  const syncRoutes = [];
+  await page.route(/\/sync\b/, route => syncRoutes.push(route));
+  await page.evaluate(
+    code => window.phone.pairPhone(code),
+    await requestPairingCode(person.team.owner, person.id),
+  );
+  await expect.poll(() => syncRoutes.length).toBeGreaterThan(0);
+  await captureScreen(page, 'setup-first-sync');
+  await setSwitches(page, { isRefusing: true, deniesExactAlarms: true });
+  await Promise.all(syncRoutes.map(route => route.abort()));
+  await page.unrouteAll();
+  await page.getByText("Couldn't finish setting up").waitFor();
+  await captureScreen(page, 'setup-first-sync-error');
+  await setSwitches(page, { isRefusing: false });
+  await page.reload();
+  await pressButton(page, 'Turn on alerts');
+  await captureScreen(page, 'setup-alerts-exact');
+  await pressButton(page, 'Open settings');
+  await captureScreen(page, 'setup-alerts-ready');
 });
