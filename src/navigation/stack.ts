@@ -4,9 +4,9 @@ import {
   type NativeStackNavigationOptions,
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import { useMotion } from '../context/MotionContext';
 import type { TaskEditorParams } from '../domain/taskDraft';
 import type { Attachment, Task } from '../domain/types';
-import { useMotion } from '../context/MotionContext';
 import type { DayItem } from '../redux/selectors/day';
 
 export type TeamSectionName = 'Today' | 'People' | 'Resources';

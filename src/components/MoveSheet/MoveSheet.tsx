@@ -18,6 +18,7 @@ import {
 import { AppText } from '../AppText/AppText';
 import { Avatar } from '../Avatar/Avatar';
 import { BottomSheet } from '../BottomSheet/BottomSheet';
+import { DismissButton } from '../BottomSheet/DismissButton';
 import { Button } from '../Button/Button';
 import { ButtonRow } from '../ButtonRow/ButtonRow';
 import { ChipGroup } from '../ChipGroup/ChipGroup';
@@ -123,11 +124,7 @@ export function MoveSheet({
           )}
           <ButtonRow>
             {dismissLabel && (
-              <Button
-                variant="outline"
-                label={dismissLabel}
-                onPress={onClose}
-              />
+              <DismissButton variant="outline" label={dismissLabel} />
             )}
             <Button
               icon={ArrowRightLeft}

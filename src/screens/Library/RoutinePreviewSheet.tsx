@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import type { Routine } from '../../catalog/types';
 import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
+import { DismissButton } from '../../components/BottomSheet/DismissButton';
 import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import { SwitchRow } from '../../components/SwitchRow/SwitchRow';
@@ -78,7 +79,7 @@ export function RoutinePreviewSheet({
       onClose={onClose}
       footer={
         <ButtonRow>
-          <Button variant="outline" label="Back" onPress={onClose} />
+          <DismissButton variant="outline" label="Back" />
           {canEdit && (
             <Button
               icon={Plus}

@@ -7,6 +7,7 @@ import { DiscardGuard } from '../../components/DiscardGuard/DiscardGuard';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { showToast } from '../../components/ToastHost/showToast';
+import { useMotion } from '../../context/MotionContext';
 import { normalizeDraftTask, type TaskDraft } from '../../domain/taskDraft';
 import type { Step } from '../../domain/types';
 import type { ScreenProps } from '../../navigation/stack';
@@ -34,6 +35,7 @@ export function TaskEditorScreen({
   const addToLists = useAddToLists();
   const { form, draftKey } = useTaskForm(params);
   const stepEditor = useStepEditor(form);
+  const motion = useMotion();
   const listRef = useRef<FlatList<Step>>(null);
   const [isChoosingPicture, setIsChoosingPicture] = useState(false);
   const original = form.getValues('original');
@@ -68,7 +70,10 @@ export function TaskEditorScreen({
 
   function showFirstError({ task: errors }: FieldErrors<TaskDraft>): void {
     if (errors?.image_ref || errors?.title || errors?.spoken_text) {
-      listRef.current?.scrollToOffset({ offset: 0 });
+      listRef.current?.scrollToOffset({
+        offset: 0,
+        animated: !motion.isReduced,
+      });
     } else {
       stepEditor.selectInvalidStep();
     }
