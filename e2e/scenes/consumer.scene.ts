@@ -56,6 +56,18 @@ test('one at a time', async ({ openPairedPhone }) => {
   await captureConsumerScreen(page, 'consumer-early-done');
 });
 
+test('the confirmation of Done', async ({ openPairedPhone }) => {
+  const items = ['water-plants', 'brush-teeth', 'paint'].map(key => ({ key }));
+  const page = await openPairedPhone(
+    await createTestPerson(await createTestTeam(), items),
+    { reducedMotion: 'no-preference' },
+  );
+  // The confirmation stays while the time is fixed.
+  await page.clock.setFixedTime(Date.now());
+  await tapButton(getCard(page, 'Water plants'), 'Done');
+  await captureConsumerScreen(page, 'consumer-done');
+});
+
 test('the Mode gate', async ({ openPairedPhone }) => {
   const team = await createTestTeam();
   const page = await openPairedPhone(await createTestPerson(team));
