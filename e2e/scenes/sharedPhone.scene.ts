@@ -7,7 +7,7 @@ import {
 } from '../support/actions';
 import { test } from '../support/fixtures';
 import { createTestPerson, createTestTeam } from '../support/teams';
-import { captureScreen } from './captureScreen';
+import { captureConsumerScreen, captureScreen } from './captureScreen';
 
 async function openTalkingPictures(page, personName) {
   await openList(page, personName);
@@ -29,10 +29,10 @@ test('a phone that two people use', async ({ openSignedInPhone }) => {
   await openPinSheet(page);
   await enterPin(page);
   await openTalkingPictures(page, 'Maya');
-  await captureScreen(page, 'shared-phone-list');
+  await captureConsumerScreen(page, 'shared-phone-list');
 
   await tapButton(page, 'For Leo: Take medicine');
-  await captureScreen(page, 'shared-phone-switch');
+  await captureConsumerScreen(page, 'shared-phone-switch');
 
   await team.owner.sendRequest('delete', '/teams/{team_id}', {
     path: { team_id: team.id },

@@ -34,6 +34,7 @@ export const useStyles = createStylesHook(({ colors, sizes, textScale }) => ({
   section: { paddingHorizontal: 10, paddingTop: SPACING.tiny },
   nameAboveAttachment: { paddingBottom: 6 },
   status: {
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
@@ -41,6 +42,8 @@ export const useStyles = createStylesHook(({ colors, sizes, textScale }) => ({
     paddingHorizontal: 10,
     paddingVertical: 3,
   },
+  // The touch target extends under the text, whose links stay on top.
+  statusUnderText: { zIndex: -1, marginTop: -26, paddingTop: 29 },
   failure: {
     alignSelf: 'flex-end',
     maxWidth: '84%',

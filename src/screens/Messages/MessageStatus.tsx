@@ -45,7 +45,7 @@ export function MessageStatus({
     <Touchable
       aria-label={`${isOwn ? 'You' : message.user.name}, ${label}, options`}
       onPress={onPress}
-      style={styles.status}
+      style={[styles.status, message.text !== '' && styles.statusUnderText]}
     >
       {status && <Icon icon={status.icon} color="mutedText" size={13} />}
       <AppText variant="tab" color="mutedText">
