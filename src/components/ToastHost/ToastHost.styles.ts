@@ -1,19 +1,26 @@
 import { SPACING } from '../../constants/tokens';
 import { createStylesHook } from '../../hooks/createStylesHook';
 
-export const useStyles = createStylesHook(({ colors }) => ({
+export const useStyles = createStylesHook(({ colors, textScale }) => ({
   card: {
     width: '90%',
     maxWidth: 520,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.gap,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.card,
     paddingHorizontal: SPACING.card,
     borderRadius: 16,
     backgroundColor: colors.text,
     boxShadow: `0 8px 20px ${colors.strongShadow}`,
   },
-  message: { flex: 1, paddingVertical: SPACING.card },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 140 * textScale,
+    paddingVertical: SPACING.card,
+  },
   action: {
     minWidth: 48,
     minHeight: 48,

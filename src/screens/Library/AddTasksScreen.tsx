@@ -15,9 +15,7 @@ export function AddTasksScreen({
   return (
     <TaskBrowser
       consumer={consumer}
-      overline={
-        isSelf ? 'Add to your list' : `Add for ${consumer.display_name}`
-      }
+      overline={isSelf ? 'Add for you' : `Add for ${consumer.display_name}`}
       footer={
         <Button
           label="Done"

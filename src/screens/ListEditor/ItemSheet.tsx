@@ -24,8 +24,6 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectLocalDateTime } from '../../redux/selectors/day';
 import { selectTeamConsumers } from '../../redux/selectors/session';
 import {
-  getItemSchedule,
-  type ItemSchedule,
   removeListItem,
   restoreListItem,
   setScheduleException,
@@ -41,6 +39,7 @@ import {
 import { PassedTimeBanner } from './PassedTimeBanner';
 import { PositionRow } from './PositionRow';
 import { RecurrenceField } from './RecurrenceField';
+import { useScheduleDraft } from './useScheduleDraft';
 
 export function ItemSheet({
   editorItem,
@@ -65,12 +64,10 @@ export function ItemSheet({
     isSkippedToday,
     isOwn,
   } = editorItem;
-  const [initialSchedule] = useState(() => getItemSchedule(item));
-  const [schedule, setSchedule] = useState(initialSchedule);
+  const { initialSchedule, schedule, updateSchedule, discardDraft } =
+    useScheduleDraft(item);
   const [skipChoice, setSkipChoice] = useState<boolean | null>(null);
   const skipsToday = skipChoice ?? isSkippedToday;
-  const updateSchedule = (fields: Partial<ItemSchedule>): void =>
-    setSchedule(current => ({ ...current, ...fields }));
   const assigneeName = useAppSelector(state =>
     selectAssigneeName(state, editorItem),
   );
@@ -89,11 +86,16 @@ export function ItemSheet({
     );
   });
 
+  function closeSheet(): void {
+    discardDraft();
+    onClose();
+  }
+
   /** The schedule in the sheet is the one that is moved or copied, so it is saved too. */
   function handleTransfer(consumerIds: string[]): void {
     dispatch(updateListItem(item, changedFields));
     onTransfer(consumerIds);
-    onClose();
+    closeSheet();
   }
 
   function saveItem(): void {
@@ -107,7 +109,7 @@ export function ItemSheet({
         ),
       );
     }
-    onClose();
+    closeSheet();
   }
 
   function editTask(): void {
@@ -121,14 +123,14 @@ export function ItemSheet({
       label: 'Undo',
       onPress: () => dispatch(restoreListItem(item)),
     });
-    onClose();
+    closeSheet();
   }
 
   return (
     <BottomSheet
       title={task.title}
       leading={<TaskPicture task={task} size={56} />}
-      onClose={onClose}
+      onClose={closeSheet}
       footer={
         <ButtonRow>
           {isOwn && (

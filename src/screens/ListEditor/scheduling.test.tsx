@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AMIR, buildDayMoveExceptions, MAYA } from '../../../test/crewRows';
 import { buildListItem, TODAY } from '../../../test/factories';
 import {
+  advanceTime,
   pressButton,
   pressControl,
   renderCaregiverApp,
@@ -9,11 +10,17 @@ import {
   typeText,
 } from '../../../test/renderApp';
 import { enterCaregiverMode } from '../../redux/slices/modeSlice';
+import { CAREGIVER_IDLE_TIMEOUT_MS } from '../../redux/thunks/mode';
 
 async function renderList(list_items) {
   const { server } = await renderCaregiverApp({ list_items });
   await pressButton(/Maya/);
   return server;
+}
+
+async function openListInCaregiverMode(store) {
+  await act(async () => store.dispatch(enterCaregiverMode(Date.now())));
+  await pressButton(/Maya/);
 }
 
 test('a new time starts at the next full hour', async () => {
@@ -90,9 +97,21 @@ test('a paired phone does not call a moved item skipped', async () => {
     list_items: [item],
     schedule_exceptions: buildDayMoveExceptions(item, AMIR),
   });
-  await act(async () => store.dispatch(enterCaregiverMode(Date.now())));
 
-  await pressButton(/Maya/);
+  await openListInCaregiverMode(store);
 
   expect(screen.getByText('Moved or skipped today')).toBeOnTheScreen();
+});
+
+test('an unsaved time survives the idle return to Talking Pictures', async () => {
+  const { store } = await renderConsumerApp({ list_items: [buildListItem()] });
+  await openListInCaregiverMode(store);
+  await pressButton(/Brush teeth/);
+  await pressButton('Set a time');
+  await advanceTime(2 * CAREGIVER_IDLE_TIMEOUT_MS);
+
+  await openListInCaregiverMode(store);
+  await pressButton(/Brush teeth/);
+
+  expect(screen.getByText('10:00 AM')).toBeOnTheScreen();
 });

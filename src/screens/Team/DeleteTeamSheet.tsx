@@ -3,6 +3,7 @@ import { ConfirmRequestSheet } from '../../components/ConfirmRequestSheet/Confir
 import { useServices } from '../../context/ServicesContext';
 import { useTeam } from '../../context/TeamContext';
 import { formatNames } from '../../domain/formatting';
+import { getTeamNoun } from '../../domain/teams';
 import { useAppSelector } from '../../redux/hooks';
 import { selectTeamConsumers } from '../../redux/selectors/session';
 
@@ -17,7 +18,7 @@ export function DeleteTeamSheet({ onClose }: { onClose(): void }): ReactNode {
   return (
     <ConfirmRequestSheet
       title={`Delete ${team.name}?`}
-      message={`${peopleNote}Its tasks, messages and files are deleted for every member. This can't be undone.`}
+      message={`${peopleNote}Every member loses the ${getTeamNoun(team)}'s tasks, messages and files. This can't be undone.`}
       confirmLabel="Delete"
       sendRequest={() =>
         api.sendRequest('delete', '/teams/{team_id}', {

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import type { ListItem } from '../../domain/types';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { deleteDraft, saveDraft } from '../../redux/slices/draftsSlice';
+import {
+  getItemSchedule,
+  type ItemSchedule,
+} from '../../redux/thunks/listItems';
+
+interface ScheduleDraft {
+  initialSchedule: ItemSchedule;
+  schedule: ItemSchedule;
+  updateSchedule(fields: Partial<ItemSchedule>): void;
+  discardDraft(): void;
+}
+
+/** An item's schedule with its unsaved changes, which survive the idle return to Talking Pictures. */
+export function useScheduleDraft(item: ListItem): ScheduleDraft {
+  const dispatch = useAppDispatch();
+  const key = `schedule:${item.id}`;
+  const [initialSchedule] = useState(() => getItemSchedule(item));
+  const draft = useAppSelector(
+    state => state.drafts[key] as Partial<ItemSchedule> | undefined,
+  );
+  return {
+    initialSchedule,
+    schedule: { ...initialSchedule, ...draft },
+    updateSchedule: fields =>
+      dispatch(saveDraft({ key, values: { ...draft, ...fields } })),
+    discardDraft: () => dispatch(deleteDraft(key)),
+  };
+}
