@@ -36,6 +36,11 @@ test('a new team', async ({ openSignedInPhone }) => {
   const page = await openSignedInPhone(team.email);
   await getButton(page, 'Add person').waitFor();
   await captureScreen(page, 'empty-home');
+  await openTab(page, 'Library');
+  await pressButton(page, 'Categories');
+  await pressButton(page, /^Your own/);
+  await captureScreen(page, 'empty-custom-tasks');
+  await openTab(page, 'Home');
   await createTestPerson(team);
   await openList(page, 'Maya');
   await captureScreen(page, 'empty-list');

@@ -54,7 +54,7 @@ export function ResourceSheet({
       )}
       {isConfirming && (
         <ConfirmSheet
-          title={`Delete ${resource.title}?`}
+          title={`Delete “${resource.title}”?`}
           message="Nobody in the team will have it any more."
           confirmLabel="Delete"
           onConfirm={deleteResource}

@@ -47,7 +47,7 @@ export function ResourcesSection({ header }: { header: ReactNode }): ReactNode {
       <EmptyState
         illustration={resourcesIllustration}
         title="No resources yet"
-        message="Contacts and documents that the whole team needs go here, such as a doctor's number or a care plan."
+        message="Share a doctor's number or a care plan with the whole team."
         action={canEdit ? addAction : undefined}
       />
     );

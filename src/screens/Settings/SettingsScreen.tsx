@@ -28,9 +28,9 @@ export function SettingsScreen({
       width="wide"
       header={<ScreenHeader title="Settings" onBack={navigation.goBack} />}
     >
+      <IdentityCard />
       <Columns>
         <Column>
-          <IdentityCard />
           <AlertGroup />
           <PeopleGroup />
           <AppearanceGroup />

@@ -54,7 +54,9 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
       leading={<Avatar name={name} />}
       onClose={onClose}
     >
-      <AppText color="mutedText">{member.email}</AppText>
+      <AppText variant="caption" color="mutedText">
+        {member.email}
+      </AppText>
       {alertWarning}
       <RolePicker
         value={roleChange.isPending ? roleChange.variables : member.role}

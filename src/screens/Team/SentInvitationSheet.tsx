@@ -45,7 +45,7 @@ export function SentInvitationSheet({
         </ButtonRow>
       }
     >
-      <AppText>{invitation.email}</AppText>
+      <AppText variant="smallLabel">{invitation.email}</AppText>
       <AppText color="mutedText">
         {invitation.inviter_name} invited them as a {invitation.role}. If you
         cancel, the link in their e-mail stops working.
