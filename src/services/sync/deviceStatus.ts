@@ -11,7 +11,7 @@ import type { CoreServices } from '../coreServices';
 import { createSerialTask } from '../serialTask';
 
 // An unchanged status is sent this often, which gives caregivers the time of the last sync.
-const HEARTBEAT_INTERVAL_MS = 5 * MINUTE_MS;
+export const HEARTBEAT_INTERVAL_MS = 5 * MINUTE_MS;
 
 export interface DeviceStatusReporter {
   start(): Unsubscribe;

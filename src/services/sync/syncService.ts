@@ -9,7 +9,7 @@ import { pushOutbox } from './pushOutbox';
 import { RetryLoop } from './retryLoop';
 import { handleSyncError } from './syncErrors';
 
-const LONG_POLL_SECONDS = 25;
+export const LONG_POLL_SECONDS = 25;
 
 export interface SyncService {
   start(): Unsubscribe;
