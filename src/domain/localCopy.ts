@@ -67,23 +67,24 @@ function mergeTable(
     return storedRows;
   }
 
-  const mergedRows = new Map(isSnapshot ? [] : Object.entries(storedRows));
+  const rows: RowsById = isSnapshot ? {} : { ...storedRows };
   for (const row of receivedRows) {
     const storedRow = storedRows[row.id];
-    mergedRows.set(
-      row.id,
+    rows[row.id] =
       storedRow && JSON.stringify(storedRow) === JSON.stringify(row)
         ? storedRow
-        : row,
-    );
+        : row;
   }
-  const retainedEntries = [...mergedRows].filter(([, row]) =>
-    shouldRetainRow(row, retention),
-  );
+  for (const row of Object.values(rows)) {
+    if (!shouldRetainRow(row, retention)) {
+      delete rows[row.id];
+    }
+  }
+  const ids = Object.keys(rows);
   const isUnchanged =
-    retainedEntries.length === Object.keys(storedRows).length &&
-    retainedEntries.every(([id, row]) => storedRows[id] === row);
-  return isUnchanged ? storedRows : Object.fromEntries(retainedEntries);
+    ids.length === Object.keys(storedRows).length &&
+    ids.every(id => storedRows[id] === rows[id]);
+  return isUnchanged ? storedRows : rows;
 }
 
 /** Returns `tables` after the pages of one complete sync. A snapshot replaces them. */

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, freeze } from '@reduxjs/toolkit';
 import { EMPTY_TABLES } from '../../domain/localCopy';
 import type { Tables } from '../../domain/types';
 import { completeSync } from '../actions';
@@ -11,7 +11,8 @@ export const localCopySlice = createSlice({
   extraReducers: builder => {
     builder.addCase(
       completeSync,
-      (_state, { payload }): Tables => payload.tables,
+      // Immer visits every row of a result that is not frozen.
+      (_state, { payload }): Tables => freeze(payload.tables),
     );
   },
 });

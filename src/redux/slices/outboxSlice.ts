@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import { isMoveInEffect } from '../../domain/moves';
 import { DAY_MS } from '../../domain/time';
 import type {
@@ -40,8 +40,13 @@ const initialState: OutboxState = { queue: {}, failures: {}, appliedMoves: {} };
 
 type NewEntry = Pick<QueuedEntry, 'entry' | 'predictedEntries'>;
 
+/** Returns plain objects, because reading a long queue through its draft creates a proxy per entry. */
+function listQueuedEntries(state: OutboxState): QueuedEntry[] {
+  return Object.values(current(state.queue));
+}
+
 function appendEntries(state: OutboxState, newEntries: NewEntry[]): void {
-  let sequence = Object.values(state.queue).reduce(
+  let sequence = listQueuedEntries(state).reduce(
     (highest, queued) => Math.max(highest, queued.sequence),
     0,
   );
@@ -76,19 +81,18 @@ function flagOverriddenMoves(
   }
 }
 
-function removeSyncedEntries(
+function removeIfSynced(
   state: OutboxState,
+  { entry, acceptedVersion }: QueuedEntry,
   syncedVersions: Record<string, number>,
 ): void {
-  for (const { entry, acceptedVersion } of Object.values(state.queue)) {
-    if (
-      acceptedVersion !== null &&
-      acceptedVersion <= (syncedVersions[entry.team_id] ?? 0)
-    ) {
-      delete state.queue[entry.id];
-      if (entry.operation === 'move') {
-        state.appliedMoves[entry.id] = entry;
-      }
+  if (
+    acceptedVersion !== null &&
+    acceptedVersion <= (syncedVersions[entry.team_id] ?? 0)
+  ) {
+    delete state.queue[entry.id];
+    if (entry.operation === 'move') {
+      state.appliedMoves[entry.id] = entry;
     }
   }
 }
@@ -115,11 +119,17 @@ export const outboxSlice = createSlice({
         syncedVersions: Record<string, number>;
       }>,
     ) {
+      const queue = current(state.queue);
       for (const { entry_id, status, error_code } of payload.response.results) {
-        const queued = state.queue[entry_id];
+        const queued = queue[entry_id];
         if (queued && (status === 'applied' || status === 'duplicate')) {
-          queued.acceptedVersion =
-            payload.response.team_versions[queued.entry.team_id] ?? 0;
+          const accepted = {
+            ...queued,
+            acceptedVersion:
+              payload.response.team_versions[queued.entry.team_id] ?? 0,
+          };
+          state.queue[entry_id] = accepted;
+          removeIfSynced(state, accepted, payload.syncedVersions);
         } else if (queued) {
           state.failures[entry_id] = {
             entry: queued.entry,
@@ -128,7 +138,6 @@ export const outboxSlice = createSlice({
           delete state.queue[entry_id];
         }
       }
-      removeSyncedEntries(state, payload.syncedVersions);
     },
     /** Fails entries without sending them. */
     rejectEntries(
@@ -155,10 +164,12 @@ export const outboxSlice = createSlice({
   },
   extraReducers: builder => {
     builder.addCase(completeSync, (state, { payload }) => {
-      removeSyncedEntries(state, payload.teamVersions);
+      for (const queued of listQueuedEntries(state)) {
+        removeIfSynced(state, queued, payload.teamVersions);
+      }
       flagOverriddenMoves(state, payload.tables, payload.time);
       for (const { entry } of [
-        ...Object.values(state.queue),
+        ...listQueuedEntries(state),
         ...Object.values(state.failures),
       ]) {
         if (payload.revokedTeamIds.includes(entry.team_id)) {
