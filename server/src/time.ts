@@ -5,11 +5,26 @@ export function addMilliseconds(time: Date, milliseconds: number): Date {
   return new Date(time.getTime() + milliseconds);
 }
 
-/** Returns the calendar date of `time` in `timeZone`, as YYYY-MM-DD. */
-export function getLocalDate(time: Date, timeZone: string): string {
-  // The Swedish locale formats dates as ISO 8601.
-  return time.toLocaleDateString('sv-SE', { timeZone });
+/** Constructing an Intl.DateTimeFormat costs far more than using one, so each zone's is kept. */
+function createZoneFormatter(
+  options: Intl.DateTimeFormatOptions,
+): (time: Date, timeZone: string) => string {
+  const formattersByZone = new Map<string, Intl.DateTimeFormat>();
+  return (time, timeZone) => {
+    // The Swedish locale formats as ISO 8601.
+    const formatter =
+      formattersByZone.get(timeZone) ??
+      new Intl.DateTimeFormat('sv-SE', { ...options, timeZone });
+    formattersByZone.set(timeZone, formatter);
+    return formatter.format(time);
+  };
 }
+
+/** Returns the calendar date of `time` in `timeZone`, as YYYY-MM-DD. */
+export const getLocalDate = createZoneFormatter({ dateStyle: 'short' });
+
+/** Returns the wall-clock time of `time` in `timeZone`, as HH:mm. */
+export const getLocalTime = createZoneFormatter({ timeStyle: 'short' });
 
 export function addDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * DAY_MS)
@@ -21,15 +36,4 @@ export function addDays(date: string, dayCount: number): string {
 export function getWeekStart(date: string): string {
   const isoWeekday = new Date(date).getUTCDay() || 7;
   return addDays(date, 1 - isoWeekday);
-}
-
-const timeFormattersByZone = new Map<string, Intl.DateTimeFormat>();
-
-/** Returns the wall-clock time of `time` in `timeZone`, as HH:mm. */
-export function getLocalTime(time: Date, timeZone: string): string {
-  const formatter =
-    timeFormattersByZone.get(timeZone) ??
-    new Intl.DateTimeFormat('sv-SE', { timeZone, timeStyle: 'short' });
-  timeFormattersByZone.set(timeZone, formatter);
-  return formatter.format(time);
 }
