@@ -5,11 +5,13 @@ import {
   createPairedTeam,
   createTeamOwner,
 } from './support/clients.js';
+import { sendDeviceStatus } from './support/devices.js';
 import {
   buildCompletionEntry,
   buildConsumerEntry,
   buildDelete,
   buildExceptionEntry,
+  buildReorder,
   buildUpdate,
 } from './support/entries.js';
 import { services, START_TIME } from './support/testServer.js';
@@ -165,6 +167,42 @@ describe('paired device', () => {
     expect(await device.readLiveRows('list_items')).toHaveLength(2);
   });
 
+  test("a reorder of an item included from someone else's list sends a snapshot", async () => {
+    const { owner, consumer, device } = await createPairedTeam();
+    const otherConsumer = await createConsumer(owner);
+    const firstItem = await createItem(owner, otherConsumer);
+    const otherItem = await createItem(owner, otherConsumer, { position: 0 });
+    await owner.applyEntry(
+      buildExceptionEntry(otherItem, {
+        consumer_id: consumer.id,
+        kind: 'include',
+      }),
+    );
+    const { cursor } = await device.readPage();
+
+    await owner.applyEntry(
+      buildReorder(otherItem.consumer_id, [firstItem.id, otherItem.id]),
+    );
+
+    const { rows } = await device.readPage({ since: cursor });
+    expect(rows.list_items).toContainEqual(
+      expect.objectContaining({ id: otherItem.id, position: 1 }),
+    );
+  });
+
+  test("another person's completion advances the team version", async () => {
+    const { owner, device } = await createPairedTeam();
+    const otherItem = await createItem(owner, await createConsumer(owner));
+    const { cursor } = await device.readPage();
+
+    await owner.applyEntry(buildCompletionEntry(otherItem));
+
+    expect(await device.readPage({ since: cursor })).toMatchObject({
+      is_snapshot: false,
+      team_versions: (await owner.readPage()).team_versions,
+    });
+  });
+
   test("a change to another person's list sends no snapshot", async () => {
     const { owner, device } = await createPairedTeam();
     const { cursor } = await device.readPage();
@@ -185,6 +223,29 @@ describe('long poll', () => {
 
     expect((await response).rows.list_items).toMatchObject([
       { daily_time: '08:00' },
+    ]);
+  });
+
+  test.each(['owner', 'device'])(
+    'returns a new completion to the %s',
+    async clientName => {
+      const team = await createPairedTeam();
+      const { response } = await startLongPoll(team[clientName]);
+
+      await team.owner.applyEntry(buildCompletionEntry(team.item));
+
+      expect((await response).rows.completions).toHaveLength(1);
+    },
+  );
+
+  test("returns a paired device's status to a member", async () => {
+    const { owner, consumer, device } = await createPairedTeam();
+    const { response } = await startLongPoll(owner);
+
+    await sendDeviceStatus(device, [consumer]);
+
+    expect((await response).rows.devices).toMatchObject([
+      { name: 'iPhone', list_version: 3 },
     ]);
   });
 

@@ -1,7 +1,13 @@
 import { authenticateAccount, authenticateCaller } from '../auth/callers.js';
+import { runTransaction } from '../database/transaction.js';
 import { ApiError } from '../http/errors.js';
 import { defineRoute } from '../http/route.js';
-import { runTeamWrite } from '../sync/teamWrites.js';
+import type { Services } from '../services.js';
+import {
+  lockTeam,
+  publishToAffectedConsumers,
+  type TeamWrite,
+} from '../sync/teamWrites.js';
 import { EDITOR_ROLES, runMemberWrite } from '../teams/access.js';
 import {
   deleteDevice,
@@ -11,6 +17,18 @@ import {
   updateDeviceStatus,
 } from './queries.js';
 import { deviceParamsSchema, deviceStatusSchema } from './schemas.js';
+
+function runStatusWrite(
+  { pool, clock }: Services,
+  teamId: string,
+  writeDevices: (write: TeamWrite) => Promise<void>,
+): Promise<void> {
+  return runTransaction(pool, async database => {
+    const write = await lockTeam(database, teamId, clock.getTime());
+    await writeDevices(write);
+    await publishToAffectedConsumers(write);
+  });
+}
 
 export const deviceRoutes = [
   defineRoute({
@@ -22,7 +40,7 @@ export const deviceRoutes = [
     body: deviceStatusSchema,
     async handle({ caller, body }, services) {
       if (caller.kind === 'device') {
-        await runTeamWrite(services, caller.teamId, write =>
+        await runStatusWrite(services, caller.teamId, write =>
           updateDeviceStatus(write, [caller.deviceId], body),
         );
         return;
@@ -32,7 +50,7 @@ export const deviceRoutes = [
         caller.profileId,
         body,
       )) {
-        await runTeamWrite(services, teamId, async write => {
+        await runStatusWrite(services, teamId, async write => {
           const deviceIds = await replaceAccountDevices(
             write,
             caller.profileId,

@@ -1,6 +1,10 @@
 import type { Caller } from '../auth/callers.js';
 import type { Database } from '../database/pool.js';
-import { beginTeamWrite } from '../sync/teamWrites.js';
+import {
+  lockTeam,
+  publishToAffectedConsumers,
+  publishToTeam,
+} from '../sync/teamWrites.js';
 import { EDITOR_ROLES } from '../teams/access.js';
 import { findRole } from '../teams/queries.js';
 import { applyEntries } from './entries.js';
@@ -29,6 +33,14 @@ export async function canWriteTeam(
   return role !== undefined && EDITOR_ROLES.includes(role);
 }
 
+/** True for the entries that publishToAffectedConsumers covers. */
+function isConsumerScoped({ table, operation }: OutboxEntry): boolean {
+  return (
+    ['completions', 'messages', 'resources'].includes(table) ||
+    (table === 'list_items' && operation !== 'move')
+  );
+}
+
 async function applyTeamEntries(
   write: OutboxWrite,
   entries: OutboxEntry[],
@@ -45,6 +57,11 @@ async function applyTeamEntries(
   await insertReceipts(write, results);
   if (write.changedConsumerIds.size > 0) {
     await updateListVersions(write, [...write.changedConsumerIds]);
+  }
+  if (entries.every(isConsumerScoped)) {
+    await publishToAffectedConsumers(write);
+  } else {
+    await publishToTeam(write);
   }
   return [...replayResults, ...results];
 }
@@ -67,7 +84,7 @@ export async function applyBatch(
       continue;
     }
     const write: OutboxWrite = {
-      ...(await beginTeamWrite(database, teamId, now)),
+      ...(await lockTeam(database, teamId, now)),
       caller,
       installationId: batch.installation_id,
       changedConsumerIds: new Set(),

@@ -3,11 +3,16 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Database } from '../database/pool.js';
 
-const CHANNEL = 'sync_changes';
+export const CHANNEL = 'sync_changes';
 const ALL_KEYS = '*';
 const RECONNECT_DELAY_MS = 500;
 
-/** Signals a change to the team or profile `key` when the transaction commits. */
+/** Returns the key of the changes that concern a team's members and only some of its consumers. */
+export function getMembersKey(teamId: string): string {
+  return `members:${teamId}`;
+}
+
+/** Signals a change to the profile `key` when the transaction commits. */
 export async function notifyChange(
   database: Database,
   key: string,

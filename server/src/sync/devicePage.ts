@@ -2,11 +2,7 @@ import { hash } from 'node:crypto';
 import type { DeviceCaller } from '../auth/callers.js';
 import type { Database } from '../database/pool.js';
 import { encodeCursor } from '../http/cursors.js';
-import {
-  selectDeviceSnapshot,
-  selectEpoch,
-  selectTeamVersion,
-} from './queries.js';
+import { selectDeviceHead, selectDeviceSnapshot } from './queries.js';
 import type { RowsByTable } from './rows.js';
 import type { SyncCursor, SyncPage } from './schemas.js';
 
@@ -28,16 +24,24 @@ export async function readDevicePage(
   cursor: SyncCursor | undefined,
   now: Date,
 ): Promise<SyncPage> {
-  const epoch = await selectEpoch(database);
-  const version = await selectTeamVersion(database, caller.teamId);
-  if (cursor?.epoch === epoch && cursor.versions[caller.teamId] === version) {
-    return buildPage(cursor);
+  const { epoch, sync_version, snapshot_version } = await selectDeviceHead(
+    database,
+    caller,
+  );
+  const versions = { [caller.teamId]: sync_version };
+  const cursorVersion = cursor?.versions[caller.teamId] ?? 0;
+  if (
+    cursor?.epoch === epoch &&
+    cursorVersion >= snapshot_version &&
+    cursorVersion <= sync_version
+  ) {
+    return buildPage({ ...cursor, versions });
   }
 
   const snapshot = await selectDeviceSnapshot(database, caller, now);
   const nextCursor = {
     epoch,
-    versions: { [caller.teamId]: version },
+    versions,
     hash: hash('sha256', epoch + JSON.stringify(snapshot), 'base64url'),
   };
   return buildPage(

@@ -3,7 +3,7 @@ import type { SyncPage } from './schemas.js';
 
 interface LongPollOptions {
   changeListener: ChangeListener;
-  /** The team and profile ids whose changes can affect the page. */
+  /** The notification keys of the changes that can affect the page. */
   keys: string[];
   /** Aborts on timeout or when the client disconnects. */
   signal: AbortSignal;

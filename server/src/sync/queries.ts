@@ -17,6 +17,13 @@ export interface TeamHead {
   sync_version: number;
 }
 
+interface DeviceHead {
+  epoch: string;
+  sync_version: number;
+  /** No later write has changed the device's snapshot. */
+  snapshot_version: number;
+}
+
 /** The changes of a team with fromVersion < sync_version <= toVersion. */
 export interface VersionRange {
   teamId: string;
@@ -165,13 +172,16 @@ export async function selectTeamHeads(
   return rows;
 }
 
-export async function selectTeamVersion(
+export async function selectDeviceHead(
   database: Database,
-  teamId: string,
-): Promise<number> {
-  const result = await database.query<{ sync_version: number }>(
-    'SELECT sync_version FROM teams WHERE id = $1',
-    [teamId],
+  device: DeviceCaller,
+): Promise<DeviceHead> {
+  const result = await database.query<DeviceHead>(
+    `SELECT (SELECT epoch FROM sync_epoch), sync_version,
+       greatest(snapshot_version, (SELECT snapshot_version FROM consumers WHERE id = $2))
+         AS snapshot_version
+     FROM teams WHERE id = $1`,
+    [device.teamId, device.consumerId],
   );
-  return getSingleRow(result).sync_version;
+  return getSingleRow(result);
 }

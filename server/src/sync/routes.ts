@@ -4,6 +4,7 @@ import { decodeCursor } from '../http/cursors.js';
 import { defineRoute } from '../http/route.js';
 import type { Services } from '../services.js';
 import { readAccountPage } from './accountPage.js';
+import { getMembersKey } from './changeListener.js';
 import { readDevicePage } from './devicePage.js';
 import { pollForChanges } from './longPoll.js';
 import {
@@ -18,9 +19,11 @@ function listSubscriptionKeys(
   caller: Caller,
   cursor: SyncCursor | undefined,
 ): string[] {
-  return caller.kind === 'device'
-    ? [caller.teamId]
-    : [caller.profileId, ...Object.keys(cursor?.versions ?? {})];
+  if (caller.kind === 'device') {
+    return [caller.teamId, caller.consumerId];
+  }
+  const teamIds = Object.keys(cursor?.versions ?? {});
+  return [caller.profileId, ...teamIds, ...teamIds.map(getMembersKey)];
 }
 
 function readPage(

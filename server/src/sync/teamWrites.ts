@@ -2,7 +2,7 @@ import type { Database } from '../database/pool.js';
 import { runTransaction } from '../database/transaction.js';
 import { ApiError } from '../http/errors.js';
 import type { Services } from '../services.js';
-import { notifyChange } from './changeListener.js';
+import { CHANNEL, getMembersKey } from './changeListener.js';
 
 /** A transaction that holds a team's lock. Every synced row that it writes gets `syncVersion`. */
 export interface TeamWrite {
@@ -15,8 +15,9 @@ export interface TeamWrite {
 /**
  * Locks the team until the transaction ends, so that its versions commit in order.
  * A transaction that writes several teams must call this in team id order.
+ * The write must then be published with publishToTeam or publishToAffectedConsumers.
  */
-export async function beginTeamWrite(
+export async function lockTeam(
   database: Database,
   teamId: string,
   now: Date,
@@ -29,8 +30,58 @@ export async function beginTeamWrite(
   if (!team) {
     throw new ApiError('not_found', `team ${teamId} does not exist`);
   }
-  await notifyChange(database, teamId);
   return { database, teamId, syncVersion: team.sync_version, now };
+}
+
+/** Wakes every long poll of the team on commit, and makes each paired device read its snapshot. */
+export async function publishToTeam(write: TeamWrite): Promise<void> {
+  await write.database.query(
+    'UPDATE teams SET snapshot_version = sync_version WHERE id = $1 RETURNING pg_notify($2, id::text)',
+    [write.teamId, CHANNEL],
+  );
+}
+
+/**
+ * Like publishToTeam, but skips the paired devices of other people. Valid only for a write that
+ * changed no team, task, exception or absence, and that stamped the owner of each changed item.
+ */
+export async function publishToAffectedConsumers(
+  write: TeamWrite,
+): Promise<void> {
+  await write.database.query({
+    name: 'publish_to_affected_consumers',
+    text: `WITH affected AS (
+       UPDATE consumers SET snapshot_version = $2
+       WHERE team_id = $1 AND (sync_version = $2 OR id IN (
+         SELECT consumer_id FROM completions WHERE team_id = $1 AND sync_version = $2
+         UNION ALL
+         SELECT consumer_id FROM devices WHERE team_id = $1 AND sync_version = $2
+         UNION ALL
+         SELECT consumer_id FROM schedule_exceptions WHERE list_item_id IN (
+           SELECT id FROM list_items WHERE team_id = $1 AND sync_version = $2
+         )
+       ))
+       RETURNING id::text AS key
+     )
+     SELECT pg_notify($3, key) FROM (SELECT key FROM affected UNION ALL SELECT $4) AS keys`,
+    values: [
+      write.teamId,
+      write.syncVersion,
+      CHANNEL,
+      getMembersKey(write.teamId),
+    ],
+  });
+}
+
+/** Begins a write that may change any synced row of the team. See lockTeam for the lock order. */
+export async function beginTeamWrite(
+  database: Database,
+  teamId: string,
+  now: Date,
+): Promise<TeamWrite> {
+  const write = await lockTeam(database, teamId, now);
+  await publishToTeam(write);
+  return write;
 }
 
 export function runTeamWrite<Result>(
