@@ -1,5 +1,6 @@
 import type { Database } from '../database/pool.js';
 import { getSingleRow } from '../database/results.js';
+import { prepareStatement } from '../database/statements.js';
 import type { Profile } from './schemas.js';
 
 export interface SignInLink {
@@ -127,7 +128,9 @@ export async function findSession(
   now: Date,
 ): Promise<{ profile_id: string; expires_at: string } | undefined> {
   const { rows } = await database.query(
-    'SELECT profile_id, expires_at FROM sessions WHERE token_hash = $1 AND expires_at > $2',
+    prepareStatement(
+      'SELECT profile_id, expires_at FROM sessions WHERE token_hash = $1 AND expires_at > $2',
+    ),
     [tokenHash, now],
   );
   return rows[0];
@@ -177,7 +180,9 @@ export async function findPairedDevice(
   | undefined
 > {
   const { rows } = await database.query(
-    'SELECT id, team_id, consumer_id, deleted_at FROM devices WHERE token_hash = $1',
+    prepareStatement(
+      'SELECT id, team_id, consumer_id, deleted_at FROM devices WHERE token_hash = $1',
+    ),
     [tokenHash],
   );
   return rows[0];

@@ -3,9 +3,8 @@ import type { Database } from '../database/pool.js';
 import { encodeCursor } from '../http/cursors.js';
 import {
   findPageEndVersion,
-  selectEpoch,
+  selectAccountHead,
   selectTeamChanges,
-  selectTeamHeads,
   type TeamHead,
 } from './queries.js';
 import type { RowsByTable } from './rows.js';
@@ -46,8 +45,7 @@ export async function readAccountPage(
   cursor: SyncCursor | undefined,
   now: Date,
 ): Promise<SyncPage> {
-  const epoch = await selectEpoch(database);
-  const teams = await selectTeamHeads(database, caller.profileId);
+  const { epoch, teams } = await selectAccountHead(database, caller.profileId);
   const cursorVersions = cursor?.epoch === epoch ? cursor.versions : undefined;
   const versions = Object.fromEntries(
     teams.map(team => [team.id, cursorVersions?.[team.id] ?? 0]),

@@ -8,6 +8,8 @@ interface LongPollOptions {
   /** Aborts on timeout or when the client disconnects. */
   signal: AbortSignal;
   readPage(): Promise<SyncPage>;
+  /** Called after each wait, because the token can be revoked during it. */
+  assertAuthenticated(): Promise<unknown>;
 }
 
 function hasChanges(page: SyncPage): boolean {
@@ -24,6 +26,7 @@ export async function pollForChanges({
   keys,
   signal,
   readPage,
+  assertAuthenticated,
 }: LongPollOptions): Promise<SyncPage> {
   let resumePolling = (): void => {};
   const unsubscribe = changeListener.subscribe(keys, () => resumePolling());
@@ -42,6 +45,7 @@ export async function pollForChanges({
       if (signal.aborted || changeListener.isClosed) {
         return page;
       }
+      await assertAuthenticated();
     }
   } finally {
     unsubscribe();

@@ -68,13 +68,8 @@ export const syncRoutes = [
         changeListener: services.changeListener,
         keys: listSubscriptionKeys(caller, cursor),
         signal: controller.signal,
-        // The token can be revoked while the request waits.
-        readPage: async () =>
-          readPage(
-            services,
-            await authenticateCaller(request, services),
-            cursor,
-          ),
+        readPage: () => readPage(services, caller, cursor),
+        assertAuthenticated: () => authenticateCaller(request, services),
       });
     },
   }),

@@ -1,5 +1,6 @@
 import type { Database } from '../database/pool.js';
 import { runTransaction } from '../database/transaction.js';
+import { prepareStatement } from '../database/statements.js';
 import { ApiError } from '../http/errors.js';
 import type { Services } from '../services.js';
 import { CHANNEL, getMembersKey } from './changeListener.js';
@@ -23,7 +24,9 @@ export async function lockTeam(
   now: Date,
 ): Promise<TeamWrite> {
   const { rows } = await database.query<{ sync_version: number }>(
-    'UPDATE teams SET sync_version = sync_version + 1 WHERE id = $1 RETURNING sync_version',
+    prepareStatement(
+      'UPDATE teams SET sync_version = sync_version + 1 WHERE id = $1 RETURNING sync_version',
+    ),
     [teamId],
   );
   const [team] = rows;
@@ -36,7 +39,9 @@ export async function lockTeam(
 /** Wakes every long poll of the team on commit, and makes each paired device read its snapshot. */
 export async function publishToTeam(write: TeamWrite): Promise<void> {
   await write.database.query(
-    'UPDATE teams SET snapshot_version = sync_version WHERE id = $1 RETURNING pg_notify($2, id::text)',
+    prepareStatement(
+      'UPDATE teams SET snapshot_version = sync_version WHERE id = $1 RETURNING pg_notify($2, id::text)',
+    ),
     [write.teamId, CHANNEL],
   );
 }
@@ -48,9 +53,8 @@ export async function publishToTeam(write: TeamWrite): Promise<void> {
 export async function publishToAffectedConsumers(
   write: TeamWrite,
 ): Promise<void> {
-  await write.database.query({
-    name: 'publish_to_affected_consumers',
-    text: `WITH affected AS (
+  await write.database.query(
+    prepareStatement(`WITH affected AS (
        UPDATE consumers SET snapshot_version = $2
        WHERE team_id = $1 AND (sync_version = $2 OR id IN (
          SELECT consumer_id FROM completions WHERE team_id = $1 AND sync_version = $2
@@ -63,14 +67,9 @@ export async function publishToAffectedConsumers(
        ))
        RETURNING id::text AS key
      )
-     SELECT pg_notify($3, key) FROM (SELECT key FROM affected UNION ALL SELECT $4) AS keys`,
-    values: [
-      write.teamId,
-      write.syncVersion,
-      CHANNEL,
-      getMembersKey(write.teamId),
-    ],
-  });
+     SELECT pg_notify($3, key) FROM (SELECT key FROM affected UNION ALL SELECT $4) AS keys`),
+    [write.teamId, write.syncVersion, CHANNEL, getMembersKey(write.teamId)],
+  );
 }
 
 /** Begins a write that may change any synced row of the team. See lockTeam for the lock order. */

@@ -1,5 +1,6 @@
 import type { Database } from '../database/pool.js';
 import { getSingleRow } from '../database/results.js';
+import { prepareStatement } from '../database/statements.js';
 import type { TeamWrite } from '../sync/teamWrites.js';
 import type { NewTeam, Role } from './schemas.js';
 
@@ -9,7 +10,9 @@ export async function findRole(
   profileId: string,
 ): Promise<Role | undefined> {
   const { rows } = await database.query<{ role: Role }>(
-    'SELECT role FROM memberships WHERE team_id = $1 AND profile_id = $2 AND deleted_at IS NULL',
+    prepareStatement(
+      'SELECT role FROM memberships WHERE team_id = $1 AND profile_id = $2 AND deleted_at IS NULL',
+    ),
     [teamId, profileId],
   );
   return rows[0]?.role;

@@ -1,3 +1,5 @@
+import { prepareStatement } from '../../database/statements.js';
+import { listColumns } from '../../sync/columns.js';
 import type { Row } from '../../sync/rows.js';
 import type { TeamWrite } from '../../sync/teamWrites.js';
 import { getLocalDate } from '../../time.js';
@@ -24,10 +26,10 @@ export async function selectZonedRows<Table extends DatedTable>(
   itemId: string,
 ): Promise<ZonedRow<Table>[]> {
   const { rows } = await write.database.query(
-    `SELECT dated.*, timezone
-     FROM ${table} AS dated JOIN consumers ON consumers.id = consumer_id
-     WHERE dated.team_id = $1 AND list_item_id = $2 AND dated.deleted_at IS NULL
-       AND local_date >= $3::date - 1`,
+    prepareStatement(`SELECT ${listColumns(table)}, (SELECT timezone FROM consumers WHERE id = consumer_id)
+     FROM ${table}
+     WHERE team_id = $1 AND list_item_id = $2 AND deleted_at IS NULL
+       AND local_date >= $3::date - 1`),
     [write.teamId, itemId, getLocalDate(write.now, 'UTC')],
   );
   return rows;

@@ -1,3 +1,4 @@
+import { prepareStatement } from '../../database/statements.js';
 import { isInstallationUsedBy } from '../../devices/queries.js';
 import type { Row } from '../../sync/rows.js';
 import { getLocalDate } from '../../time.js';
@@ -36,8 +37,8 @@ export async function closeRevision(
   endDate: string,
 ): Promise<void> {
   await write.database.query(
-    `UPDATE list_item_revisions SET valid_to = greatest(valid_from, $2)
-     WHERE list_item_id = $1 AND valid_to IS NULL`,
+    prepareStatement(`UPDATE list_item_revisions SET valid_to = greatest(valid_from, $2)
+     WHERE list_item_id = $1 AND valid_to IS NULL`),
     [itemId, endDate],
   );
 }
@@ -49,14 +50,14 @@ export async function openRevision(
   startDate: string,
 ): Promise<void> {
   await write.database.query(
-    `INSERT INTO list_item_revisions
+    prepareStatement(`INSERT INTO list_item_revisions
        (list_item_id, consumer_id, task_id, daily_time, weekdays, on_date, choosable, created_at, valid_from)
      SELECT id, consumer_id, task_id, daily_time, weekdays, on_date, choosable, $3,
        greatest($2, (
          SELECT max(valid_to) FROM list_item_revisions
          WHERE list_item_id = $1 AND consumer_id = list_items.consumer_id
        ))
-     FROM list_items WHERE id = $1`,
+     FROM list_items WHERE id = $1`),
     [itemId, startDate, write.now],
   );
 }

@@ -1,4 +1,6 @@
+import { prepareStatement } from '../../database/statements.js';
 import { ApiError } from '../../http/errors.js';
+import { listColumns } from '../../sync/columns.js';
 import type { Row } from '../../sync/rows.js';
 import type { TeamWrite } from '../../sync/teamWrites.js';
 import type { EntryOf, EntryStatus, OutboxEntry } from '../schemas.js';
@@ -14,7 +16,9 @@ export async function findRow<Table extends WritableTable>(
   id: string,
 ): Promise<Row<Table> | undefined> {
   const { rows } = await write.database.query(
-    `SELECT * FROM ${table} WHERE id = $1`,
+    prepareStatement(
+      `SELECT ${listColumns(table)} FROM ${table} WHERE id = $1`,
+    ),
     [id],
   );
   const [row] = rows;
@@ -74,9 +78,9 @@ async function updateRow(write: TeamWrite, entry: RowEntry): Promise<void> {
   };
   const columns = Object.keys(row).join(', ');
   await write.database.query(
-    `UPDATE ${entry.table}
+    prepareStatement(`UPDATE ${entry.table}
      SET (${columns}) = (SELECT ${columns} FROM json_populate_record(NULL::${entry.table}, $2))
-     WHERE id = $1`,
+     WHERE id = $1`),
     [entry.row_id, row],
   );
 }
