@@ -3,7 +3,7 @@ import type { Database } from '../database/pool.js';
 import { ApiError } from '../http/errors.js';
 import type { OutboxWrite } from '../outbox/outboxWrite.js';
 import type { Services } from '../services.js';
-import { selectDeviceSnapshot } from '../sync/queries.js';
+import { selectDeviceTasks } from '../sync/queries.js';
 import { listTeamIds } from '../teams/queries.js';
 import { findMedia, type MediaRow, reserveMedia } from './queries.js';
 import { listTaskReferences, type MediaReference } from './references.js';
@@ -28,7 +28,7 @@ async function filterVisibleToDevice(
   rows: MediaRow[],
   now: Date,
 ): Promise<MediaRow[]> {
-  const { tasks = [] } = await selectDeviceSnapshot(database, device, now);
+  const tasks = await selectDeviceTasks(database, device, now);
   const taskRefs = tasks.flatMap(listTaskReferences).map(({ ref }) => ref);
   return rows.filter(
     row =>

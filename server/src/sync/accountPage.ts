@@ -1,12 +1,8 @@
 import type { AccountCaller } from '../auth/callers.js';
 import type { Database } from '../database/pool.js';
 import { encodeCursor } from '../http/cursors.js';
-import {
-  findPageEndVersion,
-  selectAccountHead,
-  selectTeamChanges,
-  type TeamHead,
-} from './queries.js';
+import { selectAccountHead, type TeamHead } from './heads.js';
+import { findPageEndVersion, selectTeamChanges } from './queries.js';
 import type { RowsByTable } from './rows.js';
 import type { SyncCursor, SyncPage } from './schemas.js';
 

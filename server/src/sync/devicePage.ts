@@ -2,7 +2,8 @@ import { hash } from 'node:crypto';
 import type { DeviceCaller } from '../auth/callers.js';
 import type { Database } from '../database/pool.js';
 import { encodeCursor } from '../http/cursors.js';
-import { selectDeviceHead, selectDeviceSnapshot } from './queries.js';
+import { selectDeviceHead } from './heads.js';
+import { selectDeviceSnapshot } from './queries.js';
 import type { RowsByTable } from './rows.js';
 import type { SyncCursor, SyncPage } from './schemas.js';
 

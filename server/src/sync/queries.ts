@@ -2,35 +2,15 @@ import type { QueryConfig } from 'pg';
 import { NIL as NIL_UUID } from 'uuid';
 import type { DeviceCaller } from '../auth/callers.js';
 import type { Database } from '../database/pool.js';
-import { getSingleRow } from '../database/results.js';
 import { prepareStatement } from '../database/statements.js';
 import { SYNCED_MESSAGE_COUNT } from '../limits.js';
-import type { Role } from '../teams/schemas.js';
 import { addMilliseconds, DAY_MS, getLocalDate } from '../time.js';
 import { listColumns } from './columns.js';
-import type { RowsByTable, TableName } from './rows.js';
+import type { Row, RowsByTable, TableName } from './rows.js';
 
 // A phone keeps 7 days of dated rows. One more day covers every time zone.
 const RETENTION_DAYS = 8;
 const MAX_CACHED_PLAN_VERSIONS = 20;
-
-export interface TeamHead {
-  id: string;
-  role: Role;
-  sync_version: number;
-}
-
-interface AccountHead {
-  epoch: string;
-  teams: TeamHead[];
-}
-
-interface DeviceHead {
-  epoch: string;
-  sync_version: number;
-  /** No later write has changed the device's snapshot. */
-  snapshot_version: number;
-}
 
 /** The changes of a team with fromVersion < sync_version <= toVersion. */
 export interface VersionRange {
@@ -109,6 +89,9 @@ function buildRowsStatement(sources: RowSources): string {
 
 const SELECT_TEAM_ROWS = buildRowsStatement(TEAM_ROW_SOURCES);
 const SELECT_DEVICE_ROWS = buildRowsStatement(DEVICE_ROW_SOURCES);
+const SELECT_DEVICE_TASKS = buildRowsStatement({
+  tasks: DEVICE_ROW_SOURCES.tasks,
+});
 
 async function selectRows(
   database: Database,
@@ -146,17 +129,38 @@ export function selectTeamChanges(
     : selectRowsWithCachedPlan(database, SELECT_TEAM_ROWS, values);
 }
 
+function listDeviceValues(device: DeviceCaller, now: Date): unknown[] {
+  return [
+    device.teamId,
+    device.consumerId,
+    device.deviceId,
+    getFirstRetainedDate(now),
+  ];
+}
+
 export function selectDeviceSnapshot(
   database: Database,
   device: DeviceCaller,
   now: Date,
 ): Promise<RowsByTable> {
-  return selectRowsWithCachedPlan(database, SELECT_DEVICE_ROWS, [
-    device.teamId,
-    device.consumerId,
-    device.deviceId,
-    getFirstRetainedDate(now),
-  ]);
+  return selectRowsWithCachedPlan(
+    database,
+    SELECT_DEVICE_ROWS,
+    listDeviceValues(device, now),
+  );
+}
+
+export async function selectDeviceTasks(
+  database: Database,
+  device: DeviceCaller,
+  now: Date,
+): Promise<Row<'tasks'>[]> {
+  const { tasks = [] } = await selectRows(
+    database,
+    SELECT_DEVICE_TASKS,
+    listDeviceValues(device, now),
+  );
+  return tasks;
 }
 
 /** Returns the version that contains row number `rowCount` of the range, or the range's last version. */
@@ -180,34 +184,4 @@ export async function findPageEndVersion(
     ],
   );
   return rows[0]?.sync_version ?? range.toVersion;
-}
-
-export async function selectAccountHead(
-  database: Database,
-  profileId: string,
-): Promise<AccountHead> {
-  const result = await database.query<AccountHead>(
-    prepareStatement(`SELECT (SELECT epoch FROM sync_epoch), coalesce(json_agg(heads ORDER BY id), '[]') AS teams
-     FROM (
-       SELECT teams.id, role, teams.sync_version
-       FROM memberships JOIN teams ON teams.id = team_id
-       WHERE profile_id = $1 AND memberships.deleted_at IS NULL
-     ) AS heads`),
-    [profileId],
-  );
-  return getSingleRow(result);
-}
-
-export async function selectDeviceHead(
-  database: Database,
-  device: DeviceCaller,
-): Promise<DeviceHead> {
-  const result = await database.query<DeviceHead>(
-    prepareStatement(`SELECT (SELECT epoch FROM sync_epoch), sync_version,
-       greatest(snapshot_version, (SELECT snapshot_version FROM consumers WHERE id = $2))
-         AS snapshot_version
-     FROM teams WHERE id = $1`),
-    [device.teamId, device.consumerId],
-  );
-  return getSingleRow(result);
 }
