@@ -35,12 +35,15 @@ const FONT_FAMILIES: FontFamily[] = [
 ];
 
 const require = createRequire(import.meta.url);
+const pathsBySpecifier = new Map<string, string>();
 const codePointsByFamily = new Map<FontFamily, Set<number>>();
 
 export function getFontPath(family: FontFamily, weight: FontWeight): string {
-  return require.resolve(
-    `@expo-google-fonts/${family.packageName}/${weight}/${family.filePrefix}_${weight}.ttf`,
-  );
+  const specifier = `@expo-google-fonts/${family.packageName}/${weight}/${family.filePrefix}_${weight}.ttf`;
+  const fontPath =
+    pathsBySpecifier.get(specifier) ?? require.resolve(specifier);
+  pathsBySpecifier.set(specifier, fontPath);
+  return fontPath;
 }
 
 function getCodePoints(family: FontFamily): Set<number> {

@@ -28,6 +28,10 @@ function normalizeText(text: string): string {
 
 /** Returns the graphemes from left to right, by the Unicode Bidirectional Algorithm. */
 function listVisualGraphemes(text: string): string[] {
+  // ASCII has nothing to combine or reorder, and is most of a report.
+  if (/^\p{ASCII}*$/u.test(text)) {
+    return [...text];
+  }
   const embedding = bidi.getEmbeddingLevels(text);
   const mirroredCharacters = bidi.getMirroredCharactersMap(
     text,
