@@ -17,6 +17,7 @@ import { AppText } from '../AppText/AppText';
 import { BottomSheet } from '../BottomSheet/BottomSheet';
 import { Button } from '../Button/Button';
 import { Chip } from '../Chip/Chip';
+import { ErrorText } from '../ErrorText/ErrorText';
 import { Icon } from '../Icon/Icon';
 import { ListRow } from '../ListRow/ListRow';
 import { TaskPicture } from '../TaskPicture/TaskPicture';
@@ -99,9 +100,9 @@ export function CompletionTimeSheet({
         />
       )}
       {isFutureTime ? (
-        <AppText role="alert" variant="caption" color="danger">
-          That time hasn't come yet. Choose {formatTime(now.time)} or earlier.
-        </AppText>
+        <ErrorText
+          message={`That time hasn't come yet. Choose ${formatTime(now.time)} or earlier.`}
+        />
       ) : (
         <AppText variant="caption" color="mutedText">
           {item.daily_time &&

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { Banner } from '../Banner/Banner';
 
@@ -11,7 +12,9 @@ export function ErrorBanner({
   error: unknown;
   onRetry?(): void;
 }): ReactNode {
-  if (!error) {
+  const message = error ? getErrorMessage(error) : undefined;
+  useAnnouncement(message);
+  if (!message) {
     return null;
   }
   return (
@@ -19,7 +22,7 @@ export function ErrorBanner({
       // A failed refresh leaves earlier data on screen, like a failed sync.
       tone={onRetry ? 'warning' : 'danger'}
       icon={CircleAlert}
-      message={getErrorMessage(error)}
+      message={message}
       action={onRetry && { label: 'Try again', onPress: onRetry }}
     />
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../AppText/AppText';
+import { ErrorText } from '../ErrorText/ErrorText';
 import { useStyles } from './Field.styles';
 
 export interface FieldProps {
@@ -22,9 +23,7 @@ export function Field({
       <AppText variant="smallLabel">{label}</AppText>
       {children}
       {error ? (
-        <AppText role="alert" variant="caption" color="danger">
-          {error}
-        </AppText>
+        <ErrorText message={error} />
       ) : (
         hint && (
           <AppText variant="caption" color="mutedText">
