@@ -10,6 +10,7 @@ import { AppText } from '../AppText/AppText';
 import { Touchable } from '../Touchable/Touchable';
 import { DismissalContext, useDismissal } from './useDismissal';
 import { useStyles } from './BottomSheet.styles';
+import { refocusInput } from './refocusInput';
 
 interface BottomSheetProps {
   title: string;
@@ -42,6 +43,7 @@ export function BottomSheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      onShow={refocusInput}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={dismissSheet}
     >
