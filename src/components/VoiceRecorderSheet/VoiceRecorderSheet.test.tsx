@@ -29,6 +29,14 @@ test('the sheet records on opening and shows the elapsed time', async () => {
   expect(screen.getByText('0:03')).toBeOnTheScreen();
 });
 
+test('the screen stays awake during a recording', async () => {
+  await openSheet();
+
+  expect(
+    screen.UNSAFE_queryAllByType(services.adapters.KeepAwake),
+  ).toHaveLength(1);
+});
+
 test('recording stops by itself within 60 seconds', async () => {
   await openSheet(60_000);
 

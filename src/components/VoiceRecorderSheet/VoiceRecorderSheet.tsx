@@ -4,6 +4,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
+import { useServices } from '../../context/ServicesContext';
 import { useMediaCapture } from '../../hooks/useMediaCapture';
 import type { CapturedMedia } from '../../services/media/fileStore';
 import { BottomSheet } from '../BottomSheet/BottomSheet';
@@ -25,6 +26,7 @@ export function VoiceRecorderSheet({
   onSave,
   onClose,
 }: VoiceRecorderSheetProps): ReactNode {
+  const { KeepAwake } = useServices().adapters;
   const { state, startRecording, stopRecording, resetRecorder } =
     useVoiceRecorder();
   const capture = useMediaCapture(media =>
@@ -109,6 +111,8 @@ export function VoiceRecorderSheet({
       {state.status === 'idle' && (
         <ErrorBanner error={state.error ?? capture.error} />
       )}
+      {/* An automatic screen lock would end the recording. */}
+      {state.status === 'recording' && <KeepAwake />}
       <RecorderDisplay state={state} />
     </BottomSheet>
   );
