@@ -40,6 +40,7 @@ function createFakeKeychain() {
 
 function createFakeNotifications() {
   const scheduled = new Map();
+  const presses = createEventSource();
   return {
     scheduled,
     getPermissions: jest.fn(async () => ({
@@ -59,6 +60,8 @@ function createFakeNotifications() {
       void scheduled.set(notification.id, notification),
     listNotificationIds: async () => [...scheduled.keys()],
     cancelNotification: async id => void scheduled.delete(id),
+    subscribeToPresses: presses.subscribe,
+    emitPress: presses.emitEvent,
   };
 }
 

@@ -78,6 +78,8 @@ export interface NotificationAdapter {
   listNotificationIds(): Promise<string[]>;
   /** Removes a scheduled or displayed notification. */
   cancelNotification(id: string): Promise<void>;
+  /** Reports each press on a notification while the app is in the foreground. */
+  subscribeToPresses(listener: () => void): Unsubscribe;
 }
 
 export interface PlaybackOptions {

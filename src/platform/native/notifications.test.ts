@@ -282,3 +282,14 @@ describe.each(['onBackgroundEvent', 'onForegroundEvent'] as const)(
     });
   },
 );
+
+test('only a press on a notification calls the press listener', () => {
+  const listener = jest.fn();
+  notifications.subscribeToPresses(listener);
+  const [emitEvent] = notifeeMock.onForegroundEvent.mock.lastCall!;
+
+  emitEvent({ type: EventType.DELIVERED, detail: {} });
+  emitEvent({ type: EventType.PRESS, detail: {} });
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});

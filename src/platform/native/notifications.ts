@@ -129,6 +129,13 @@ export const notifications: NotificationAdapter = {
   },
 
   cancelNotification: id => notifee.cancelNotification(id),
+
+  subscribeToPresses: listener =>
+    notifee.onForegroundEvent(({ type }) => {
+      if (type === EventType.PRESS) {
+        listener();
+      }
+    }),
 };
 
 /** Call once per process: the library keeps one background handler. `onDelivery` must not reject. */

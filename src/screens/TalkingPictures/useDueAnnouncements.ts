@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useConsumer } from '../../context/ConsumerContext';
 import { useServices } from '../../context/ServicesContext';
 import { formatList } from '../../domain/formatting';
@@ -14,16 +14,22 @@ import { ALERT_SOUND_DURATION_MS } from '../../services/audio/audioPlayer';
 // The list can scroll only after it has measured its cards.
 const INITIAL_SCROLL_DELAY_MS = 500;
 
-/** Scrolls to an item that is due, and speaks it after the alert sound. It waits while another screen is open. */
+/** Scrolls to an item that is due, and speaks it after the alert sound. It waits until the list is visible. */
 export function useDueAnnouncements(
   dayItems: DayItem[],
   scrollToItem: (itemIndex: number) => void,
 ): void {
   const store = useAppStore();
-  const { audioPlayer } = useServices();
+  const { adapters, audioPlayer } = useServices();
+  const { appState, notifications } = adapters;
   const consumer = useConsumer();
   const playPrompt = usePromptPlayer();
   const isFocused = useIsFocused();
+  // On Android, a notification's delivery runs the clock and the timers in the background.
+  const isForeground = useSyncExternalStore(
+    appState.subscribe,
+    appState.isForeground,
+  );
   const itemIds = useAppSelector(state => state.runtime.unannouncedItemIds);
   const dueItems = dayItems.filter(
     dayItem => dayItem.isOverdue && itemIds.includes(dayItem.item.id),
@@ -69,15 +75,25 @@ export function useDueAnnouncements(
   });
 
   useEffect(() => {
-    const timer = setTimeout(() => scrollToDueItem(), INITIAL_SCROLL_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+    if (isForeground) {
+      const timer = setTimeout(
+        () => scrollToDueItem(),
+        INITIAL_SCROLL_DELAY_MS,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [isForeground]);
+
+  useEffect(
+    () => notifications.subscribeToPresses(() => scrollToDueItem()),
+    [notifications],
+  );
 
   useEffect(() => {
-    if (isFocused && itemIds.length > 0) {
+    if (isFocused && isForeground && itemIds.length > 0) {
       scrollToDueItem();
       const timer = setTimeout(() => speakDueItems(), ALERT_SOUND_DURATION_MS);
       return () => clearTimeout(timer);
     }
-  }, [isFocused, itemIds]);
+  }, [isFocused, isForeground, itemIds]);
 }

@@ -5,6 +5,8 @@ import type { NotificationAdapter } from '../../../../src/platform/adapters';
 import { readSwitches, writeSwitches } from '../../phoneSwitches';
 import { audioAdapter } from './audio';
 
+const pressListeners = new Set<() => void>();
+
 function displayNotification({ id, title, body }: PlannedNotification): void {
   const banner = Object.assign(document.createElement('button'), {
     id,
@@ -14,7 +16,10 @@ function displayNotification({ id, title, body }: PlannedNotification): void {
     Object.assign(document.createElement('strong'), { textContent: title }),
     body,
   );
-  banner.onclick = () => banner.remove();
+  banner.onclick = () => {
+    banner.remove();
+    pressListeners.forEach(listener => listener());
+  };
   document.body.append(banner);
   audioAdapter
     .playAudio(alertSound, { rate: 1, signal: new AbortController().signal })
@@ -75,6 +80,10 @@ export function createNotificationAdapter(
     async cancelNotification(id) {
       scheduledNotifications.delete(id);
       document.getElementById(id)?.remove();
+    },
+    subscribeToPresses(listener) {
+      pressListeners.add(listener);
+      return () => pressListeners.delete(listener);
     },
   };
 }
