@@ -43,6 +43,8 @@ export function CatalogPictureModal({
   return (
     <Modal
       aria-label={TITLE}
+      // On iOS, an opaque Modal detaches the root view, whose safe area then misses a rotation.
+      transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
