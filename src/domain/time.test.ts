@@ -46,3 +46,23 @@ test('an existing local time converts to a timestamp with that local time', () =
     { seed: 1, numRuns: 500 },
   );
 });
+
+test.each([
+  ['Asia/Kolkata', '17:30'],
+  ['US/Pacific', '04:00'],
+])('%s has a local time on a phone that rejects that name', (zone, time) => {
+  const { DateTimeFormat } = Intl;
+  const spy = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation((locale, options) => {
+      if (options.timeZone === zone) {
+        throw new RangeError('Incorrect timeZone information provided');
+      }
+      return new DateTimeFormat(locale, options);
+    });
+
+  const localDateTime = getLocalDateTime(Date.parse('2027-01-11T12:00Z'), zone);
+  spy.mockRestore();
+
+  expect(localDateTime.time).toBe(time);
+});

@@ -11,13 +11,23 @@ export interface LocalDateTime {
   time: string;
 }
 
-// Older phones throw for these recent zone names. Each equivalent has the same rules today.
+// Older phones throw for recent zone names, and Hermes on iOS for names that iOS does not list.
+// Each equivalent has the same rules today.
 const ZONE_EQUIVALENTS: Record<string, string> = {
   'America/Ciudad_Juarez': 'America/Denver',
   'America/Coyhaique': 'America/Punta_Arenas',
   'America/Nuuk': 'America/Godthab',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Etc/UTC': 'UTC',
   'Europe/Kyiv': 'Europe/Kiev',
   'Pacific/Kanton': 'Pacific/Enderbury',
+  'US/Alaska': 'America/Anchorage',
+  'US/Arizona': 'America/Phoenix',
+  'US/Central': 'America/Chicago',
+  'US/Eastern': 'America/New_York',
+  'US/Hawaii': 'Pacific/Honolulu',
+  'US/Mountain': 'America/Denver',
+  'US/Pacific': 'America/Los_Angeles',
 };
 
 const formattersByZone = new Map<string, Intl.DateTimeFormat>();
