@@ -2,9 +2,9 @@ import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText/AppText';
 import { Button } from '../../components/Button/Button';
 import { CaptureFeedback } from '../../components/CaptureFeedback/CaptureFeedback';
+import { ErrorText } from '../../components/ErrorText/ErrorText';
 import { TaskPicture } from '../../components/TaskPicture/TaskPicture';
 import type { Task } from '../../domain/types';
 import { useMediaCapture } from '../../hooks/useMediaCapture';
@@ -48,11 +48,7 @@ export function PictureField({
           />
         </View>
       </View>
-      {error && (
-        <AppText role="alert" variant="caption" color="danger">
-          {error}
-        </AppText>
-      )}
+      {error && <ErrorText message={error} />}
       <CaptureFeedback capture={capture} />
     </>
   );
