@@ -3,6 +3,7 @@ import ReorderableList from 'react-native-reorderable-list';
 import listIllustration from '../../../assets/illustrations/list.png';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { useContentLayout } from '../../hooks/useContentLayout';
+import { useReorderGesture } from '../../hooks/useReorderGesture';
 import { useAppDispatch } from '../../redux/hooks';
 import { moveListItem } from '../../redux/thunks/listItems';
 import {
@@ -51,6 +52,7 @@ export function ItemList({
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { padding } = useContentLayout();
+  const panGesture = useReorderGesture();
   const visibleItems = editorItems.filter(editorItem =>
     matchesListFilter(editorItem, filter),
   );
@@ -75,6 +77,7 @@ export function ItemList({
           onOpen={onOpenItem}
         />
       )}
+      panGesture={panGesture}
       onReorder={handleReorder}
       contentContainerStyle={[styles.content, padding]}
       ListHeaderComponent={<ListStatus onOpenDayOff={onOpenDayOff} />}

@@ -10,6 +10,7 @@ import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { MAX_STEPS_PER_TASK } from '../../constants/limits';
 import type { Step, Task } from '../../domain/types';
 import { useContentLayout } from '../../hooks/useContentLayout';
+import { useReorderGesture } from '../../hooks/useReorderGesture';
 import { StepRow } from './StepRow';
 import { StepSheet } from './StepSheet';
 import type { StepEditor } from './useStepEditor';
@@ -34,6 +35,7 @@ export function StepList({
 }: StepListProps): ReactNode {
   const styles = useStyles();
   const { padding } = useContentLayout();
+  const panGesture = useReorderGesture();
   const [taskImageRef, category] = useWatch({
     control,
     name: ['task.image_ref', 'task.category'],
@@ -65,6 +67,7 @@ export function StepList({
             onOpen={() => stepEditor.selectStep(step.id)}
           />
         )}
+        panGesture={panGesture}
         onReorder={({ from, to }) => stepEditor.moveStep(from, to)}
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
