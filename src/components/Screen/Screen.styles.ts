@@ -6,7 +6,11 @@ export const useStyles = createStylesHook(({ colors }) => ({
   header: { gap: SPACING.gap, paddingBottom: SPACING.small },
   body: { flex: 1 },
   content: { flexGrow: 1, gap: SPACING.gap, paddingTop: SPACING.small },
-  footer: { gap: SPACING.small, paddingTop: SPACING.small },
+  footer: {
+    gap: SPACING.small,
+    paddingTop: SPACING.small,
+    backgroundColor: colors.page,
+  },
   fade: {
     position: 'absolute',
     top: -SPACING.gap,

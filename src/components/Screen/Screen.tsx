@@ -1,7 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useContext, useMemo } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
@@ -37,6 +40,7 @@ export function Screen({
   const frameWidth = useSafeAreaFrame().width;
   const bottomInset = useContext(BottomTabBarHeightContext) ?? insets.bottom;
   const paddingBottom = footer ? SPACING.gap : bottomInset + SPACING.page;
+  const footerPadding = Math.max(bottomInset, SPACING.gap);
 
   const layout = useMemo(() => {
     const safeWidth = frameWidth - insets.left - insets.right;
@@ -76,16 +80,18 @@ export function Screen({
           </KeyboardAwareScrollView>
         )}
         {footer && (
-          <View
+          <KeyboardStickyView
+            enabled={scrolling === 'automatic'}
+            offset={{ opened: footerPadding - SPACING.gap }}
             style={[
               layout.padding,
               styles.footer,
-              { paddingBottom: Math.max(bottomInset, SPACING.gap) },
+              { paddingBottom: footerPadding },
             ]}
           >
             <FooterFade />
             {footer}
-          </View>
+          </KeyboardStickyView>
         )}
       </View>
     </ContentLayoutContext>
