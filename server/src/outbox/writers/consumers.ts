@@ -1,4 +1,6 @@
 import { ApiError } from '../../http/errors.js';
+import type { Row } from '../../sync/rows.js';
+import { getLocalDate } from '../../time.js';
 import { returnIncludedItems } from '../moves/queries.js';
 import {
   assertAccountCaller,
@@ -13,11 +15,29 @@ const ERASED_TABLES = [
   'completions',
   'schedule_exceptions',
   'absences',
-  'list_item_revisions',
   'pairing_codes',
 ];
 // Other people's history refers to the items, and a revoked token must stay known.
 const TOMBSTONED_TABLES = ['list_items', 'devices'];
+
+/** Keeps and closes the revisions of items that another person had for a day, which their reports read. */
+async function eraseRevisions(
+  write: OutboxWrite,
+  consumer: Row<'consumers'>,
+): Promise<void> {
+  await write.database.query(
+    `DELETE FROM list_item_revisions AS revision WHERE consumer_id = $1 AND NOT EXISTS (
+       SELECT FROM schedule_exceptions
+       WHERE list_item_id = revision.list_item_id AND consumer_id <> $1
+     )`,
+    [consumer.id],
+  );
+  await write.database.query(
+    `UPDATE list_item_revisions SET valid_to = greatest(valid_from, $2)
+     WHERE consumer_id = $1 AND valid_to IS NULL`,
+    [consumer.id, getLocalDate(write.now, consumer.timezone)],
+  );
+}
 
 async function eraseConsumerData(
   write: OutboxWrite,
@@ -58,6 +78,7 @@ export async function writeConsumer(
   if (status === 'applied' && entry.operation === 'delete' && existingRow) {
     const ownerIds = await returnIncludedItems(write, existingRow);
     ownerIds.forEach(ownerId => write.changedConsumerIds.add(ownerId));
+    await eraseRevisions(write, existingRow);
     await eraseConsumerData(write, entry.row_id);
   } else if (status === 'applied') {
     write.changedConsumerIds.add(entry.row_id);
