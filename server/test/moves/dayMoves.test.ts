@@ -196,16 +196,20 @@ test('a moved item returns to its owner when the target is removed', async () =>
   expect(await listExceptions(item)).toEqual([]);
 });
 
-test("an edit of a moved item changes the target's list_version", async () => {
-  const { coach, rosa, item } = await createCrew();
-  await coach.applyEntry(buildDayMove(item, rosa));
+test.each([
+  ['time', item => buildUpdate('list_items', item.id, { daily_time: '11:00' })],
+  ['task', item => buildUpdate('tasks', item.task_id, { title: 'Sweep' })],
+])(
+  "an edit of a moved item's %s changes the target's list_version",
+  async (_name, buildEntry) => {
+    const { coach, rosa, item } = await createCrew();
+    await coach.applyEntry(buildDayMove(item, rosa));
 
-  await coach.applyEntry(
-    buildUpdate('list_items', item.id, { daily_time: '11:00' }),
-  );
+    await coach.applyEntry(buildEntry(item));
 
-  const { rows, team_versions } = await coach.readPage();
-  expect(rows.consumers.find(row => row.id === rosa.id).list_version).toBe(
-    team_versions[coach.teamId],
-  );
-});
+    const { rows, team_versions } = await coach.readPage();
+    expect(rows.consumers.find(row => row.id === rosa.id).list_version).toBe(
+      team_versions[coach.teamId],
+    );
+  },
+);

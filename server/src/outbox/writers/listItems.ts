@@ -75,6 +75,22 @@ async function validateItem(
   return consumer;
 }
 
+/** Marks the list of the item's owner, and of everyone who has the item for a day. */
+export async function markListsChanged(
+  write: OutboxWrite,
+  item: Row<'list_items'>,
+): Promise<void> {
+  const exceptions = await selectZonedRows(
+    write,
+    'schedule_exceptions',
+    item.id,
+  );
+  const inclusions = exceptions.filter(row => row.kind === 'include');
+  for (const { consumer_id } of [item, ...inclusions]) {
+    write.changedConsumerIds.add(consumer_id);
+  }
+}
+
 export async function endAssignment(
   write: OutboxWrite,
   item: Row<'list_items'>,
@@ -86,15 +102,7 @@ export async function endAssignment(
     item.id,
     await getEffectiveDate(write, consumer, updatedAt),
   );
-  write.changedConsumerIds.add(consumer.id);
-  const exceptions = await selectZonedRows(
-    write,
-    'schedule_exceptions',
-    item.id,
-  );
-  exceptions
-    .filter(row => row.kind === 'include')
-    .forEach(row => write.changedConsumerIds.add(row.consumer_id));
+  await markListsChanged(write, item);
 }
 
 export async function writeListItem(

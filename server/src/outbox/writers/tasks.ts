@@ -5,7 +5,7 @@ import type { Row } from '../../sync/rows.js';
 import { assertDerivedId, assertRandomId } from '../derivedIds.js';
 import { assertConsumerAccess, type OutboxWrite } from '../outboxWrite.js';
 import type { EntryOf, EntryStatus } from '../schemas.js';
-import { endAssignment } from './listItems.js';
+import { endAssignment, markListsChanged } from './listItems.js';
 import { findRow, saveRow } from './rows.js';
 
 function assertTaskEditable({ caller }: OutboxWrite, task: Row<'tasks'>): void {
@@ -41,15 +41,15 @@ async function deleteItemsOfTask(
   }
 }
 
-async function listTaskConsumerIds(
+async function listTaskItems(
   write: OutboxWrite,
   taskId: string,
-): Promise<string[]> {
-  const { rows: items } = await write.database.query<{ consumer_id: string }>(
-    'SELECT consumer_id FROM list_items WHERE task_id = $1 AND deleted_at IS NULL',
+): Promise<Row<'list_items'>[]> {
+  const { rows } = await write.database.query<Row<'list_items'>>(
+    'SELECT * FROM list_items WHERE task_id = $1 AND deleted_at IS NULL',
     [taskId],
   );
-  return items.map(item => item.consumer_id);
+  return rows;
 }
 
 /** Deleting a task deletes its items, which a paired device may do only on its own list. */
@@ -57,17 +57,8 @@ async function assertListsEditable(
   write: OutboxWrite,
   taskId: string,
 ): Promise<void> {
-  for (const consumerId of await listTaskConsumerIds(write, taskId)) {
-    assertConsumerAccess(write, consumerId);
-  }
-}
-
-async function markListsChanged(
-  write: OutboxWrite,
-  taskId: string,
-): Promise<void> {
-  for (const consumerId of await listTaskConsumerIds(write, taskId)) {
-    write.changedConsumerIds.add(consumerId);
+  for (const item of await listTaskItems(write, taskId)) {
+    assertConsumerAccess(write, item.consumer_id);
   }
 }
 
@@ -101,7 +92,9 @@ export async function writeTask(
   if (status === 'applied' && entry.operation === 'delete') {
     await deleteItemsOfTask(write, entry);
   } else if (status === 'applied' && existingRow) {
-    await markListsChanged(write, entry.row_id);
+    for (const item of await listTaskItems(write, entry.row_id)) {
+      await markListsChanged(write, item);
+    }
   }
   return status;
 }
