@@ -36,21 +36,32 @@ async function filterVisibleToDevice(
   );
 }
 
+async function isMediaVisible(
+  { pool, clock }: Services,
+  caller: Caller,
+  row: MediaRow & { is_referenced: boolean },
+): Promise<boolean> {
+  if (caller.kind === 'account') {
+    return row.is_referenced || row.uploader_id === caller.profileId;
+  }
+  const visibleRows = await filterVisibleToDevice(
+    pool,
+    caller,
+    [row],
+    clock.getTime(),
+  );
+  return visibleRows.length > 0;
+}
+
 /** A file that the caller may not see gets the same error as one that does not exist. */
 export async function getVisibleMedia(
-  { pool, clock }: Services,
+  services: Services,
   caller: Caller,
   ref: string,
 ): Promise<MediaRow> {
-  const row = await findMedia(pool, await listCallerTeamIds(pool, caller), ref);
-  const isVisible =
-    row &&
-    (caller.kind === 'account'
-      ? row.is_referenced || row.uploader_id === caller.profileId
-      : (
-          await filterVisibleToDevice(pool, caller, [row], clock.getTime())
-        ).includes(row));
-  if (!isVisible) {
+  const teamIds = await listCallerTeamIds(services.pool, caller);
+  const row = await findMedia(services.pool, teamIds, ref);
+  if (!row || !(await isMediaVisible(services, caller, row))) {
     throw new ApiError('not_found', `media ${ref} does not exist`);
   }
   return row;

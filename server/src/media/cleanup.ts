@@ -39,10 +39,7 @@ export async function deleteExpiredFiles(services: Services): Promise<void> {
 }
 
 /** Removes the partial uploads of a process that was killed. */
-async function deleteAbandonedUploads({
-  config,
-  clock,
-}: Services): Promise<void> {
+async function deleteStaleUploads({ config, clock }: Services): Promise<void> {
   const directory = getIncomingDirectory(config);
   const cutoffTime = addMilliseconds(clock.getTime(), -DAY_MS);
   await mkdir(directory, { recursive: true });
@@ -62,6 +59,6 @@ export const mediaCleanupJob: Job = {
   async run(services) {
     await markUnreferencedMedia(services.pool, services.clock.getTime());
     await deleteExpiredFiles(services);
-    await deleteAbandonedUploads(services);
+    await deleteStaleUploads(services);
   },
 };

@@ -30,15 +30,14 @@ async function notifySubscriber(
     return;
   }
   const content = buildMissedItemMail(subscription, items, now);
-  await deliverMail(services, subscription.email, content).then(
-    () => insertDeliveries(database, items),
-    () =>
-      updateRetryTime(
-        database,
-        subscriptionId,
-        addMilliseconds(now, RETRY_DELAY_MS),
-      ),
-  );
+  try {
+    await deliverMail(services, subscription.email, content);
+  } catch {
+    const retryAt = addMilliseconds(now, RETRY_DELAY_MS);
+    await updateRetryTime(database, subscriptionId, retryAt);
+    return;
+  }
+  await insertDeliveries(database, items);
 }
 
 export const missedItemsJob: Job = {
@@ -47,9 +46,8 @@ export const missedItemsJob: Job = {
   async run(services) {
     const { pool, clock } = services;
     const items = await findMissedItems(pool, clock.getTime());
-    for (const subscriptionId of new Set(
-      items.map(item => item.subscription_id),
-    )) {
+    const subscriptionIds = new Set(items.map(item => item.subscription_id));
+    for (const subscriptionId of subscriptionIds) {
       await runTransaction(pool, database =>
         notifySubscriber(services, database, subscriptionId),
       );

@@ -36,7 +36,8 @@ export async function listBoxes(
     };
     assertWithin('box header', box.contentOffset, box.endOffset);
     assertWithin('box', box.endOffset, maxOffset);
-    if (boxes.push(box) > MAX_BOX_COUNT) {
+    boxes.push(box);
+    if (boxes.length > MAX_BOX_COUNT) {
       throw new Error(`box count exceeds the limit of ${MAX_BOX_COUNT}`);
     }
     startOffset = box.endOffset;
