@@ -2,6 +2,7 @@ import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { describe, expect, test } from 'vitest';
 import { accountDeletionJob } from '../src/accountDeletion/job.js';
 import { getMediaPath } from '../src/media/paths.js';
+import { deleteAccount } from './support/accountDeletion.js';
 import { createPairedTeam, issuePairingCode } from './support/clients.js';
 import {
   dumpDatabase,
@@ -31,11 +32,6 @@ async function readStoredData() {
       .map(entry => entry.name)
       .sort(),
   };
-}
-
-async function deleteAccount(client) {
-  await client.api.delete('/account').expect(204);
-  await accountDeletionJob.run(services);
 }
 
 test('createPopulatedTeam writes a row to every table', async () => {

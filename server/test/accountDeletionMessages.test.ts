@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { accountDeletionJob } from '../src/accountDeletion/job.js';
 import { getMediaPath } from '../src/media/paths.js';
+import { deleteAccount } from './support/accountDeletion.js';
 import { createTeamOwner } from './support/clients.js';
 import { findDumpedRows } from './support/databaseDump.js';
 import { requestDownload } from './support/media.js';
@@ -23,11 +23,6 @@ async function createThread() {
     }),
   );
   return { owner, author, message };
-}
-
-async function deleteAccount(client) {
-  await client.api.delete('/account').expect(204);
-  await accountDeletionJob.run(services);
 }
 
 test("another phone receives the tombstone of the account's message before the job runs", async () => {

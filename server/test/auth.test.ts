@@ -161,7 +161,7 @@ describe('session', () => {
 });
 
 describe('caregiver check', () => {
-  test("accepts the code of the person's caregiver", async () => {
+  test("accepts the link of the person's caregiver", async () => {
     const owner = await createTeamOwner();
     const consumer = await createConsumer(owner);
     const { token } = await requestSignInLink(owner.profile.email);
@@ -173,7 +173,7 @@ describe('caregiver check', () => {
     expect(response.status).toBe(204);
   });
 
-  test('refuses the code of an address outside the team', async () => {
+  test('refuses the link of an address outside the team', async () => {
     const consumer = await createConsumer(await createTeamOwner());
     const { token } = await requestSignInLink(generateEmail());
 

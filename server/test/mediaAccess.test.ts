@@ -1,14 +1,15 @@
 import { expect, test } from 'vitest';
 import { createPairedTeam, createTeamOwner } from './support/clients.js';
-import { buildDelete, buildTaskEntry, buildUpdate } from './support/entries.js';
+import { buildDelete, buildStep, buildTaskEntry } from './support/entries.js';
 import {
   generateRef,
   readFixture,
   requestDownload,
   sendUpload,
   uploadFixture,
+  uploadItemPicture,
 } from './support/media.js';
-import { services } from './support/testServer.js';
+import { createMember } from './support/members.js';
 
 function sendPhoto(client, ref = generateRef('photo.jpg')) {
   return sendUpload(client, {
@@ -20,11 +21,7 @@ function sendPhoto(client, ref = generateRef('photo.jpg')) {
 
 async function createTeamWithPhotoItem() {
   const team = await createPairedTeam();
-  const ref = await uploadFixture(team.owner);
-  await team.owner.applyEntry(
-    buildUpdate('tasks', team.item.task_id, { image_ref: ref }),
-  );
-  return { ...team, ref };
+  return { ...team, ref: await uploadItemPicture(team.owner, team.item) };
 }
 
 test('a Range request gets that part of the file', async () => {
@@ -87,13 +84,9 @@ test('a paired device downloads a file only while its task is on the list', asyn
 });
 
 test('a viewer cannot upload', async () => {
-  const member = await createTeamOwner();
-  await services.pool.query(
-    "UPDATE memberships SET role = 'viewer' WHERE team_id = $1",
-    [member.teamId],
-  );
+  const viewer = await createMember(await createTeamOwner(), 'viewer');
 
-  await sendPhoto(member).expect(403);
+  await sendPhoto(viewer).expect(403);
 });
 
 test("an upload cannot take the ref of a teammate's file", async () => {
@@ -111,13 +104,7 @@ test("an upload cannot take the ref of another team's file", async () => {
 test("a step cannot refer to another team's file", async () => {
   const { ref } = await createTeamWithPhotoItem();
   const otherOwner = await createTeamOwner();
-  const step = {
-    id: 'a',
-    text: '',
-    image_ref: ref,
-    audio_ref: null,
-    video_ref: null,
-  };
+  const step = buildStep({ image_ref: ref });
 
   const result = await otherOwner.sendEntry(buildTaskEntry({ steps: [step] }));
 

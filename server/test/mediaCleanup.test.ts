@@ -5,7 +5,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { mediaCleanupJob } from '../src/media/cleanup.js';
 import { getIncomingDirectory, getMediaPath } from '../src/media/paths.js';
 import { createTeamOwner } from './support/clients.js';
-import { buildDelete, buildTaskEntry } from './support/entries.js';
+import { buildDelete, buildStep, buildTaskEntry } from './support/entries.js';
 import { uploadFixture } from './support/media.js';
 import { clock, services } from './support/testServer.js';
 
@@ -43,13 +43,7 @@ test('a task that arrives 29 days after its file is accepted', async () => {
 });
 
 test('the file of a step is kept', async () => {
-  const step = {
-    id: 'a',
-    text: '',
-    image_ref: ref,
-    audio_ref: null,
-    video_ref: null,
-  };
+  const step = buildStep({ image_ref: ref });
   await owner.applyEntry(buildTaskEntry({ steps: [step] }));
 
   await runJobForDays(31);

@@ -1,6 +1,11 @@
-import { isDeepStrictEqual } from 'node:util';
-import { expect } from 'vitest';
-import { createAccessFixture, EVERYONE, readTeamData } from './fixture.js';
+import { beforeAll, expect } from 'vitest';
+
+import {
+  readSnapshot,
+  readTeamData,
+  restoreSnapshot,
+} from './databaseSnapshot.js';
+import { createAccessFixture, EVERYONE } from './fixture.js';
 
 // Any other error means that the rule's request is malformed, and would prove nothing.
 const REFUSAL_CODES = [
@@ -10,6 +15,14 @@ const REFUSAL_CODES = [
   'not_found',
   'media_missing',
 ];
+
+let baseFixture;
+let baseSnapshot;
+
+beforeAll(async () => {
+  baseFixture = await createAccessFixture();
+  baseSnapshot = await readSnapshot();
+});
 
 export function assertRefusalCode(errorCode) {
   expect(REFUSAL_CODES).toContain(errorCode);
@@ -26,31 +39,25 @@ export function listTestCases(rulesByKey) {
 }
 
 async function createRuleFixture(rule) {
-  const fixture = await createAccessFixture();
-  return { ...fixture, ...(await rule.prepare?.(fixture)) };
+  await restoreSnapshot(baseSnapshot);
+  return { ...baseFixture, ...(await rule.prepare?.(baseFixture)) };
 }
 
 /** Returns the callers for whom `attemptAction` resolves to true. Fails when a refused attempt changes data. */
 export async function listGrantedCallers(rule, attemptAction) {
+  const fixture = await createRuleFixture(rule);
+  const snapshot = await readSnapshot();
+  const teamIds = [fixture.teamId, fixture.foreignTeam.teamId];
+  const initialData = await readTeamData(teamIds);
+
   const grantedCallers = new Set();
-  let fixture;
   for (const callerName of EVERYONE) {
-    fixture ??= await createRuleFixture(rule);
-    const teamIds = [fixture.teamId, fixture.foreignTeam.teamId];
-    const initialData = await readTeamData(teamIds);
-    const isGranted = await attemptAction(
-      rule,
-      fixture.callers[callerName],
-      fixture,
-    );
-    const data = await readTeamData(teamIds);
-    if (isGranted) {
+    if (await attemptAction(rule, fixture.callers[callerName], fixture)) {
       grantedCallers.add(callerName);
+      await restoreSnapshot(snapshot);
     } else {
+      const data = await readTeamData(teamIds);
       expect(data, `data after ${callerName} was refused`).toEqual(initialData);
-    }
-    if (!isDeepStrictEqual(data, initialData)) {
-      fixture = undefined;
     }
   }
   return grantedCallers;

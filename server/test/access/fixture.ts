@@ -18,7 +18,6 @@ import {
   sendInvitation,
 } from '../support/members.js';
 import { buildMessageEntry, buildResourceEntry } from '../support/messages.js';
-import { services } from '../support/testServer.js';
 
 export const NOBODY = [];
 export const OWNER = ['owner'];
@@ -32,7 +31,7 @@ export const CONSUMER_WRITERS = [...EDITORS, 'device'];
 export const EVERYONE = [...ACCOUNTS, ...DEVICES, 'revokedDevice', 'anonymous'];
 
 /** Creates a team whose consumer has a row in every Outbox table. */
-async function createPopulatedTeam() {
+async function createTeamWithOutboxRows() {
   const team = await createPairedTeam();
   const { owner, consumer, item } = team;
   const local_date = '2027-01-11';
@@ -53,8 +52,8 @@ async function createPopulatedTeam() {
 
 /** Creates a team, a client of that team for each name in EVERYONE, and `foreignTeam`, which none of them is in. */
 export async function createAccessFixture() {
-  const team = await createPopulatedTeam();
-  const foreignTeam = await createPopulatedTeam();
+  const team = await createTeamWithOutboxRows();
+  const foreignTeam = await createTeamWithOutboxRows();
   const otherOwner = await createTeamOwner();
   const { owner, consumer, device, teamId } = team;
   const otherConsumer = await createConsumer(owner);
@@ -86,24 +85,4 @@ export async function createAccessFixture() {
     deviceTask: await device.applyEntry(buildTaskEntry()),
     invitation: await sendInvitation(owner),
   };
-}
-
-/** Reads the teams' rows in every table. A refused Outbox entry still stores a receipt and takes a version. */
-export async function readTeamData(teamIds) {
-  const { rows: tables } = await services.pool.query(
-    `SELECT table_name FROM information_schema.columns
-     WHERE table_schema = 'public' AND column_name = 'team_id' AND table_name <> 'outbox_receipts'`,
-  );
-  const statements = [
-    "SELECT to_jsonb(teams) - 'sync_version' AS data FROM teams WHERE id = ANY($1)",
-    ...tables.map(
-      ({ table_name }) =>
-        `SELECT to_jsonb(${table_name}) FROM ${table_name} WHERE team_id = ANY($1)`,
-    ),
-  ];
-  const { rows } = await services.pool.query(
-    `${statements.join(' UNION ALL ')} ORDER BY data`,
-    [teamIds],
-  );
-  return rows;
 }

@@ -1,18 +1,13 @@
-import { buildUpdate } from '../support/entries.js';
 import {
   generateRef,
   readFixture,
   sendUpload,
-  uploadFixture,
+  uploadItemPicture,
 } from '../support/media.js';
 import { CONSUMER_READERS, DEVICES, EDITORS, MEMBERS } from './fixture.js';
 
 async function addTaskPicture({ owner, item }) {
-  const ref = await uploadFixture(owner, 'transparent.png');
-  await owner.applyEntry(
-    buildUpdate('tasks', item.task_id, { image_ref: ref }),
-  );
-  return { ref };
+  return { ref: await uploadItemPicture(owner, item) };
 }
 
 export const MEDIA_RULES = {

@@ -1,4 +1,4 @@
-import { buildItemEntry, buildUpdate } from '../support/entries.js';
+import { buildItemEntry } from '../support/entries.js';
 import { EDITORS, NOBODY } from './fixture.js';
 
 /** Returns a rule for the fixture's rows, and one that refuses the same entry for the rows of `foreignTeam`. */
@@ -41,30 +41,21 @@ export function buildItemCopy({ consumer_id, task_id }, fields) {
   return buildItemEntry({ consumer_id, task_id, ...fields });
 }
 
-export function buildMoveRules(move) {
-  const buildMove = (item, consumer) => ({
-    ...buildUpdate('list_items', item.id, {
-      ...move,
-      consumer_id: consumer.id,
-      known_move_ids: [],
-      ignores_absence: false,
-    }),
-    operation: 'move',
-  });
+export function buildMoveRules(scope, buildMove) {
   return [
     {
-      action: `move an item (${move.scope})`,
+      action: `move an item (${scope})`,
       allowed: EDITORS,
       buildEntry: ({ item, otherConsumer }) => buildMove(item, otherConsumer),
     },
     {
-      action: `move an item to another team (${move.scope})`,
+      action: `move an item to another team (${scope})`,
       allowed: NOBODY,
       buildEntry: ({ item, foreignTeam }) =>
         buildMove(item, foreignTeam.consumer),
     },
     {
-      action: `move another team's item (${move.scope})`,
+      action: `move another team's item (${scope})`,
       allowed: NOBODY,
       buildEntry: ({ consumer, foreignTeam }) =>
         buildMove(foreignTeam.item, consumer),

@@ -3,13 +3,14 @@ import {
   buildAbsenceEntry,
   buildCompletionEntry,
   buildConsumerEntry,
+  buildDayMove,
   buildDelete,
   buildExceptionEntry,
+  buildPermanentMove,
   buildReorder,
   buildTaskEntry,
   buildUpdate,
 } from '../support/entries.js';
-import { START_TIME } from '../support/testServer.js';
 import { CONSUMER_WRITERS, DEVICES, EDITORS, NOBODY } from './fixture.js';
 import { MESSAGE_OUTBOX_RULES, RESOURCE_OUTBOX_RULES } from './messageRules.js';
 import {
@@ -140,9 +141,9 @@ export const OUTBOX_RULES = {
     ({ consumer, item }) => buildReorder(consumer.id, [item.id]),
   ),
   'move list_items': [
-    { scope: 'permanent', position: 0 },
-    { scope: 'day', day_timestamp: START_TIME },
-  ].flatMap(buildMoveRules),
+    ...buildMoveRules('permanent', buildPermanentMove),
+    ...buildMoveRules('day', buildDayMove),
+  ],
 
   'create schedule_exceptions': [
     ...buildRowRules('skip an item', CONSUMER_WRITERS, ({ item }) =>

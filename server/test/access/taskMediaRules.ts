@@ -1,23 +1,11 @@
-import { buildUpdate } from '../support/entries.js';
-import { uploadFixture } from '../support/media.js';
+import { buildStep } from '../support/entries.js';
+import { uploadItemPicture } from '../support/media.js';
 import { EDITORS, NOBODY } from './fixture.js';
 
 const FIELD_BUILDERS = {
   task: image_ref => ({ image_ref }),
-  step: image_ref => ({
-    steps: [
-      { id: 'first', text: '', image_ref, audio_ref: null, video_ref: null },
-    ],
-  }),
+  step: image_ref => ({ steps: [buildStep({ image_ref })] }),
 };
-
-async function uploadItemPicture(owner, item) {
-  const ref = await uploadFixture(owner, 'transparent.png');
-  await owner.applyEntry(
-    buildUpdate('tasks', item.task_id, { image_ref: ref }),
-  );
-  return { ref };
-}
 
 /** Returns rules in which a task names media that is not the consumer's. `buildTask(fields, fixture)` builds the entry. */
 export function buildTaskMediaRules(buildTask, allowedDevices = []) {
@@ -27,14 +15,17 @@ export function buildTaskMediaRules(buildTask, allowedDevices = []) {
       {
         action: `name another team's media in a ${partName}`,
         allowed: NOBODY,
-        prepare: ({ foreignTeam }) =>
-          uploadItemPicture(foreignTeam.owner, foreignTeam.item),
+        prepare: async ({ foreignTeam }) => ({
+          ref: await uploadItemPicture(foreignTeam.owner, foreignTeam.item),
+        }),
         buildEntry,
       },
       {
         action: `name the other consumer's media in a ${partName}`,
         allowed: [...EDITORS, ...allowedDevices],
-        prepare: ({ owner, otherItem }) => uploadItemPicture(owner, otherItem),
+        prepare: async ({ owner, otherItem }) => ({
+          ref: await uploadItemPicture(owner, otherItem),
+        }),
         buildEntry,
       },
     ];

@@ -74,6 +74,17 @@ export function buildTaskEntry(fields = {}, rowId = randomUUID()) {
   return buildCreate('tasks', { ...defaults, ...fields }, rowId);
 }
 
+export function buildStep(fields) {
+  return {
+    id: 'first',
+    text: '',
+    image_ref: null,
+    audio_ref: null,
+    video_ref: null,
+    ...fields,
+  };
+}
+
 export function buildItemEntry(fields) {
   return buildCreate('list_items', {
     position: 0,

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { buildUpdate } from './entries.js';
+
 export function readFixture(name) {
   return readFileSync(
     new URL(`../../../test/fixtures/media/${name}`, import.meta.url),
@@ -28,6 +30,15 @@ export async function uploadFixture(
 ) {
   const ref = generateRef(name);
   await sendUpload(client, { ref, kind, bytes: readFixture(name) }).expect(200);
+  return ref;
+}
+
+/** Uploads a picture, sets it on the item's task, and returns its ref. */
+export async function uploadItemPicture(client, item) {
+  const ref = await uploadFixture(client);
+  await client.applyEntry(
+    buildUpdate('tasks', item.task_id, { image_ref: ref }),
+  );
   return ref;
 }
 

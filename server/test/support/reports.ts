@@ -14,7 +14,7 @@ export function setDay(dayIndex) {
   clock.setTime(`${getDate(dayIndex)}T18:00:00.000Z`);
 }
 
-/** Adds a person with one item per entry of `itemFields`, and returns helpers bound to them. */
+/** Adds a person with one item per entry of `itemFields`, and returns functions bound to them. */
 export async function addPerson(owner, itemFields = [], consumerFields = {}) {
   const consumer = await createConsumer(owner, consumerFields);
   const items = [];
