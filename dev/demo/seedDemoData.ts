@@ -9,7 +9,12 @@ import {
 } from './apiCaller';
 import { buildDemoHistory, HISTORY_DAY_COUNT } from './demoHistory';
 import type { DemoLogin } from './demoLogins';
-import { DEMO_CREW, DEMO_FAMILY, type DemoPerson } from './demoTeams';
+import {
+  DEMO_CREW,
+  DEMO_FAMILY,
+  type DemoPerson,
+  type DemoTeam,
+} from './demoTeams';
 import { addMember } from './members';
 import { createMessages, createResources } from './messages';
 import { createConsumer, createItems, createTeam } from './rows';
@@ -52,6 +57,34 @@ async function setDisplayName(
   });
 }
 
+async function seedTeam(
+  urls: BackendUrls,
+  owner: ApiCaller,
+  team: DemoTeam,
+  timezone: string,
+): Promise<void> {
+  const teamId = await createTeam(owner, team);
+  await setDisplayName(owner, team.owner);
+
+  const membersByLogin = new Map<DemoLogin, ApiCaller>();
+  for (const { login, role } of team.members) {
+    const member = await addMember(urls, owner, teamId, {
+      email: login.email,
+      role,
+    });
+    await setDisplayName(member, login);
+    membersByLogin.set(login, member);
+  }
+
+  for (const { author, ...plan } of team.messages) {
+    await createMessages(membersByLogin.get(author) ?? owner, teamId, [plan]);
+  }
+  await createResources(owner, teamId, team.resources);
+  for (const person of team.people) {
+    await seedPerson(urls, owner, teamId, { ...person, timezone });
+  }
+}
+
 /** Creates the demo teams through the public API, unless they exist. */
 export async function seedDemoData(
   urls: BackendUrls,
@@ -61,26 +94,7 @@ export async function seedDemoData(
     const owner = await signInCaller(urls, team.owner.email);
     const { rows } = await owner.sendRequest('get', '/sync', {});
     if (!rows.teams) {
-      const teamId = await createTeam(owner, team);
-      await setDisplayName(owner, team.owner);
-      const membersByLogin = new Map<DemoLogin, ApiCaller>();
-      for (const { login, role } of team.members) {
-        const member = await addMember(urls, owner, teamId, {
-          email: login.email,
-          role,
-        });
-        await setDisplayName(member, login);
-        membersByLogin.set(login, member);
-      }
-      for (const { author, ...plan } of team.messages) {
-        await createMessages(membersByLogin.get(author) ?? owner, teamId, [
-          plan,
-        ]);
-      }
-      await createResources(owner, teamId, team.resources);
-      for (const person of team.people) {
-        await seedPerson(urls, owner, teamId, { ...person, timezone });
-      }
+      await seedTeam(urls, owner, team, timezone);
     }
   }
 }

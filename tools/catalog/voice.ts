@@ -1,14 +1,16 @@
 import { execFile } from 'node:child_process';
-import { readFileSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { promisify } from 'node:util';
-import { parse } from 'yaml';
+import { z } from 'zod';
 import { RESPELLINGS_PATH } from './paths';
+import { readYamlFile } from './yamlFile';
 
 const runCommand = promisify(execFile);
 
-const respellings = new Map<string, string>(
-  Object.entries(parse(readFileSync(RESPELLINGS_PATH, 'utf8'))),
+const respellings = new Map(
+  Object.entries(
+    readYamlFile(RESPELLINGS_PATH, z.record(z.string(), z.string())),
+  ),
 );
 
 const FLITE_OPTIONS = '-voice rms --setf duration_stretch=1.111'.split(' ');

@@ -31,11 +31,12 @@ export function SwitchList({ phone }: { phone: Phone }): ReactNode {
     [phone.name],
   );
 
-  function toggleSwitch(name: keyof PhoneSwitches): void {
-    writeSwitches(phone.name, {
-      [name]:
-        name === 'delayMs' ? DELAY_MS - switches.delayMs : !switches[name],
-    });
+  function setSwitch(name: keyof PhoneSwitches, isOn: boolean): void {
+    if (name === 'delayMs') {
+      writeSwitches(phone.name, { delayMs: isOn ? DELAY_MS : 0 });
+    } else {
+      writeSwitches(phone.name, { [name]: isOn });
+    }
   }
 
   return (
@@ -46,7 +47,7 @@ export function SwitchList({ phone }: { phone: Phone }): ReactNode {
           <input
             type="checkbox"
             checked={Boolean(switches[name])}
-            onChange={() => toggleSwitch(name)}
+            onChange={event => setSwitch(name, event.target.checked)}
           />
           {SWITCH_LABELS[name]}
         </label>
