@@ -3,6 +3,7 @@ import {
   getButton,
   openTab,
   pressButton,
+  pressDownloadButton,
   setSwitches,
 } from './support/actions';
 import { expect, test as base } from './support/fixtures';
@@ -10,7 +11,6 @@ import {
   attachFile,
   createNamedMember,
   PICTURE_PLAN,
-  pressDownloadButton,
   sendMessage,
   VIDEO_PLAN,
 } from './support/messages';

@@ -1,12 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { createResources, DEMO_DOCUMENT } from '../dev/demo/messages';
-import { getCard, pressButton } from './support/actions';
+import { getCard, pressButton, pressDownloadButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import {
   attachFile,
   createNamedMember,
   openResources,
-  pressDownloadButton,
 } from './support/messages';
 import { createTestTeam } from './support/teams';
 

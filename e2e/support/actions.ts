@@ -15,6 +15,15 @@ export function pressButton(scope, name) {
   return getButton(scope, name).click();
 }
 
+/** The preview downloads a file that a phone would open or share. */
+export async function pressDownloadButton(page, name) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, name),
+  ]);
+  return download;
+}
+
 /** Presses a control of a consumer screen, late enough that the tap guard accepts it. */
 export async function tapControl(locator) {
   await locator.page().waitForTimeout(REPEATED_TAP_INTERVAL_MS);

@@ -62,15 +62,6 @@ export async function attachFile(page, sourceName, file) {
   await chooser.setFiles(file);
 }
 
-/** The preview downloads a file that a phone would open or share. */
-export async function pressDownloadButton(page, name) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, name),
-  ]);
-  return download;
-}
-
 export async function openResources(page) {
   await openTab(page, 'Team');
   await page.getByRole('radio', { name: 'Resources' }).click();
