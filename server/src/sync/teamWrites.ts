@@ -61,9 +61,9 @@ export async function publishToAffectedConsumers(
          UNION ALL
          SELECT consumer_id FROM devices WHERE team_id = $1 AND sync_version = $2
          UNION ALL
-         SELECT consumer_id FROM schedule_exceptions WHERE list_item_id IN (
+         SELECT consumer_id FROM schedule_exceptions WHERE list_item_id = ANY(ARRAY(
            SELECT id FROM list_items WHERE team_id = $1 AND sync_version = $2
-         )
+         ))
        ))
        RETURNING id::text AS key
      )
