@@ -32,8 +32,12 @@ export function addDays(date: string, dayCount: number): string {
     .slice(0, 'YYYY-MM-DD'.length);
 }
 
+/** Monday is 1 and Sunday is 7. */
+export function getIsoWeekday(date: string): number {
+  return new Date(date).getUTCDay() || 7;
+}
+
 /** Returns the Monday on or before `date`. */
 export function getWeekStart(date: string): string {
-  const isoWeekday = new Date(date).getUTCDay() || 7;
-  return addDays(date, 1 - isoWeekday);
+  return addDays(date, 1 - getIsoWeekday(date));
 }

@@ -2,7 +2,7 @@ import { authenticateCaller } from '../auth/callers.js';
 import { ApiError } from '../http/errors.js';
 import { consumeRateLimit } from '../http/rateLimits.js';
 import { defineRoute } from '../http/route.js';
-import { canWriteTeam } from '../outbox/batch.js';
+import { canWriteTeam } from '../teams/access.js';
 import { getUploaderId, getVisibleMedia, listCallerTeamIds } from './access.js';
 import { sendMediaFile } from './download.js';
 import { reserveMedia } from './queries.js';

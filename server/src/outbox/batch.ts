@@ -5,8 +5,7 @@ import {
   publishToAffectedConsumers,
   publishToTeam,
 } from '../sync/teamWrites.js';
-import { EDITOR_ROLES } from '../teams/access.js';
-import { findRole } from '../teams/queries.js';
+import { canWriteTeam } from '../teams/access.js';
 import { applyEntries } from './entries.js';
 import type { OutboxWrite } from './outboxWrite.js';
 import {
@@ -20,18 +19,6 @@ import type {
   OutboxEntry,
   OutboxResponse,
 } from './schemas.js';
-
-export async function canWriteTeam(
-  database: Database,
-  caller: Caller,
-  teamId: string,
-): Promise<boolean> {
-  if (caller.kind === 'device') {
-    return caller.teamId === teamId;
-  }
-  const role = await findRole(database, teamId, caller.profileId);
-  return role !== undefined && EDITOR_ROLES.includes(role);
-}
 
 /** True for the entries that publishToAffectedConsumers covers. */
 function isConsumerScoped({ table, operation }: OutboxEntry): boolean {

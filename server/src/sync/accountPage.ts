@@ -7,7 +7,7 @@ import type { RowsByTable } from './rows.js';
 import type { SyncCursor, SyncPage } from './schemas.js';
 
 /** A page ends with the version in which it reaches this many rows. */
-export const PAGE_ROW_COUNT = 5000;
+const PAGE_ROW_COUNT = 5000;
 
 async function readTeamPage(
   database: Database,

@@ -37,6 +37,18 @@ export async function assertConsumerRole(
   await assertRole(database, caller, teamId, allowedRoles);
 }
 
+export async function canWriteTeam(
+  database: Database,
+  caller: Caller,
+  teamId: string,
+): Promise<boolean> {
+  if (caller.kind === 'device') {
+    return caller.teamId === teamId;
+  }
+  const role = await findRole(database, teamId, caller.profileId);
+  return role !== undefined && EDITOR_ROLES.includes(role);
+}
+
 /** A member reads the whole team. A paired device must name its own consumer. */
 export async function assertReadAccess(
   database: Database,

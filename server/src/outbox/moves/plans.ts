@@ -1,6 +1,6 @@
 import { ApiError } from '../../http/errors.js';
 import type { Row } from '../../sync/rows.js';
-import { getLocalDate } from '../../time.js';
+import { getIsoWeekday, getLocalDate } from '../../time.js';
 import type { NewException, PersonDay, ZonedRow } from './queries.js';
 
 // The app predicts these plans in src/domain/moves.ts. A contract test keeps the two equal.
@@ -42,10 +42,9 @@ function filterByTime<DatedRow extends ZonedRow>(
 }
 
 function isScheduled(item: Row<'list_items'>, date: string): boolean {
-  const isoWeekday = new Date(date).getUTCDay() || 7;
   const matchesRecurrence = item.on_date
     ? item.on_date === date
-    : (item.weekdays?.includes(isoWeekday) ?? true);
+    : (item.weekdays?.includes(getIsoWeekday(date)) ?? true);
   return matchesRecurrence && !item.choosable;
 }
 

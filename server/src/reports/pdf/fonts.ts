@@ -10,7 +10,7 @@ export interface FontFamily {
   isRightToLeft?: boolean;
 }
 
-export const LEXEND = { packageName: 'lexend', filePrefix: 'Lexend' };
+const LEXEND = { packageName: 'lexend', filePrefix: 'Lexend' };
 /** Covers Greek, Cyrillic, Devanagari and the replacement character. */
 export const NOTO_SANS = { packageName: 'noto-sans', filePrefix: 'NotoSans' };
 
