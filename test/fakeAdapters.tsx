@@ -1,6 +1,7 @@
 import { TextInput } from 'react-native';
 import { waitForDelay } from '../src/services/waiting';
 import { createFakeMediaAdapters } from './fakeMediaAdapters';
+import { createMemoryKeychain, createMemoryStorage } from './memoryAdapters';
 
 export const CLIP_DURATION_MS = 1500;
 
@@ -16,25 +17,11 @@ function createEventSource() {
 }
 
 function createFakeStorage() {
-  const values = new Map();
+  const storage = createMemoryStorage();
   return {
-    values,
-    getAllKeys: async () => [...values.keys()],
-    getMany: async keys =>
-      Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
-    setMany: jest.fn(async entries =>
-      Object.entries(entries).forEach(([key, value]) => values.set(key, value)),
-    ),
-    removeMany: jest.fn(async keys => keys.forEach(key => values.delete(key))),
-  };
-}
-
-function createFakeKeychain() {
-  const values = new Map();
-  return {
-    readToken: async () => values.get('token') ?? null,
-    writeToken: async token => void values.set('token', token),
-    deleteToken: async () => values.clear(),
+    ...storage,
+    setMany: jest.fn(storage.setMany),
+    removeMany: jest.fn(storage.removeMany),
   };
 }
 
@@ -88,7 +75,7 @@ export function createFakeAdapters(server) {
       getTimeZone: jest.fn(() => 'America/Chicago'),
     },
     crashReporter: { reportError: jest.fn(), setUserId: jest.fn() },
-    keychain: createFakeKeychain(),
+    keychain: createMemoryKeychain(),
     links: { ...createEventSource(), openUrl: jest.fn(async () => {}) },
     network: createEventSource(),
     notifications: createFakeNotifications(),
