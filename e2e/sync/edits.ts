@@ -10,6 +10,7 @@ import {
   addListItem,
   moveListItem,
   removeListItem,
+  restoreListItem,
   setScheduleException,
   updateListItem,
 } from '../../src/redux/thunks/listItems';
@@ -44,6 +45,13 @@ function applyAndUndo(move) {
   return dispatch => dispatch(dispatch(move));
 }
 
+function removeAndRestore(item) {
+  return dispatch => {
+    dispatch(removeListItem(item));
+    dispatch(restoreListItem(item));
+  };
+}
+
 /** Each edit returns a thunk, or undefined when the phone lacks its targets. */
 export const EDITS = {
   completeItem: ({ item, occurrence }) =>
@@ -52,6 +60,7 @@ export const EDITS = {
     completion && removeCompletion(completion),
   addItem: ({ person, newTask }) => addListItem(person.id, newTask),
   removeItem: ({ item }) => item && removeListItem(item),
+  removeAndUndo: ({ item }) => item && removeAndRestore(item),
   changeTime: ({ item, time }) =>
     item && updateListItem(item, { daily_time: time }),
   reorderItem: ({ item }) => item && moveListItem(item, 1),

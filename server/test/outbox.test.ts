@@ -11,6 +11,7 @@ import {
   buildCompletionEntry,
   buildConsumerEntry,
   buildDelete,
+  buildPermanentMove,
   buildReorder,
   buildTaskEntry,
   buildUndoEntry,
@@ -105,9 +106,7 @@ describe('conflicts', () => {
     const { owner, consumer, item, device } = await createPairedTeam();
     const keptItem = await createItem(owner, consumer, { position: 1 });
     const otherConsumer = await createConsumer(owner);
-    await owner.applyEntry(
-      buildUpdate('list_items', item.id, { consumer_id: otherConsumer.id }),
-    );
+    await owner.applyEntry(buildPermanentMove(item, otherConsumer));
 
     await device.applyEntry(buildReorder(consumer.id, [keptItem.id, item.id]));
 
@@ -159,6 +158,24 @@ describe('completions', () => {
     expect(await owner.readLiveRows('completions')).toHaveLength(1);
   });
 
+  test('a late Undo does not remove a later Done of the same phone', async () => {
+    const { owner, item, device } = await createPairedTeam();
+    const firstEntry = buildCompletionEntry(item);
+    const secondEntry = buildCompletionEntry(item, {
+      ...firstEntry.payload,
+      completed_at: '2027-01-12T15:05:00.000Z',
+    });
+    await device.sendEntries([
+      firstEntry,
+      buildUndoEntry(firstEntry),
+      secondEntry,
+    ]);
+
+    await owner.sendEntry(buildUndoEntry(firstEntry));
+
+    expect(await owner.readLiveRows('completions')).toHaveLength(1);
+  });
+
   test('a completion of a removed item is accepted', async () => {
     const { owner, item, device } = await createPairedTeam();
     await owner.applyEntry(buildDelete('list_items', item.id));
@@ -171,9 +188,7 @@ describe('completions', () => {
   test('the work of both people counts when an item was reassigned', async () => {
     const { owner, item, device } = await createPairedTeam();
     const otherConsumer = await createConsumer(owner);
-    await owner.applyEntry(
-      buildUpdate('list_items', item.id, { consumer_id: otherConsumer.id }),
-    );
+    await owner.applyEntry(buildPermanentMove(item, otherConsumer));
     await owner.applyEntry(
       buildCompletionEntry(item, { consumer_id: otherConsumer.id }),
     );

@@ -29,8 +29,6 @@ const buildAbsence = ({ consumer_id, local_date }) =>
 const ENTRY_BUILDERS = {
   reschedule: ({ item, schedule }) =>
     buildUpdate('list_items', item.id, schedule),
-  reassign: ({ item, consumer_id }) =>
-    buildUpdate('list_items', item.id, { consumer_id }),
   movePermanently: ({ item, consumer_id, known_move_ids }) =>
     buildPermanentMove(item, { id: consumer_id }, { known_move_ids }),
   moveForDay: ({ item, consumer_id, known_move_ids }) =>

@@ -10,7 +10,7 @@ const SERVER_COLUMN_DEFAULTS: Partial<Record<WritableTable, object>> = {
   tasks: { created_by_device_id: null },
 };
 
-/** Mirrors the server: Done never overwrites a live completion, and Undo removes only its own. */
+/** Mirrors the server: Done never overwrites a live completion, and Undo removes only the one that it names. */
 function isDuplicateCompletionEntry(
   entry: RowEntry,
   row: Row<WritableTable>,
@@ -18,7 +18,9 @@ function isDuplicateCompletionEntry(
   return (
     entry.table === 'completions' &&
     'device_id' in row &&
-    (entry.operation === 'create' || entry.payload.device_id !== row.device_id)
+    (entry.operation === 'create' ||
+      entry.payload.device_id !== row.device_id ||
+      entry.payload.completed_at !== row.completed_at)
   );
 }
 

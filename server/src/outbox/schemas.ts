@@ -82,17 +82,17 @@ const moveSchema = z.union([
 export const outboxEntrySchema = z
   .union([
     createEntrySchema('completions', 'create', completions),
-    // device_id names the completion to remove, so that an Undo never removes another phone's Done.
+    // The payload names the Done to remove, so that an Undo never removes one that its author had not seen.
     createEntrySchema(
       'completions',
       'delete',
-      completions.pick({ device_id: true }),
+      completions.pick({ device_id: true, completed_at: true }),
     ),
     createEntrySchema('list_items', 'create', list_items),
     createEntrySchema(
       'list_items',
       'update',
-      list_items.omit({ position: true }).partial(),
+      list_items.omit({ consumer_id: true, position: true }).partial(),
     ),
     createEntrySchema('list_items', 'delete', emptyPayloadSchema),
     createEntrySchema('list_items', 'move', moveSchema),

@@ -120,15 +120,9 @@ export const OUTBOX_RULES = {
     ...buildRowRules('edit an item', CONSUMER_WRITERS, ({ item }) =>
       buildUpdate('list_items', item.id, { daily_time: '08:00' }),
     ),
-    ...buildReferenceRules(['consumer_id', 'task_id'], (item, fields) =>
+    ...buildReferenceRules(['task_id'], (item, fields) =>
       buildUpdate('list_items', item.id, fields),
     ),
-    {
-      action: 'reassign an item',
-      allowed: EDITORS,
-      buildEntry: ({ item, otherConsumer }) =>
-        buildUpdate('list_items', item.id, { consumer_id: otherConsumer.id }),
-    },
   ],
   'delete list_items': buildRowRules(
     'remove an item',
@@ -180,7 +174,7 @@ export const OUTBOX_RULES = {
   'delete completions': buildRowRules(
     'remove a completion',
     CONSUMER_WRITERS,
-    ({ completion: { id, device_id } }) =>
-      buildDelete('completions', id, { device_id }),
+    ({ completion: { id, device_id, completed_at } }) =>
+      buildDelete('completions', id, { device_id, completed_at }),
   ),
 };

@@ -130,6 +130,7 @@ export function buildCompletionEntry(item, fields = {}) {
 export function buildUndoEntry(completionEntry) {
   return buildDelete('completions', completionEntry.row_id, {
     device_id: completionEntry.payload.device_id,
+    completed_at: completionEntry.payload.completed_at,
   });
 }
 

@@ -77,7 +77,10 @@ export function removeCompletion(completion: Completion): AppThunk {
       operation: 'delete',
       team_id: completion.team_id,
       row_id: completion.id,
-      payload: { device_id: completion.device_id },
+      payload: {
+        device_id: completion.device_id,
+        completed_at: completion.completed_at,
+      },
     },
   ]);
 }

@@ -99,7 +99,10 @@ export async function deleteCompletion(
   if (completion) {
     assertConsumerAccess(write, completion.consumer_id);
   }
-  if (completion?.device_id !== entry.payload.device_id) {
+  if (
+    completion?.device_id !== entry.payload.device_id ||
+    completion.completed_at !== entry.payload.completed_at
+  ) {
     return 'duplicate';
   }
   return saveRow(write, entry, completion);

@@ -105,11 +105,25 @@ export async function endAssignment(
   await markListsChanged(write, item);
 }
 
+/** Only a move changes an item's consumer, so an item that was moved and removed is restored to its last list. */
+function keepStoredConsumer(
+  entry: EntryOf<'list_items'>,
+  existingRow: Row<'list_items'> | undefined,
+): EntryOf<'list_items'> {
+  return entry.operation === 'create' && existingRow
+    ? {
+        ...entry,
+        payload: { ...entry.payload, consumer_id: existingRow.consumer_id },
+      }
+    : entry;
+}
+
 export async function writeListItem(
   write: OutboxWrite,
-  entry: EntryOf<'list_items'>,
+  receivedEntry: EntryOf<'list_items'>,
 ): Promise<EntryStatus> {
-  const existingRow = await findRow(write, 'list_items', entry.row_id);
+  const existingRow = await findRow(write, 'list_items', receivedEntry.row_id);
+  const entry = keepStoredConsumer(receivedEntry, existingRow);
   if (existingRow) {
     assertConsumerAccess(write, existingRow.consumer_id);
   }
