@@ -1,5 +1,7 @@
 import axios, { AxiosError } from 'axios';
 import { injectFaults, NO_FAULTS } from '../../dev/faultInjection';
+import { selectDayItems } from '../../src/redux/selectors/day';
+import { selectRow } from '../../src/redux/selectors/rows';
 import { RequestError } from '../../src/services/api/requestError';
 import { refreshClock } from '../../src/services/clock';
 import { createCoreServices } from '../../src/services/coreServices';
@@ -46,6 +48,14 @@ export class SimulatedPhone {
 
   getState() {
     return this.services.store.getState();
+  }
+
+  /** Omits isOverdue, which depends on this phone's clock. */
+  selectList(person) {
+    const state = this.getState();
+    return selectDayItems(state, selectRow(state, 'consumers', person.id)).map(
+      ({ isOverdue, ...dayItem }) => dayItem,
+    );
   }
 
   dispatch(action) {

@@ -1,7 +1,6 @@
 import { addMember } from '../../dev/demo/members';
 import { isLiveRow, TABLE_NAMES } from '../../src/domain/localCopy';
-import { selectDayItems } from '../../src/redux/selectors/day';
-import { selectRow, selectRows } from '../../src/redux/selectors/rows';
+import { selectRows } from '../../src/redux/selectors/rows';
 import { dismissFailures } from '../../src/redux/slices/outboxSlice';
 import { deleteConsumer } from '../../src/redux/thunks/consumers';
 import { environment } from '../support/environment';
@@ -28,11 +27,6 @@ function mapTables(getRows) {
   return Object.fromEntries(
     TABLE_NAMES.map(table => [table, indexRows(getRows(table))]),
   );
-}
-
-function selectList(phone, person) {
-  const state = phone.getState();
-  return selectDayItems(state, selectRow(state, 'consumers', person.id));
 }
 
 async function reconnectPhones(phones) {
@@ -80,11 +74,11 @@ async function checkSeed(seed, team, accountPhones) {
   await reconnectPhones(phones);
 
   await Promise.all(phones.map(assertMatchesServer));
-  expect(selectList(pairedPhone, people[0])).toEqual(
-    selectList(ownerPhone, people[0]),
+  expect(pairedPhone.selectList(people[0])).toEqual(
+    ownerPhone.selectList(people[0]),
   );
   const listedItemIds = people.flatMap(person =>
-    selectList(ownerPhone, person).map(({ item }) => item.id),
+    ownerPhone.selectList(person).map(({ item }) => item.id),
   );
   expect(listedItemIds).toEqual([...new Set(listedItemIds)]);
   expect(completionModel.undeliveredKeys.size).toBe(0);

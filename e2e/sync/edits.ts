@@ -14,6 +14,7 @@ import {
   setScheduleException,
   updateListItem,
 } from '../../src/redux/thunks/listItems';
+import { sendMessage } from '../../src/redux/thunks/messages';
 import { moveOccurrences, reassignItems } from '../../src/redux/thunks/moves';
 
 function pickElement(elements, randomValue) {
@@ -76,6 +77,9 @@ export const EDITS = {
     otherPerson && addAbsence(otherPerson, today),
   removeDayOff: ({ otherPerson, today }) =>
     otherPerson && removeAbsence(otherPerson, today),
+  sendMessage: ({ otherPerson, time }) =>
+    otherPerson &&
+    sendMessage(otherPerson.team_id, { body: time, attachment: null }),
   renamePerson: ({ person, time }) =>
     updateConsumer(person, { display_name: `Name ${time}` }),
 };

@@ -158,6 +158,11 @@ export const outboxSlice = createSlice({
         }
       }
     },
+    markEntriesUnsent(state, { payload: entryIds }: PayloadAction<string[]>) {
+      for (const queued of entryIds.flatMap(id => state.queue[id] ?? [])) {
+        queued.acceptedVersion = null;
+      }
+    },
     dismissFailures(state, { payload: entryIds }: PayloadAction<string[]>) {
       entryIds.forEach(entryId => delete state.failures[entryId]);
     },
@@ -187,5 +192,6 @@ export const {
   applyOutboxResponse,
   rejectEntries,
   removeRowEntries,
+  markEntriesUnsent,
   dismissFailures,
 } = outboxSlice.actions;

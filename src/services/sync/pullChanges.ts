@@ -2,6 +2,8 @@ import { applySyncPages } from '../../domain/localCopy';
 import { SECOND_MS } from '../../domain/time';
 import type { SyncPage } from '../../domain/types';
 import { completeSync } from '../../redux/actions';
+import { markEntriesUnsent } from '../../redux/slices/outboxSlice';
+import type { AppStore, RootState } from '../../redux/store';
 import type { CoreServices } from '../coreServices';
 import { deleteRemovedTeamData } from '../session/removedTeams';
 import { updateMessageCache } from './messageCache';
@@ -12,6 +14,16 @@ interface PullOptions {
   /** How long the server waits for a change. */
   timeoutSeconds?: number;
   signal?: AbortSignal;
+}
+
+/** A pull contains every entry accepted before it began, unless the database was restored from a backup. */
+function resendLostEntries(store: AppStore, initialState: RootState): void {
+  const lostEntryIds = Object.keys(store.getState().outbox.queue).filter(
+    id => initialState.outbox.queue[id]?.acceptedVersion,
+  );
+  if (lostEntryIds.length > 0) {
+    store.dispatch(markEntriesUnsent(lostEntryIds));
+  }
 }
 
 /** Reads every page of changes and applies them together, so the local copy is never half updated. */
@@ -56,5 +68,6 @@ export async function pullChanges(
       time,
     }),
   );
+  resendLostEntries(store, initialState);
   deleteRemovedTeamData(services, state.localCopy);
 }
