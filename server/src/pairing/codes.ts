@@ -1,13 +1,12 @@
 import { assertRedeemable } from '../auth/links.js';
 import { generateCode, generateToken, hashSecret } from '../auth/secrets.js';
-import { runTransaction } from '../database/transaction.js';
 import type { Services } from '../services.js';
-import { beginTeamWrite } from '../sync/teamWrites.js';
+import { runTeamWrite } from '../sync/teamWrites.js';
 import { addMilliseconds } from '../time.js';
 import {
+  findPairingCode,
   insertPairedDevice,
   insertPairingCode,
-  lockPairingCode,
   markPairingCodeUsed,
 } from './queries.js';
 import {
@@ -40,19 +39,20 @@ export async function issuePairingCode(
   }
 }
 
-export function redeemPairingCode(
-  { pool, clock }: Services,
+export async function redeemPairingCode(
+  services: Services,
   redemption: Redemption,
 ): Promise<DeviceSession> {
-  return runTransaction(pool, async database => {
-    const now = clock.getTime();
-    const codeHash = hashSecret(redemption.code);
-    const code = await lockPairingCode(database, codeHash);
-    assertRedeemable(code, 'code', now);
-    await markPairingCodeUsed(database, codeHash, now);
+  const codeHash = hashSecret(redemption.code);
+  const unlockedCode = await findPairingCode(services.pool, codeHash);
+  assertRedeemable(unlockedCode, 'code', services.clock.getTime());
+  // The team is locked before the code, as in every write that deletes codes. The other order deadlocks.
+  return runTeamWrite(services, unlockedCode.team_id, async write => {
+    const code = await findPairingCode(write.database, codeHash);
+    assertRedeemable(code, 'code', write.now);
+    await markPairingCodeUsed(write.database, codeHash, write.now);
 
     const token = generateToken();
-    const write = await beginTeamWrite(database, code.team_id, now);
     const deviceId = await insertPairedDevice(write, {
       consumerId: code.consumer_id,
       installationId: redemption.installation_id,

@@ -32,7 +32,7 @@ export async function insertPairingCode(
 }
 
 /** A code is found only while its consumer exists and its author may still pair devices. */
-export async function lockPairingCode(
+export async function findPairingCode(
   database: Database,
   codeHash: string,
 ): Promise<StoredPairingCode | undefined> {
@@ -43,8 +43,7 @@ export async function lockPairingCode(
      JOIN memberships ON memberships.team_id = consumers.team_id
        AND memberships.profile_id = created_by
        AND memberships.deleted_at IS NULL AND memberships.role <> 'viewer'
-     WHERE code_hash = $1
-     FOR UPDATE OF pairing_codes`,
+     WHERE code_hash = $1`,
     [codeHash],
   );
   return rows[0];
