@@ -4,6 +4,7 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
 import { handleError, handleUnknownRoute } from './http/errorHandlers.js';
+import { createRequestLimiter } from './http/requestLimits.js';
 import { mountRoute } from './http/route.js';
 import { ROUTES } from './routes.js';
 import type { Services } from './services.js';
@@ -20,9 +21,13 @@ export function createApp(services: Services): Express {
   app.use(
     pinoHttp({
       logger: services.logger,
-      serializers: { req: serializeRequest },
+      serializers: {
+        req: serializeRequest,
+        res: ({ statusCode }) => ({ statusCode }),
+      },
     }),
   );
+  app.use(createRequestLimiter(services.config));
   app.use(helmet());
   // On a large sync page, these levels take half the time of the defaults for 15% more bytes.
   app.use(

@@ -1,5 +1,6 @@
 import { accountDeletionJob } from './accountDeletion/job.js';
 import { expiredRecordsJob } from './jobs/expiredRecords.js';
+import { outboxReceiptsJob } from './jobs/outboxReceipts.js';
 import type { Job } from './jobs/scheduler.js';
 import { mediaCleanupJob } from './media/cleanup.js';
 import { missedItemsJob } from './missedItems/job.js';
@@ -9,4 +10,5 @@ export const JOBS: Job[] = [
   expiredRecordsJob,
   mediaCleanupJob,
   missedItemsJob,
+  outboxReceiptsJob,
 ];

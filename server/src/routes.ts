@@ -1,5 +1,6 @@
 import { accountRoutes } from './account/routes.js';
 import { accountDeletionRoutes } from './accountDeletion/routes.js';
+import { appLinkRoutes } from './appLinks/routes.js';
 import { authRoutes } from './auth/routes.js';
 import { deviceRoutes } from './devices/routes.js';
 import { healthRoutes } from './health/routes.js';
@@ -18,6 +19,7 @@ import { teamRoutes } from './teams/routes.js';
 export const ROUTES: Route[] = [
   ...accountRoutes,
   ...accountDeletionRoutes,
+  ...appLinkRoutes,
   ...authRoutes,
   ...deviceRoutes,
   ...healthRoutes,

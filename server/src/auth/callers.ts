@@ -1,5 +1,6 @@
 import type { Request } from 'express';
 import { ApiError } from '../http/errors.js';
+import { getBearerToken } from '../http/tokens.js';
 import type { Services } from '../services.js';
 import { findPairedDevice, isTokenRevoked } from './queries.js';
 import { hashSecret } from './secrets.js';
@@ -25,7 +26,7 @@ export async function authenticateCaller(
   request: Request,
   { pool, clock }: Services,
 ): Promise<Caller> {
-  const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
+  const token = getBearerToken(request);
   if (!token) {
     throw new ApiError(
       'unauthenticated',

@@ -1,9 +1,6 @@
 import { applyMigrations } from '../database/migrations.js';
+import { getDatabaseUrl } from './environment.js';
 
-const databaseUrl = process.env.DATABASE_URL;
-if (!databaseUrl) {
-  throw new Error('DATABASE_URL is not set');
-}
-for (const name of await applyMigrations(databaseUrl)) {
+for (const name of await applyMigrations(getDatabaseUrl())) {
   console.log(`Applied migration ${name}`);
 }

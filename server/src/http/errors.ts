@@ -27,6 +27,10 @@ const ERROR_STATUSES = {
   day_ended: 409,
   item_completed: 409,
   too_many_teams: 409,
+  too_many_consumers: 409,
+  too_many_tasks: 409,
+  too_many_resources: 409,
+  media_quota_exceeded: 409,
   payload_too_large: 413,
   picture_too_large: 413,
   audio_too_large: 413,
@@ -40,6 +44,7 @@ const ERROR_STATUSES = {
   rate_limited: 429,
   internal_error: 500,
   mail_unavailable: 503,
+  not_ready: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

@@ -10,6 +10,11 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
+// Date arithmetic near year 9999 would produce dates that are not YYYY-MM-DD.
+function hasSupportedYear(date: string): boolean {
+  return date >= '1900' && date < '3000';
+}
+
 /** Trimmed text that PostgreSQL can store in `text` and `jsonb`. */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
@@ -20,6 +25,18 @@ export function createTextSchema(maxLength: number): z.ZodString {
       text => text.isWellFormed() && !text.includes('\0'),
       'must be well-formed Unicode without NUL',
     );
+}
+
+/** zod validates every element before the length, which takes seconds for a 2 MB array. */
+export function createArraySchema<Element extends z.ZodType>(
+  elementSchema: Element,
+  maxLength: number,
+  minLength = 0,
+): z.ZodType<z.output<Element>[]> {
+  return z.preprocess(
+    value => (Array.isArray(value) ? value.slice(0, maxLength + 1) : value),
+    z.array(elementSchema).min(minLength).max(maxLength),
+  );
 }
 
 /** A typed code. Spaces and hyphens are ignored. */
@@ -34,11 +51,11 @@ export const idSchema = z.uuid().toLowerCase();
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1);
 export const dateSchema = z.iso
   .date()
-  .refine(date => date >= '1900', 'year must be 1900 or later');
+  .refine(hasSupportedYear, 'year must be from 1900 to 2999');
 export const timeSchema = z.iso.time({ precision: -1 });
 export const timestampSchema = z.iso
   .datetime({ precision: 3 })
-  .refine(timestamp => timestamp >= '1900', 'year must be 1900 or later');
+  .refine(hasSupportedYear, 'year must be from 1900 to 2999');
 export const timeZoneSchema = z
   .string()
   .max(64)

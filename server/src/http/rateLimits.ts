@@ -1,5 +1,9 @@
 import type { Pool } from 'pg';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import {
+  type RateLimiterAbstract,
+  RateLimiterPostgres,
+  RateLimiterRes,
+} from 'rate-limiter-flexible';
 import { hashSecret } from '../auth/secrets.js';
 import { ApiError } from './errors.js';
 
@@ -36,27 +40,31 @@ function createLimiter(pool: Pool, { name }: RateLimit): RateLimiterPostgres {
   });
 }
 
-// Keys are e-mail and IP addresses, so only their hashes are stored.
-function getStorageKey(limit: RateLimit): string {
-  return hashSecret(limit.key ?? '');
+// Keys are tokens, e-mail addresses and IP addresses, so only their hashes are stored.
+function getStorageKey(key: string | undefined): string {
+  return hashSecret(key ?? '');
 }
 
-export async function consumeRateLimit(
-  pool: Pool,
-  limit: RateLimit,
+export async function consumePoint(
+  limiter: RateLimiterAbstract,
+  key: string | undefined,
 ): Promise<void> {
   try {
-    await createLimiter(pool, limit).consume(getStorageKey(limit));
+    await limiter.consume(getStorageKey(key));
   } catch (error) {
     if (error instanceof RateLimiterRes) {
       throw new ApiError(
         'rate_limited',
-        `${limit.name} exceeds the limit of ${RATE_LIMITS[limit.name]} in ${WINDOW_SECONDS} seconds`,
+        `${limiter.keyPrefix} exceeds the limit of ${limiter.points} in ${limiter.duration} seconds`,
         Math.ceil(error.msBeforeNext / 1000),
       );
     }
     throw error;
   }
+}
+
+export function consumeRateLimit(pool: Pool, limit: RateLimit): Promise<void> {
+  return consumePoint(createLimiter(pool, limit), limit.key);
 }
 
 /** Counts `attempt` before it runs, so that parallel guesses are limited, and refunds a success. */
@@ -67,6 +75,6 @@ export async function limitFailures<Result>(
 ): Promise<Result> {
   await consumeRateLimit(pool, limit);
   const result = await attempt();
-  await createLimiter(pool, limit).reward(getStorageKey(limit));
+  await createLimiter(pool, limit).reward(getStorageKey(limit.key));
   return result;
 }

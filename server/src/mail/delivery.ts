@@ -16,7 +16,9 @@ export async function deliverMail(
       html: renderHtml(content),
     });
   } catch (error) {
-    logger.error({ reason: String(error) }, 'mail delivery failed');
+    // The error's message can quote the recipient's address.
+    const { code, command, responseCode } = error as Record<string, unknown>;
+    logger.error({ code, command, responseCode }, 'mail delivery failed');
     throw new ApiError(
       'mail_unavailable',
       'the SMTP server did not accept the message',

@@ -9,6 +9,8 @@ import { deleteExpiredMedia, markUnreferencedMedia } from './queries.js';
 
 // A phone that was offline for longer learns of it from POST /media/reservations, and uploads again.
 const GRACE_PERIOD_MS = 30 * DAY_MS;
+// Longer than the server's inactivity timeout, so no running upload has a file this old.
+const ABANDONED_UPLOAD_AGE_MS = 15 * MINUTE_MS;
 const BATCH_ROW_COUNT = 100;
 
 /** The rows commit after their files are gone, so the next run resumes after a crash. */
@@ -41,7 +43,7 @@ export async function deleteExpiredFiles(services: Services): Promise<void> {
 /** Removes the partial uploads of a process that was killed. */
 async function deleteStaleUploads({ config, clock }: Services): Promise<void> {
   const directory = getIncomingDirectory(config);
-  const cutoffTime = addMilliseconds(clock.getTime(), -DAY_MS);
+  const cutoffTime = addMilliseconds(clock.getTime(), -ABANDONED_UPLOAD_AGE_MS);
   await mkdir(directory, { recursive: true });
   for (const name of await readdir(directory)) {
     const filePath = path.join(directory, name);

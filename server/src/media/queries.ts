@@ -1,5 +1,6 @@
 import { NIL as NIL_UUID } from 'uuid';
 import type { Database } from '../database/pool.js';
+import { getSingleRow } from '../database/results.js';
 import { MEDIA_REFERENCES } from './references.js';
 import type { MediaMetadata } from './schemas.js';
 
@@ -99,4 +100,17 @@ export async function deleteExpiredMedia(
     [cutoffTime, maxRowCount],
   );
   return rows.map(row => row.ref);
+}
+
+/** Excludes `ref`, so that repeating an upload is not refused for its own bytes. */
+export async function sumTeamMediaBytes(
+  database: Database,
+  teamId: string,
+  ref: string,
+): Promise<number> {
+  const result = await database.query<{ byte_count: number }>(
+    'SELECT coalesce(sum(byte_count), 0)::bigint AS byte_count FROM media WHERE team_id = $1 AND ref <> $2',
+    [teamId, ref],
+  );
+  return getSingleRow(result).byte_count;
 }

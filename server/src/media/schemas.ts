@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema } from '../http/fields.js';
+import {
+  createArraySchema,
+  createTextSchema,
+  idSchema,
+} from '../http/fields.js';
+import { MAX_RESERVED_REFS } from '../limits.js';
 import { MAX_FILE_NAME_LENGTH } from '../limits.js';
 
 const uploadRefSchema = z
@@ -40,7 +45,9 @@ export const attachmentSchema = z
   })
   .meta({ id: 'Attachment' });
 
-export const reservationSchema = z.object({ refs: z.array(uploadRefSchema) });
+export const reservationSchema = z.object({
+  refs: createArraySchema(uploadRefSchema, MAX_RESERVED_REFS),
+});
 
 export const reservationResultSchema = z.object({
   missing_refs: z.array(uploadRefSchema),

@@ -6,12 +6,17 @@ import type { Readable } from 'node:stream';
 import type { Caller } from '../auth/callers.js';
 import { runTransaction } from '../database/transaction.js';
 import { ApiError } from '../http/errors.js';
-import { MAX_MEDIA_BYTES } from '../limits.js';
+import { MAX_MEDIA_BYTES, MAX_MEDIA_BYTES_PER_TEAM } from '../limits.js';
 import type { Services } from '../services.js';
 import { getUploaderId } from './access.js';
 import { getIncomingDirectory, getMediaPath } from './paths.js';
 import { processFile } from './processing.js';
-import { insertMedia, type MediaRow, reserveMedia } from './queries.js';
+import {
+  insertMedia,
+  type MediaRow,
+  reserveMedia,
+  sumTeamMediaBytes,
+} from './queries.js';
 import type { MediaKind, UploadQuery } from './schemas.js';
 
 /** A chunked request has no Content-Length, so the bytes are counted as they arrive. */
@@ -79,12 +84,27 @@ function commitUpload(
   });
 }
 
+async function assertMediaQuota(
+  { pool }: Services,
+  { team_id, ref }: UploadQuery,
+): Promise<void> {
+  if (
+    (await sumTeamMediaBytes(pool, team_id, ref)) >= MAX_MEDIA_BYTES_PER_TEAM
+  ) {
+    throw new ApiError(
+      'media_quota_exceeded',
+      `team has reached the limit of ${MAX_MEDIA_BYTES_PER_TEAM} bytes of media`,
+    );
+  }
+}
+
 export async function receiveUpload(
   services: Services,
   caller: Caller,
   query: UploadQuery,
   body: Readable,
 ): Promise<MediaRow> {
+  await assertMediaQuota(services, query);
   const directory = getIncomingDirectory(services.config);
   const filePath = path.join(directory, randomUUID() + path.extname(query.ref));
   await mkdir(directory, { recursive: true });

@@ -10,7 +10,7 @@ import { applyEntries } from './entries.js';
 import type { OutboxWrite } from './outboxWrite.js';
 import {
   insertReceipts,
-  selectReceipts,
+  renewReceipts,
   updateListVersions,
 } from './queries.js';
 import type {
@@ -32,7 +32,7 @@ async function applyTeamEntries(
   write: OutboxWrite,
   entries: OutboxEntry[],
 ): Promise<EntryResult[]> {
-  const replayResults = await selectReceipts(
+  const replayResults = await renewReceipts(
     write,
     entries.map(entry => entry.id),
   );

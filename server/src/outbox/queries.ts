@@ -1,14 +1,16 @@
 import type { TeamWrite } from '../sync/teamWrites.js';
+import type { OutboxWrite } from './outboxWrite.js';
 import type { EntryResult } from './schemas.js';
 
-/** Returns the results of the entries that were processed before. An applied one is now a duplicate. */
-export async function selectReceipts(
+/** Returns the results of the entries that were processed before, and restarts their retention. An applied one is now a duplicate. */
+export async function renewReceipts(
   write: TeamWrite,
   entryIds: string[],
 ): Promise<EntryResult[]> {
   const { rows } = await write.database.query(
-    'SELECT entry_id, status, error_code FROM outbox_receipts WHERE team_id = $1 AND entry_id = ANY($2)',
-    [write.teamId, entryIds],
+    `UPDATE outbox_receipts SET received_at = $3 WHERE team_id = $1 AND entry_id = ANY($2)
+     RETURNING entry_id, status, error_code`,
+    [write.teamId, entryIds, write.now],
   );
   return rows.map(row => ({
     entry_id: row.entry_id,
@@ -18,15 +20,15 @@ export async function selectReceipts(
 }
 
 export async function insertReceipts(
-  write: TeamWrite,
+  write: OutboxWrite,
   results: EntryResult[],
 ): Promise<void> {
   await write.database.query(
-    `INSERT INTO outbox_receipts (team_id, entry_id, status, error_code)
-     SELECT $1, entry_id, status, error_code
+    `INSERT INTO outbox_receipts (team_id, entry_id, status, error_code, installation_id, received_at)
+     SELECT $1, entry_id, status, error_code, $3, $4
      FROM json_to_recordset($2) AS results (entry_id uuid, status text, error_code text)
      ON CONFLICT DO NOTHING`,
-    [write.teamId, JSON.stringify(results)],
+    [write.teamId, JSON.stringify(results), write.installationId, write.now],
   );
 }
 

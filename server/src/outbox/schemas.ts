@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { errorCodeSchema } from '../http/errors.js';
-import { idSchema, timestampSchema } from '../http/fields.js';
+import {
+  createArraySchema,
+  idSchema,
+  timestampSchema,
+} from '../http/fields.js';
 import {
   MAX_BATCH_ENTRIES,
   MAX_ITEMS_PER_LIST,
@@ -53,10 +57,9 @@ const {
 
 const moveShape = {
   consumer_id: idSchema.describe('The consumer who receives the item'),
-  known_move_ids: z
-    .array(idSchema)
-    .max(MAX_RECENT_MOVES)
-    .describe("The item's recent_moves in the author's local copy"),
+  known_move_ids: createArraySchema(idSchema, MAX_RECENT_MOVES).describe(
+    "The item's recent_moves in the author's local copy",
+  ),
   ignores_absence: z
     .boolean()
     .describe(
@@ -100,7 +103,9 @@ export const outboxEntrySchema = z
     createEntrySchema(
       'list_items',
       'reorder',
-      z.object({ ordered_ids: z.array(idSchema).max(MAX_ITEMS_PER_LIST) }),
+      z.object({
+        ordered_ids: createArraySchema(idSchema, MAX_ITEMS_PER_LIST),
+      }),
     ),
     createEntrySchema('schedule_exceptions', 'create', schedule_exceptions),
     createEntrySchema('schedule_exceptions', 'delete', emptyPayloadSchema),
@@ -140,9 +145,10 @@ const malformedEntrySchema = z
 export const outboxBatchSchema = z.object({
   installation_id: idSchema,
   // readonly() keeps OutboxEntry a named component: the generator flattens a bare nested union.
-  entries: z
-    .array(z.union([outboxEntrySchema.readonly(), malformedEntrySchema]))
-    .max(MAX_BATCH_ENTRIES),
+  entries: createArraySchema(
+    z.union([outboxEntrySchema.readonly(), malformedEntrySchema]),
+    MAX_BATCH_ENTRIES,
+  ),
 });
 
 const entryResultSchema = z

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  createArraySchema,
   createTextSchema,
   dateSchema,
   idSchema,
@@ -12,6 +13,7 @@ import {
   MAX_MESSAGE_LENGTH,
   MAX_NOTE_LENGTH,
   MAX_SPOKEN_TEXT_LENGTH,
+  MAX_STEP_PROMPT_KEYS,
   MAX_STEPS_PER_TASK,
 } from '../limits.js';
 import { attachmentSchema } from '../media/schemas.js';
@@ -55,19 +57,19 @@ export const FIELD_SCHEMAS = {
     title: nameSchema,
     spoken_text: createTextSchema(MAX_SPOKEN_TEXT_LENGTH),
     category: keySchema.nullable(),
-    age_bands: z.array(ageBandSchema).max(ageBandSchema.options.length),
+    age_bands: createArraySchema(ageBandSchema, ageBandSchema.options.length),
     setting: z.enum(['home', 'work', 'school']),
     image_ref: mediaRefSchema,
     audio_ref: mediaRefSchema.nullable(),
     video_ref: mediaRefSchema.nullable(),
-    steps: z.array(stepSchema).max(MAX_STEPS_PER_TASK),
+    steps: createArraySchema(stepSchema, MAX_STEPS_PER_TASK),
   }),
   list_items: z.object({
     consumer_id: idSchema,
     task_id: idSchema,
     position: countSchema,
     daily_time: timeSchema.nullable(),
-    weekdays: z.array(z.int().min(1).max(7)).min(1).max(7).nullable(),
+    weekdays: createArraySchema(z.int().min(1).max(7), 7, 1).nullable(),
     on_date: dateSchema.nullable(),
     choosable: z.boolean(),
   }),
@@ -85,7 +87,12 @@ export const FIELD_SCHEMAS = {
     local_date: dateSchema,
     completed_at: timestampSchema,
     prompts: countSchema,
-    step_prompts: z.record(keySchema, countSchema),
+    step_prompts: z
+      .record(keySchema, countSchema)
+      .refine(
+        prompts => Object.keys(prompts).length <= MAX_STEP_PROMPT_KEYS,
+        `must have at most ${MAX_STEP_PROMPT_KEYS} keys`,
+      ),
     overdue: z.boolean(),
     device_id: idSchema,
     source: z.enum(['consumer', 'caregiver']),

@@ -8,6 +8,13 @@ import {
   NOBODY,
 } from './fixture.js';
 
+const PUBLIC_PATHS = [
+  '/health',
+  '/ready',
+  '/.well-known/apple-app-site-association',
+  '/.well-known/assetlinks.json',
+];
+
 function buildSyncRule(action, allowed, getText) {
   return {
     action,
@@ -18,13 +25,18 @@ function buildSyncRule(action, allowed, getText) {
 }
 
 export const DATA_RULES = {
-  'get /health': [
-    {
-      action: 'check the server',
-      allowed: EVERYONE,
-      send: ({ api }) => api.get('/health'),
-    },
-  ],
+  ...Object.fromEntries(
+    PUBLIC_PATHS.map(path => [
+      `get ${path}`,
+      [
+        {
+          action: 'read it',
+          allowed: EVERYONE,
+          send: ({ api }) => api.get(path),
+        },
+      ],
+    ]),
+  ),
   'get /sync': [
     ...[
       'consumer',

@@ -18,14 +18,17 @@ export const START_TIME = '2027-01-12T15:00:00.000Z';
 export const START_DATE = '2027-01-12';
 
 const databaseName = await createDatabase(inject('templateName'));
-const config = parseConfig({
+export const ENVIRONMENT = {
   NODE_ENV: 'test',
   DATABASE_URL: getDatabaseUrl(databaseName),
   SMTP_URL: 'smtp://localhost',
   MAIL_FROM: 'steplark@example.com',
   PUBLIC_URL: 'https://steplark.example.com',
   MEDIA_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'steplark-media-')),
-});
+  APPLE_TEAM_ID: 'TEAM123456',
+  ANDROID_CERT_FINGERPRINTS: Array(32).fill('00').join(':'),
+};
+const config = parseConfig(ENVIRONMENT);
 const logger = pino({ level: 'error' });
 let currentTime = new Date(START_TIME);
 
@@ -60,6 +63,17 @@ export const serverUrl = `http://127.0.0.1:${server.address().port}`;
 export function createApiClient(token) {
   const agent = supertest.agent(serverUrl);
   return token ? agent.auth(token, { type: 'bearer' }) : agent;
+}
+
+/** Returns a client of another app on the same database, with other settings or services. */
+export function createAppClient(settings, replacedServices = {}) {
+  return supertest(
+    createApp({
+      ...services,
+      config: parseConfig({ ...ENVIRONMENT, ...settings }),
+      ...replacedServices,
+    }),
+  );
 }
 
 beforeEach(async () => {

@@ -38,6 +38,12 @@ export const ERROR_MESSAGES: Record<RequestErrorCode, string> = {
   day_ended: 'That day was over before the move could be sent.',
   item_completed: 'That item was already done, so it was not moved.',
   too_many_teams: 'You can be in up to 50 teams. Leave one first.',
+  too_many_consumers: 'A team can have up to 1,000 people. Remove one first.',
+  too_many_tasks: 'A team can have up to 10,000 tasks. Delete one first.',
+  too_many_resources:
+    'A team can have up to 2,000 resources. Delete one first.',
+  media_quota_exceeded:
+    'This team has used its 50 GB for files. A deleted file frees its space after 30 days.',
   payload_too_large: 'That is too large to send.',
   picture_too_large: `A picture is too large. ${describeSizeLimit('picture')}`,
   audio_too_large: `A recording is too large. ${describeSizeLimit('audio')}`,
@@ -53,6 +59,7 @@ export const ERROR_MESSAGES: Record<RequestErrorCode, string> = {
   transfer_failed: "A file didn't arrive in one piece.",
   rate_limited: 'Too many tries.',
   internal_error: "Steplark's server had a problem.",
+  not_ready: "Steplark's server isn't available right now.",
   mail_unavailable:
     "Steplark couldn't send the e-mail. Check the address and try again.",
 };

@@ -21,6 +21,7 @@ const REFUSAL_CODES: ApiSchemas['ErrorCode'][] = [
   'document_too_large',
   'forbidden',
   'media_invalid',
+  'media_quota_exceeded',
   'picture_too_large',
   'video_too_large',
   'video_too_long',

@@ -4,6 +4,7 @@ import { listColumns } from '../../sync/columns.js';
 import type { Row } from '../../sync/rows.js';
 import type { TeamWrite } from '../../sync/teamWrites.js';
 import type { EntryOf, EntryStatus, OutboxEntry } from '../schemas.js';
+import { assertTeamCapacity } from './teamCapacity.js';
 
 // Table and column names in this file come from the zod schemas, which strip unknown keys.
 type WritableTable = OutboxEntry['table'];
@@ -101,6 +102,9 @@ export async function saveRow(
       'not_found',
       `${entry.table} row ${entry.row_id} does not exist`,
     );
+  }
+  if (!isLive) {
+    await assertTeamCapacity(write, entry.table);
   }
   if (!existingRow) {
     await insertRow(write, entry, serverColumns);

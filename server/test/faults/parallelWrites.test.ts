@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { createAccessFixture } from '../access/fixture.js';
+import { OUTBOX_RULES } from '../access/outboxRules.js';
+import { ROUTE_RULES } from '../access/routeRules.js';
+import {
+  createPairedTeam,
+  createTeamOwner,
+  issuePairingCode,
+  redeemPairingCode,
+} from '../support/clients.js';
+import { buildConsumerEntry, buildDelete } from '../support/entries.js';
+import { START_TIME } from '../support/testServer.js';
+import { holdLock, waitForBlockedQueries } from './locks.js';
+
+function convertToRouteRule(rule) {
+  return {
+    ...rule,
+    send: ({ api, installationId, teamId }, fixture) =>
+      api.post('/outbox').send({
+        installation_id: installationId,
+        entries: [
+          {
+            team_id: teamId,
+            updated_at: START_TIME,
+            ...rule.buildEntry(fixture),
+          },
+        ],
+      }),
+  };
+}
+
+const RULES = [
+  ...Object.values(ROUTE_RULES).flat(),
+  ...Object.values(OUTBOX_RULES).flat().map(convertToRouteRule),
+].filter(rule => rule.allowed.length > 0);
+
+test.each([1, 2, 3, 4])(
+  'every route and Outbox operation at once on one team gives no server error (seed %i)',
+  { timeout: 120_000 },
+  async seed => {
+    const fixture = await createAccessFixture();
+    const [rules] = fc.sample(
+      fc.shuffledSubarray(RULES, { minLength: RULES.length }),
+      { seed, numRuns: 1 },
+    );
+    const ruleFixtures = [];
+    for (const rule of rules) {
+      ruleFixtures.push({ ...fixture, ...(await rule.prepare?.(fixture)) });
+    }
+
+    const results = await Promise.all(
+      rules.map(async ({ action, allowed, send }, index) => {
+        const caller = fixture.callers[allowed[seed % allowed.length]];
+        return {
+          action,
+          status: (await send(caller, ruleFixtures[index])).status,
+        };
+      }),
+    );
+
+    expect(results.filter(({ status }) => status >= 500)).toEqual([]);
+  },
+);
+
+test('parallel batches that name two teams in opposite orders all apply', async () => {
+  const owner = await createTeamOwner();
+  const teamIds = [owner.teamId, randomUUID()];
+  await owner.api
+    .post('/teams')
+    .send({ id: teamIds[1], name: 'Other', kind: 'work' })
+    .expect(204);
+  const batches = Array.from({ length: 20 }, (_value, index) =>
+    (index % 2 ? teamIds : teamIds.toReversed()).map(team_id => ({
+      ...buildConsumerEntry(),
+      team_id,
+    })),
+  );
+
+  const results = await Promise.all(batches.map(owner.sendEntries));
+
+  expect(new Set(results.flat().map(result => result.status))).toEqual(
+    new Set(['applied']),
+  );
+});
+
+test('redeeming a code during the deletion of its consumer does not deadlock', async () => {
+  const { owner, consumer } = await createPairedTeam();
+  const code = await issuePairingCode(owner, consumer);
+  const releaseLock = await holdLock(
+    'SELECT FROM teams WHERE id = $1 FOR UPDATE',
+    [owner.teamId],
+  );
+  const deletion = owner.sendEntry(buildDelete('consumers', consumer.id));
+  await waitForBlockedQueries(1);
+  const redemption = redeemPairingCode(code).then(response => response.body);
+  await waitForBlockedQueries(2);
+
+  await releaseLock();
+
+  expect(await Promise.all([deletion, redemption])).toMatchObject([
+    { status: 'applied' },
+    { error: { code: 'code_invalid' } },
+  ]);
+});

@@ -1,0 +1,191 @@
+import { once } from 'node:events';
+import { readdir, stat, utimes } from 'node:fs/promises';
+import { request as createRequest } from 'node:http';
+import path from 'node:path';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { mediaCleanupJob } from '../../src/media/cleanup.js';
+import { getIncomingDirectory, getMediaPath } from '../../src/media/paths.js';
+import { createPairedTeam } from '../support/clients.js';
+import { buildCompletionEntry, buildUpdate } from '../support/entries.js';
+import {
+  generateRef,
+  readFixture,
+  requestDownload,
+  sendUpload,
+  uploadFixture,
+} from '../support/media.js';
+import { clock, services, START_TIME } from '../support/testServer.js';
+import { holdLock, WAIT_OPTIONS, waitForBlockedQueries } from './locks.js';
+import { APPLICATION_NAME, startServerProcess } from './serverProcess.js';
+
+// `server` is the process that fails. `owner` and `device` call a second one on the same database.
+
+vi.setConfig({ testTimeout: 120_000, hookTimeout: 120_000 });
+
+let owner, item, device, server;
+
+beforeEach(async () => {
+  ({ owner, item, device } = await createPairedTeam());
+  server = await startServerProcess(device.token);
+});
+
+/** Resolves to the status, or to undefined when the connection fails. */
+function sendBatch(entries) {
+  return server.api
+    .post('/outbox')
+    .send({
+      installation_id: device.installationId,
+      entries: entries.map(entry => ({
+        ...entry,
+        team_id: device.teamId,
+        updated_at: START_TIME,
+      })),
+    })
+    .then(
+      response => response.status,
+      () => undefined,
+    );
+}
+
+/** Sends a batch that has written its rows, but not committed, when `causeFailure` runs. */
+async function interruptBatch(entries, causeFailure) {
+  const releaseLock = await holdLock(
+    "INSERT INTO outbox_receipts (team_id, entry_id, status) VALUES ($1, $2, 'applied')",
+    [device.teamId, entries.at(-1).id],
+  );
+  const status = sendBatch(entries);
+  await waitForBlockedQueries(1);
+  await causeFailure();
+  await releaseLock();
+  expect(await status).not.toBe(200);
+}
+
+async function terminateDatabaseConnections() {
+  await services.pool.query(
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = current_database() AND application_name = $1`,
+    [APPLICATION_NAME],
+  );
+}
+
+function buildDailyCompletions() {
+  return ['2027-01-10', '2027-01-11', '2027-01-12'].map(local_date =>
+    buildCompletionEntry(item, { local_date }),
+  );
+}
+
+async function sendLongPoll(cursor) {
+  const response = await fetch(
+    `${server.url}/sync?since=${cursor}&timeout_seconds=25`,
+    {
+      headers: { Authorization: `Bearer ${device.token}` },
+    },
+  );
+  return response.json();
+}
+
+/** Resolves once the server is handling the long poll. */
+async function openLongPoll() {
+  const { cursor } = (await server.api.get('/sync').expect(200)).body;
+  const releaseLock = await holdLock('LOCK sync_epoch');
+  const page = sendLongPoll(cursor);
+  await waitForBlockedQueries(1);
+  await releaseLock();
+  return { cursor, page };
+}
+
+describe('SIGKILL', () => {
+  test('during a batch keeps the acknowledged entries, and the retry applies the others', async () => {
+    const [acknowledgedEntry, ...entries] = buildDailyCompletions();
+    expect(await sendBatch([acknowledgedEntry])).toBe(200);
+
+    await interruptBatch(entries, () => server.stopProcess('SIGKILL'));
+
+    expect(await device.readLiveRows('completions')).toMatchObject([
+      { id: acknowledgedEntry.row_id },
+    ]);
+    expect(await device.sendEntries(entries)).toMatchObject([
+      { status: 'applied' },
+      { status: 'applied' },
+    ]);
+  });
+
+  test('during an upload keeps the acknowledged file and leaves no partial one', async () => {
+    const directory = getIncomingDirectory(services.config);
+    const bytes = readFixture('voice.wav');
+    const acknowledgedRef = await uploadFixture(
+      { ...device, api: server.api },
+      'voice.wav',
+      'audio',
+    );
+    const ref = generateRef('voice.wav');
+    const upload = createRequest(
+      `${server.url}/media?ref=${ref}&kind=audio&team_id=${device.teamId}`,
+      {
+        method: 'POST',
+        headers: { Authorization: `Bearer ${device.token}` },
+      },
+    );
+    upload.write(bytes.subarray(0, bytes.length / 2));
+    const fileName = await vi.waitUntil(
+      async () => (await readdir(directory))[0],
+      WAIT_OPTIONS,
+    );
+
+    await Promise.all([once(upload, 'error'), server.stopProcess('SIGKILL')]);
+    await utimes(
+      path.join(directory, fileName),
+      clock.getTime(),
+      clock.getTime(),
+    );
+    clock.advanceMinutes(60);
+    await mediaCleanupJob.run(services);
+
+    expect(await readdir(directory)).toEqual([]);
+    await expect(stat(getMediaPath(services.config, ref))).rejects.toThrow(
+      'ENOENT',
+    );
+    await requestDownload(device, acknowledgedRef).expect(200);
+    await sendUpload(device, { ref, kind: 'audio', bytes }).expect(200);
+  });
+});
+
+describe('after every database connection is lost', () => {
+  test('the retry of an interrupted batch applies each entry once', async () => {
+    const [acknowledgedEntry, ...entries] = buildDailyCompletions();
+    expect(await sendBatch([acknowledgedEntry])).toBe(200);
+
+    await interruptBatch(entries, terminateDatabaseConnections);
+
+    await expect.poll(() => sendBatch(entries), WAIT_OPTIONS).toBe(200);
+    expect(await device.readLiveRows('completions')).toHaveLength(3);
+  });
+
+  test("a long poll receives another process's change", async () => {
+    await terminateDatabaseConnections();
+    await vi.waitFor(
+      () => server.api.get('/ready').expect(204).then(),
+      WAIT_OPTIONS,
+    );
+    const { page } = await openLongPoll();
+
+    await owner.applyEntry(
+      buildUpdate('list_items', item.id, { daily_time: '08:00' }),
+    );
+
+    expect((await page).rows.list_items).toMatchObject([
+      { daily_time: '08:00' },
+    ]);
+  });
+});
+
+test('SIGTERM answers a long poll, takes no further request on its connection, and exits', async () => {
+  const { cursor, page } = await openLongPoll();
+
+  const exitCode = server.stopProcess('SIGTERM');
+
+  // A poll that ran to its timeout would be cut off by the shutdown timeout, without an answer.
+  expect(await page).toMatchObject({ cursor, rows: {} });
+  await expect(sendLongPoll(cursor)).rejects.toThrow();
+  expect(await exitCode).toBe(0);
+});
