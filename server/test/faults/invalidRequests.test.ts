@@ -52,12 +52,13 @@ function listInvalidRequests(request, values) {
   const { parameters, body } = request;
   const hasJsonBody = body && !Buffer.isBuffer(body);
   return [
-    ...INVALID_HEADERS.map(headers => ({ headers })),
     ...listMutations(parameters, values).map(value => ({ parameters: value })),
     ...(body ? INVALID_BODIES : []).map(value => ({ body: value })),
     ...listMutations(hasJsonBody ? body : {}, values).map(value => ({
       body: value,
     })),
+    // Last, because a route can ignore the header and delete the fixture's rows.
+    ...INVALID_HEADERS.map(headers => ({ headers })),
   ].map(fields => ({ ...request, ...fields }));
 }
 
