@@ -1,10 +1,5 @@
 import { z } from 'zod';
-import {
-  createArraySchema,
-  dateSchema,
-  idSchema,
-  nameSchema,
-} from '../http/fields.js';
+import { dateSchema, idSchema, nameSchema } from '../http/fields.js';
 
 const MAX_CONSUMERS_PER_DEVICE = 100;
 
@@ -21,12 +16,12 @@ export const deviceStatusSchema = z
       .boolean()
       .default(false)
       .describe('The phone has no space for media that it needs'),
-    consumers: createArraySchema(
-      z.object({ id: idSchema, list_version: z.int().min(0) }),
-      MAX_CONSUMERS_PER_DEVICE,
-    ).describe(
-      'Everyone who uses the phone, with the list version that it has stored',
-    ),
+    consumers: z
+      .array(z.object({ id: idSchema, list_version: z.int().min(0) }))
+      .max(MAX_CONSUMERS_PER_DEVICE)
+      .describe(
+        'Everyone who uses the phone, with the list version that it has stored',
+      ),
   })
   .meta({ id: 'DeviceStatus' });
 

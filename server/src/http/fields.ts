@@ -27,18 +27,6 @@ export function createTextSchema(maxLength: number): z.ZodString {
     );
 }
 
-/** zod validates every element before the length, which takes seconds for a 2 MB array. */
-export function createArraySchema<Element extends z.ZodType>(
-  elementSchema: Element,
-  maxLength: number,
-  minLength = 0,
-): z.ZodType<z.output<Element>[]> {
-  return z.preprocess(
-    value => (Array.isArray(value) ? value.slice(0, maxLength + 1) : value),
-    z.array(elementSchema).min(minLength).max(maxLength),
-  );
-}
-
 /** A typed code. Spaces and hyphens are ignored. */
 export function createCodeSchema(digitCount: number): z.ZodType<string> {
   return z

@@ -1,9 +1,5 @@
 import { z } from 'zod';
-import {
-  createArraySchema,
-  createTextSchema,
-  idSchema,
-} from '../http/fields.js';
+import { createTextSchema, idSchema } from '../http/fields.js';
 import { MAX_RESERVED_REFS } from '../limits.js';
 import { MAX_FILE_NAME_LENGTH } from '../limits.js';
 
@@ -46,7 +42,7 @@ export const attachmentSchema = z
   .meta({ id: 'Attachment' });
 
 export const reservationSchema = z.object({
-  refs: createArraySchema(uploadRefSchema, MAX_RESERVED_REFS),
+  refs: z.array(uploadRefSchema).max(MAX_RESERVED_REFS),
 });
 
 export const reservationResultSchema = z.object({

@@ -1,10 +1,6 @@
 import { z } from 'zod';
 import { errorCodeSchema } from '../http/errors.js';
-import {
-  createArraySchema,
-  idSchema,
-  timestampSchema,
-} from '../http/fields.js';
+import { idSchema, timestampSchema } from '../http/fields.js';
 import {
   MAX_BATCH_ENTRIES,
   MAX_ITEMS_PER_LIST,
@@ -57,9 +53,10 @@ const {
 
 const moveShape = {
   consumer_id: idSchema.describe('The consumer who receives the item'),
-  known_move_ids: createArraySchema(idSchema, MAX_RECENT_MOVES).describe(
-    "The item's recent_moves in the author's local copy",
-  ),
+  known_move_ids: z
+    .array(idSchema)
+    .max(MAX_RECENT_MOVES)
+    .describe("The item's recent_moves in the author's local copy"),
   ignores_absence: z
     .boolean()
     .describe(
@@ -103,9 +100,7 @@ export const outboxEntrySchema = z
     createEntrySchema(
       'list_items',
       'reorder',
-      z.object({
-        ordered_ids: createArraySchema(idSchema, MAX_ITEMS_PER_LIST),
-      }),
+      z.object({ ordered_ids: z.array(idSchema).max(MAX_ITEMS_PER_LIST) }),
     ),
     createEntrySchema('schedule_exceptions', 'create', schedule_exceptions),
     createEntrySchema('schedule_exceptions', 'delete', emptyPayloadSchema),
@@ -145,10 +140,9 @@ const malformedEntrySchema = z
 export const outboxBatchSchema = z.object({
   installation_id: idSchema,
   // readonly() keeps OutboxEntry a named component: the generator flattens a bare nested union.
-  entries: createArraySchema(
-    z.union([outboxEntrySchema.readonly(), malformedEntrySchema]),
-    MAX_BATCH_ENTRIES,
-  ),
+  entries: z
+    .array(z.union([outboxEntrySchema.readonly(), malformedEntrySchema]))
+    .max(MAX_BATCH_ENTRIES),
 });
 
 const entryResultSchema = z
