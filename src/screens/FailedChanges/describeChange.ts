@@ -35,7 +35,6 @@ function describeItemFields(
   fields: UpdateFields<'list_items'>,
 ): string {
   const {
-    consumer_id,
     task_id,
     daily_time,
     weekdays = null,
@@ -43,7 +42,6 @@ function describeItemFields(
     choosable,
   } = fields;
   return [
-    consumer_id && `move to ${getPersonName(state, consumer_id)}`,
     task_id && 'use the edited task',
     daily_time !== undefined &&
       (daily_time ? `alert at ${formatTime(daily_time)}` : 'no alert'),
