@@ -62,13 +62,29 @@ export function selectZoneSuffix(state: RootState, consumer: Consumer): string {
   return isSameTime ? '' : ` (${formatTimeZone(consumer.timezone)})`;
 }
 
-/** Returns a person's rows, with the items that an exception includes from other lists. */
-export const selectPersonRows = createSelector(
+/** Returns a person's own items, and those that an exception includes from other lists. */
+const selectPersonItems = createSelector(
   [
-    (_state: RootState, consumer: Consumer) => consumer,
     (state: RootState) => selectTable(state, 'list_items'),
     (state: RootState, { id }: Consumer) =>
       selectConsumerRows(state, 'list_items', id),
+    (state: RootState, { id }: Consumer) =>
+      selectConsumerRows(state, 'schedule_exceptions', id),
+  ],
+  (itemsById, ownItems, exceptions) => {
+    const exceptionItems = exceptions
+      .flatMap(exception => itemsById[exception.list_item_id] ?? [])
+      .filter(item => !item.deleted_at);
+    const items = new Set([...ownItems, ...exceptionItems]);
+    // ownItems keeps its identity when another list is edited.
+    return items.size === ownItems.length ? ownItems : [...items];
+  },
+);
+
+export const selectPersonRows = createSelector(
+  [
+    (_state: RootState, consumer: Consumer) => consumer,
+    selectPersonItems,
     (state: RootState, { id }: Consumer) =>
       selectConsumerRows(state, 'schedule_exceptions', id),
     (state: RootState, { id }: Consumer) =>
@@ -76,22 +92,13 @@ export const selectPersonRows = createSelector(
     (state: RootState, { id }: Consumer) =>
       selectConsumerRows(state, 'completions', id),
   ],
-  (
+  (consumer, items, exceptions, absences, completions): PersonRows => ({
     consumer,
-    itemsById,
-    ownItems,
+    items,
     exceptions,
     absences,
     completions,
-  ): PersonRows => {
-    const exceptionItems = exceptions.flatMap(
-      exception => itemsById[exception.list_item_id] ?? [],
-    );
-    const items = [...new Set([...ownItems, ...exceptionItems])].filter(
-      item => !item.deleted_at,
-    );
-    return { consumer, items, exceptions, absences, completions };
-  },
+  }),
 );
 
 /** The latest item time that has passed. Unlike the clock, it changes only when an item becomes due. */

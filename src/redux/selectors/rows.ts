@@ -1,13 +1,15 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { isLiveRow, TABLE_NAMES } from '../../domain/localCopy';
 import { applyOutboxEntries } from '../../domain/outboxOverlay';
 import type { Row, RowsById, TableName } from '../../domain/types';
+import { createArrayEquality } from '../equality';
 import type { RootState } from '../store';
 import { selectOverlayEntries } from './outbox';
 
 type ConsumerTable =
   'absences' | 'completions' | 'devices' | 'list_items' | 'schedule_exceptions';
+type RowsByConsumer = Record<string, Row<ConsumerTable>[]>;
 type TableSelector = (state: RootState) => RowsById;
 
 const NO_ROWS: never[] = [];
@@ -58,22 +60,38 @@ export function selectRows<Table extends TableName>(
   return selectLiveRows(state, table) as Row<Table>[];
 }
 
-const selectRowsByConsumer = createSelector(
-  [selectRows<ConsumerTable>],
-  rows => {
-    const rowsByConsumer: Record<string, Row<ConsumerTable>[]> = {};
-    for (const row of rows) {
-      (rowsByConsumer[row.consumer_id] ??= []).push(row);
-    }
-    return rowsByConsumer;
-  },
-);
+const areRowListsEqual = createArrayEquality<Row>(Object.is);
+
+/** A person's array keeps its identity while only other people's rows change. */
+function createGroupSelector(
+  table: ConsumerTable,
+): (state: RootState) => RowsByConsumer {
+  let previousGroups: RowsByConsumer = {};
+  return createSelector(
+    [(state: RootState) => selectRows(state, table)],
+    rows => {
+      const groups: RowsByConsumer = {};
+      for (const row of rows) {
+        (groups[row.consumer_id] ??= []).push(row);
+      }
+      for (const [consumerId, previousRows] of Object.entries(previousGroups)) {
+        if (areRowListsEqual(previousRows, groups[consumerId] ?? NO_ROWS)) {
+          groups[consumerId] = previousRows;
+        }
+      }
+      previousGroups = groups;
+      return groups;
+    },
+  );
+}
+
+const getGroupSelector = weakMapMemoize(createGroupSelector);
 
 export function selectConsumerRows<Table extends ConsumerTable>(
   state: RootState,
   table: Table,
   consumerId: string,
 ): Row<Table>[] {
-  return (selectRowsByConsumer(state, table)[consumerId] ??
+  return (getGroupSelector(table)(state)[consumerId] ??
     NO_ROWS) as Row<Table>[];
 }
