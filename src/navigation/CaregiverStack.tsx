@@ -47,59 +47,62 @@ export function CaregiverStack(): ReactNode {
   return (
     <TeamContext value={team}>
       <Stack.Navigator screenOptions={stackOptions}>
-        <Stack.Screen name="Tabs" component={CaregiverTabs} />
-        <Stack.Screen name="AddPerson" component={AddPersonScreen} />
+        <Stack.Screen name="Tabs" getComponent={() => CaregiverTabs} />
+        <Stack.Screen name="AddPerson" getComponent={() => AddPersonScreen} />
         <Stack.Screen
           name="AddTasks"
-          component={AddTasksScreen}
+          getComponent={() => AddTasksScreen}
           layout={renderConsumerLayout}
         />
         <Stack.Screen
           name="AttachmentViewer"
-          component={AttachmentViewerScreen}
+          getComponent={() => AttachmentViewerScreen}
         />
         <Stack.Screen
           name="EditPerson"
-          component={EditPersonScreen}
+          getComponent={() => EditPersonScreen}
           layout={renderConsumerLayout}
         />
-        <Stack.Screen name="History" component={HistoryScreen} />
-        <Stack.Screen name="Invite" component={InviteScreen} />
+        <Stack.Screen name="History" getComponent={() => HistoryScreen} />
+        <Stack.Screen name="Invite" getComponent={() => InviteScreen} />
         <Stack.Screen
           name="ListEditor"
-          component={ListEditorScreen}
+          getComponent={() => ListEditorScreen}
           layout={renderConsumerLayout}
         />
-        <Stack.Screen name="NewTeam" component={NewTeamScreen} />
+        <Stack.Screen name="NewTeam" getComponent={() => NewTeamScreen} />
         <Stack.Screen
           name="PairingCode"
-          component={PairingCodeScreen}
+          getComponent={() => PairingCodeScreen}
           layout={renderConsumerLayout}
         />
         <Stack.Screen
           name="Person"
-          component={PersonScreen}
+          getComponent={() => PersonScreen}
           layout={renderConsumerLayout}
         />
         <Stack.Screen
           name="Preview"
-          component={PreviewStack}
+          getComponent={() => PreviewStack}
           layout={renderConsumerLayout}
         />
         <Stack.Screen
           name="ReportTask"
-          component={ReportTaskScreen}
+          getComponent={() => ReportTaskScreen}
           layout={renderConsumerLayout}
         />
         <Stack.Screen
           name="ReportWeek"
-          component={ReportWeekScreen}
+          getComponent={() => ReportWeekScreen}
           layout={renderConsumerLayout}
         />
         {SETTINGS_SCREENS}
-        <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
-        <Stack.Screen name="TaskTrial" component={TaskTrialScreen} />
-        <Stack.Screen name="ResourceEditor" component={ResourceEditorScreen} />
+        <Stack.Screen name="TaskEditor" getComponent={() => TaskEditorScreen} />
+        <Stack.Screen name="TaskTrial" getComponent={() => TaskTrialScreen} />
+        <Stack.Screen
+          name="ResourceEditor"
+          getComponent={() => ResourceEditorScreen}
+        />
         {SIGN_IN_SCREENS}
       </Stack.Navigator>
     </TeamContext>

@@ -36,27 +36,27 @@ export function CaregiverTabs(): ReactNode {
     >
       <Tabs.Screen
         name="Home"
-        component={CaregiverHomeScreen}
+        getComponent={() => CaregiverHomeScreen}
         options={createTabOptions(House)}
       />
       <Tabs.Screen
         name="Library"
-        component={LibraryScreen}
+        getComponent={() => LibraryScreen}
         options={createTabOptions(LayoutGrid)}
       />
       <Tabs.Screen
         name="Team"
-        component={TeamScreen}
+        getComponent={() => TeamScreen}
         options={createTabOptions(Users)}
       />
       <Tabs.Screen
         name="Reports"
-        component={ReportsScreen}
+        getComponent={() => ReportsScreen}
         options={createTabOptions(ChartColumn)}
       />
       <Tabs.Screen
         name="Messages"
-        component={MessagesScreen}
+        getComponent={() => MessagesScreen}
         options={{
           ...createTabOptions(MessageCircle),
           tabBarBadge: unreadBadge,

@@ -17,15 +17,15 @@ export function ConsumerStack(): ReactNode {
       <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen
           name="TalkingPictures"
-          component={TalkingPicturesScreen}
+          getComponent={() => TalkingPicturesScreen}
         />
         <Stack.Screen
           name="StepPlayer"
-          component={StepPlayerScreen}
+          getComponent={() => StepPlayerScreen}
           options={{ gestureEnabled: false }}
         />
-        <Stack.Screen name="SelfSelect" component={SelfSelectScreen} />
-        <Stack.Screen name="ForgotPin" component={ForgotPinScreen} />
+        <Stack.Screen name="SelfSelect" getComponent={() => SelfSelectScreen} />
+        <Stack.Screen name="ForgotPin" getComponent={() => ForgotPinScreen} />
       </Stack.Navigator>
     </ConsumerScope>
   );

@@ -7,8 +7,8 @@ export function InvitationStack(): ReactNode {
   const stackOptions = useStackOptions();
   return (
     <Stack.Navigator screenOptions={stackOptions}>
-      <Stack.Screen name="Invitation" component={InvitationScreen} />
-      <Stack.Screen name="CheckEmail" component={CheckEmailScreen} />
+      <Stack.Screen name="Invitation" getComponent={() => InvitationScreen} />
+      <Stack.Screen name="CheckEmail" getComponent={() => CheckEmailScreen} />
     </Stack.Navigator>
   );
 }

@@ -19,18 +19,19 @@ import { InvitationStack } from './InvitationStack';
 import { SetupStack } from './SetupStack';
 import { SignInStack } from './SignInStack';
 
-const FLOWS = {
-  listRemoved: ListRemovedScreen,
-  invitation: InvitationStack,
-  signIn: SignInStack,
-  firstSync: FirstSyncScreen,
-  setup: SetupStack,
-  alertSetup: AlertSetupScreen,
-  consumer: ConsumerMode,
-  caregiver: CaregiverStack,
+// Metro's inline requires load a module when its export is first read, so only the open flow loads.
+const FLOW_GETTERS = {
+  listRemoved: () => ListRemovedScreen,
+  invitation: () => InvitationStack,
+  signIn: () => SignInStack,
+  firstSync: () => FirstSyncScreen,
+  setup: () => SetupStack,
+  alertSetup: () => AlertSetupScreen,
+  consumer: () => ConsumerMode,
+  caregiver: () => CaregiverStack,
 };
 
-function selectFlowName(state: RootState): keyof typeof FLOWS {
+function selectFlowName(state: RootState): keyof typeof FLOW_GETTERS {
   if (selectIsListRemoved(state)) {
     return 'listRemoved';
   }
@@ -68,7 +69,7 @@ export function RootNavigator(): ReactNode {
     flowName === 'caregiver' ? selectActiveTeam(state)?.id : flowName,
   );
   useRemovedTeamNotice();
-  const Flow = FLOWS[flowName];
+  const Flow = FLOW_GETTERS[flowName]();
   const theme = useMemo(
     () => ({
       ...DefaultTheme,

@@ -9,9 +9,9 @@ export function SetupStack(): ReactNode {
   const stackOptions = useStackOptions();
   return (
     <Stack.Navigator screenOptions={stackOptions}>
-      <Stack.Screen name="RoleChoice" component={RoleChoiceScreen} />
-      <Stack.Screen name="NewTeam" component={NewTeamScreen} />
-      <Stack.Screen name="SelfSetup" component={SelfSetupScreen} />
+      <Stack.Screen name="RoleChoice" getComponent={() => RoleChoiceScreen} />
+      <Stack.Screen name="NewTeam" getComponent={() => NewTeamScreen} />
+      <Stack.Screen name="SelfSetup" getComponent={() => SelfSetupScreen} />
       {SETTINGS_SCREENS}
     </Stack.Navigator>
   );

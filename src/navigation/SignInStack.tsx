@@ -7,9 +7,9 @@ import { Stack, useStackOptions } from './stack';
 /** Caregiver mode has these too, for signing in again after a token expires. */
 export const SIGN_IN_SCREENS = (
   <>
-    <Stack.Screen name="SignIn" component={SignInScreen} />
-    <Stack.Screen name="CheckEmail" component={CheckEmailScreen} />
-    <Stack.Screen name="Pairing" component={PairingScreen} />
+    <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+    <Stack.Screen name="CheckEmail" getComponent={() => CheckEmailScreen} />
+    <Stack.Screen name="Pairing" getComponent={() => PairingScreen} />
   </>
 );
 

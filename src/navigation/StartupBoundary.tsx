@@ -38,18 +38,16 @@ export function StartupBoundary({
   return (
     <>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      {status === 'ready' ? (
-        children
-      ) : (
+      {status === 'loading' && <Screen scrolling="custom">{null}</Screen>}
+      {status === 'ready' && children}
+      {status === 'failed' && (
         <Screen>
-          {status === 'failed' && (
-            <EmptyState
-              illustration={errorIllustration}
-              title="Steplark couldn't open"
-              message="It couldn't read what is saved on this phone. Nothing has been deleted."
-              action={{ label: 'Try again', onPress: loadState }}
-            />
-          )}
+          <EmptyState
+            illustration={errorIllustration}
+            title="Steplark couldn't open"
+            message="It couldn't read what is saved on this phone. Nothing has been deleted."
+            action={{ label: 'Try again', onPress: loadState }}
+          />
         </Screen>
       )}
     </>

@@ -11,16 +11,25 @@ import { Stack } from './stack';
 /** These also open for an account without a team, so none may use TeamContext. */
 export const SETTINGS_SCREENS = (
   <>
-    <Stack.Screen name="Settings" component={SettingsScreen} />
-    <Stack.Screen name="Credits" component={CreditsScreen} />
-    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-    <Stack.Screen name="FailedChanges" component={FailedChangesScreen} />
-    <Stack.Screen name="Licenses" component={LicensesScreen} />
-    <Stack.Screen name="MissedItemEmails" component={MissedItemEmailsScreen} />
+    <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+    <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
+    <Stack.Screen
+      name="DeleteAccount"
+      getComponent={() => DeleteAccountScreen}
+    />
+    <Stack.Screen
+      name="FailedChanges"
+      getComponent={() => FailedChangesScreen}
+    />
+    <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
+    <Stack.Screen
+      name="MissedItemEmails"
+      getComponent={() => MissedItemEmailsScreen}
+    />
     <Stack.Screen
       name="NotificationCheck"
-      component={NotificationCheckScreen}
+      getComponent={() => NotificationCheckScreen}
     />
-    <Stack.Screen name="Privacy" component={PrivacyScreen} />
+    <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
   </>
 );
