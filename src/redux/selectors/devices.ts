@@ -1,5 +1,9 @@
-import { lruMemoize } from '@reduxjs/toolkit';
-import { getLastSyncTime } from '../../domain/deviceHealth';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import {
+  type DeviceProblem,
+  getLastSyncTime,
+  listDeviceProblems,
+} from '../../domain/deviceHealth';
 import { formatElapsedTime } from '../../domain/formatting';
 import type { Consumer, OutboxEntry } from '../../domain/types';
 import type { RootState } from '../store';
@@ -69,6 +73,17 @@ export function selectDeliveryStatus(
   }
   return selectIsListDelivered(state, consumer) ? 'delivered' : 'pending';
 }
+
+export const selectDeviceProblems = createSelector(
+  [
+    (_state: RootState, consumer: Consumer) => consumer,
+    (state: RootState, { id }: Consumer) =>
+      selectConsumerRows(state, 'devices', id),
+    (state: RootState) => state.runtime,
+  ],
+  (consumer, devices, { minute }): DeviceProblem[] =>
+    listDeviceProblems(consumer, devices, minute),
+);
 
 /** Returns a line about the person's phones, or null when they have none. */
 export function selectSyncDescription(

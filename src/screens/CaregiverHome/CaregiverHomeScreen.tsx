@@ -70,6 +70,8 @@ export function CaregiverHomeScreen(): ReactNode {
         keyExtractor={consumer => consumer.id}
         renderItem={({ item }) => <PersonCard consumer={item} />}
         minColumnWidth={MIN_CARD_WIDTH * textScale}
+        initialNumToRender={6}
+        windowSize={5}
         ListHeaderComponentStyle={styles.listHeader}
         ListHeaderComponent={
           <>

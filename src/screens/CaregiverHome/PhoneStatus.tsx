@@ -1,21 +1,16 @@
 import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText/AppText';
 import { DeviceProblemPill } from '../../components/DeviceProblemPill/DeviceProblemPill';
-import {
-  listDeviceProblems,
-  mayHaveUnsentCompletions,
-} from '../../domain/deviceHealth';
+import { mayHaveUnsentCompletions } from '../../domain/deviceHealth';
 import type { Consumer } from '../../domain/types';
+import { useDeviceProblems } from '../../hooks/useDeviceProblems';
 import { useAppSelector } from '../../redux/hooks';
 import { selectDayItems } from '../../redux/selectors/day';
 import { selectSyncDescription } from '../../redux/selectors/devices';
 import { selectConsumerRows } from '../../redux/selectors/rows';
 
 export function PhoneStatus({ consumer }: { consumer: Consumer }): ReactNode {
-  const devices = useAppSelector(state =>
-    selectConsumerRows(state, 'devices', consumer.id),
-  );
-  const now = useAppSelector(state => state.runtime.minute);
+  const problems = useDeviceProblems(consumer);
   const syncDescription = useAppSelector(state =>
     selectSyncDescription(state, consumer),
   );
@@ -35,7 +30,7 @@ export function PhoneStatus({ consumer }: { consumer: Consumer }): ReactNode {
           before you remind.
         </AppText>
       )}
-      {listDeviceProblems(consumer, devices, now).map(problem => (
+      {problems.map(problem => (
         <DeviceProblemPill key={problem.kind} problem={problem} />
       ))}
       {syncDescription && (

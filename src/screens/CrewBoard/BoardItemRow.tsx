@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { SelectableRow } from '../../components/SelectableRow/SelectableRow';
 import { TaskPicture } from '../../components/TaskPicture/TaskPicture';
@@ -14,7 +14,7 @@ interface BoardItemRowProps {
   dayItem: DayItem;
   isSelected: boolean;
   /** Absent when the item cannot be moved or copied. */
-  onToggle?(): void;
+  onSelect?(dayItems: DayItem[], isSelected: boolean): void;
 }
 
 function describeTime(
@@ -46,11 +46,11 @@ function describeItem(
     .join(' · ');
 }
 
-export function BoardItemRow({
+export const BoardItemRow = memo(function BoardItemRow({
   consumer,
   dayItem,
   isSelected,
-  onToggle,
+  onSelect,
 }: BoardItemRowProps): ReactNode {
   const description = useAppSelector(state =>
     describeItem(state, consumer, dayItem),
@@ -60,14 +60,14 @@ export function BoardItemRow({
     title: dayItem.task.title,
     description,
   };
-  return onToggle ? (
+  return onSelect ? (
     <SelectableRow
       role="checkbox"
       isSelected={isSelected}
-      onPress={onToggle}
+      onPress={() => onSelect([dayItem], !isSelected)}
       {...rowProps}
     />
   ) : (
     <ListRow {...rowProps} />
   );
-}
+});

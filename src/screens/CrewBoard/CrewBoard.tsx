@@ -25,7 +25,6 @@ const MIN_CARD_WIDTH = 320;
 // The cards of a team of up to this size start expanded.
 const MAX_EXPANDED_TEAM_SIZE = 3;
 const MIN_SEARCHABLE_TEAM_SIZE = 8;
-// A collapsed card receives this constant, so that it does not render when the selection changes.
 const EMPTY_SELECTION: Selection = {};
 
 export function CrewBoard({ header }: { header: ReactNode }): ReactNode {
@@ -40,9 +39,13 @@ export function CrewBoard({ header }: { header: ReactNode }): ReactNode {
   const { consumers, selectedItems } = board;
   const dayOffConsumer = consumers.find(({ id }) => id === dayOffConsumerId);
   const startsExpanded = consumers.length <= MAX_EXPANDED_TEAM_SIZE;
-  const visibleConsumers = consumers.filter(({ display_name }) =>
-    normalizeSearchText(display_name).includes(normalizeSearchText(query)),
-  );
+  const searchText = normalizeSearchText(query);
+  const visibleConsumers =
+    searchText === ''
+      ? consumers
+      : consumers.filter(({ display_name }) =>
+          normalizeSearchText(display_name).includes(searchText),
+        );
 
   function handleTransfer(consumerIds: string[]): void {
     changedConsumers.addIds(consumerIds);
@@ -75,6 +78,8 @@ export function CrewBoard({ header }: { header: ReactNode }): ReactNode {
         data={visibleConsumers}
         keyExtractor={consumer => consumer.id}
         minColumnWidth={MIN_CARD_WIDTH * textScale}
+        initialNumToRender={6}
+        windowSize={5}
         renderItem={({ item: consumer }) => {
           const isExpanded =
             startsExpanded !== board.toggledIds.includes(consumer.id);
@@ -82,7 +87,9 @@ export function CrewBoard({ header }: { header: ReactNode }): ReactNode {
             <BoardCard
               consumer={consumer}
               isExpanded={isExpanded}
-              selection={isExpanded ? board.selection : EMPTY_SELECTION}
+              selection={
+                board.selectionsByConsumer[consumer.id] ?? EMPTY_SELECTION
+              }
               onToggle={board.toggleCard}
               onSelect={board.setItemsSelected}
               onOpenDayOff={setDayOffConsumerId}

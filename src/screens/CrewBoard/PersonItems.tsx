@@ -67,11 +67,7 @@ export function PersonItems({
         consumer={consumer}
         dayItem={dayItem}
         isSelected={isSelected(dayItem)}
-        onToggle={
-          canSelect
-            ? () => onSelect([dayItem], !isSelected(dayItem))
-            : undefined
-        }
+        onSelect={canSelect ? onSelect : undefined}
       />
     );
   }

@@ -13,11 +13,11 @@ import { ProgressRing } from '../../components/ProgressRing/ProgressRing';
 import { formatCount, formatItemSummary } from '../../domain/formatting';
 import type { Consumer } from '../../domain/types';
 import { useIsCompact } from '../../hooks/useContentLayout';
+import { useDeviceProblems } from '../../hooks/useDeviceProblems';
 import { useAppSelector } from '../../redux/hooks';
 import { selectIsAbsentToday } from '../../redux/selectors/assignments';
 import type { DayItem } from '../../redux/selectors/day';
 import { selectDeliveryStatus } from '../../redux/selectors/devices';
-import { selectDeviceProblems } from './boardSelectors';
 import { useStyles } from './CrewBoard.styles';
 
 interface PersonSummaryProps {
@@ -54,9 +54,7 @@ export function PersonSummary({
   const isDeliveryPending = useAppSelector(
     state => selectDeliveryStatus(state, consumer) === 'pending',
   );
-  const problems = useAppSelector(state =>
-    selectDeviceProblems(state, consumer),
-  );
+  const problems = useDeviceProblems(consumer);
   const overdueItems = dayItems.filter(dayItem => dayItem.isOverdue);
   const nextItem = dayItems.find(
     ({ completion, isOverdue }) => !completion && !isOverdue,

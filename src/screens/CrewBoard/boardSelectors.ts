@@ -1,8 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
-import {
-  type DeviceProblem,
-  listDeviceProblems,
-} from '../../domain/deviceHealth';
 import type { Occurrence } from '../../domain/ids';
 import type { Consumer } from '../../domain/types';
 import {
@@ -14,7 +9,7 @@ import {
   selectDayItems,
   selectToday,
 } from '../../redux/selectors/day';
-import { selectConsumerRows } from '../../redux/selectors/rows';
+import { selectDeviceProblems } from '../../redux/selectors/devices';
 import { selectTeamConsumers } from '../../redux/selectors/session';
 import type { RootState } from '../../redux/store';
 
@@ -30,23 +25,11 @@ const ORDERED_STATUSES = [
 type BoardStatus = (typeof ORDERED_STATUSES)[number];
 
 export function getSelectionKey({
-  consumer_id,
   list_item_id,
   local_date,
 }: Occurrence): string {
-  return `${consumer_id}:${list_item_id}:${local_date}`;
+  return `${list_item_id}:${local_date}`;
 }
-
-export const selectDeviceProblems = createSelector(
-  [
-    (_state: RootState, consumer: Consumer) => consumer,
-    (state: RootState, { id }: Consumer) =>
-      selectConsumerRows(state, 'devices', id),
-    (state: RootState) => state.runtime,
-  ],
-  (consumer, devices, { minute }): DeviceProblem[] =>
-    listDeviceProblems(consumer, devices, minute),
-);
 
 /** Returns today's list. For an absent person it returns the items that nobody has taken. */
 export function selectBoardItems(

@@ -9,14 +9,14 @@ import {
   selectBoardItems,
 } from './boardSelectors';
 
-/** Keyed by getSelectionKey. */
+/** One person's items, keyed by getSelectionKey. */
 export type Selection = Record<string, boolean>;
 
 interface BoardState {
   consumers: Consumer[];
   /** The people whose card the caregiver opened or closed. */
   toggledIds: string[];
-  selection: Selection;
+  selectionsByConsumer: Record<string, Selection>;
   selectedItems: DayItem[];
   toggleCard(consumerId: string): void;
   setItemsSelected(dayItems: DayItem[], isSelected: boolean): void;
@@ -30,6 +30,9 @@ function useStableOrder(consumers: Consumer[], isFrozen: boolean): Consumer[] {
   if (!isFrozen && !shallowEqual(orderedIds, currentIds)) {
     setOrderedIds(currentIds);
   }
+  if (!isFrozen) {
+    return consumers;
+  }
   return [...consumers].sort(
     (first, second) =>
       orderedIds.indexOf(first.id) - orderedIds.indexOf(second.id),
@@ -38,14 +41,21 @@ function useStableOrder(consumers: Consumer[], isFrozen: boolean): Consumer[] {
 
 export function useBoardState(): BoardState {
   const [toggledIds, setToggledIds] = useState<string[]>([]);
-  const [selection, setSelection] = useState<Selection>({});
+  const [selectionsByConsumer, setSelectionsByConsumer] = useState<
+    Record<string, Selection>
+  >({});
   const rankedConsumers = useAppSelector(selectBoardConsumers, shallowEqual);
   // An item that leaves its list, for example through another coach, also leaves the selection.
   const selectedItems = useAppSelector(
     state =>
-      rankedConsumers
-        .flatMap(consumer => selectBoardItems(state, consumer))
-        .filter(({ occurrence }) => selection[getSelectionKey(occurrence)]),
+      rankedConsumers.flatMap(consumer => {
+        const selection = selectionsByConsumer[consumer.id];
+        return selection
+          ? selectBoardItems(state, consumer).filter(
+              ({ occurrence }) => selection[getSelectionKey(occurrence)],
+            )
+          : [];
+      }),
     areDayItemListsEqual,
   );
   // A live update must not reorder the cards between two taps of a selection.
@@ -61,11 +71,16 @@ export function useBoardState(): BoardState {
 
   const setItemsSelected = useCallback(
     (dayItems: DayItem[], isSelected: boolean) => {
-      const changes = dayItems.map(({ occurrence }) => [
-        getSelectionKey(occurrence),
-        isSelected,
-      ]);
-      setSelection(current => ({ ...current, ...Object.fromEntries(changes) }));
+      setSelectionsByConsumer(current => {
+        const selections = { ...current };
+        for (const { occurrence } of dayItems) {
+          selections[occurrence.consumer_id] = {
+            ...selections[occurrence.consumer_id],
+            [getSelectionKey(occurrence)]: isSelected,
+          };
+        }
+        return selections;
+      });
     },
     [],
   );
@@ -73,10 +88,10 @@ export function useBoardState(): BoardState {
   return {
     consumers,
     toggledIds,
-    selection,
+    selectionsByConsumer,
     selectedItems,
     toggleCard,
     setItemsSelected,
-    clearSelection: () => setSelection({}),
+    clearSelection: () => setSelectionsByConsumer({}),
   };
 }

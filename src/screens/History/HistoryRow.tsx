@@ -1,8 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Undo from 'lucide-react-native/icons/undo-2';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { AppText } from '../../components/AppText/AppText';
 import { Card } from '../../components/Card/Card';
 import { IconButton } from '../../components/IconButton/IconButton';
@@ -19,10 +20,24 @@ import { useStyles } from './HistoryScreen.styles';
 interface HistoryRowProps {
   entry: HistoryEntry;
   /** Absent for a viewer. */
-  onRemove?(): void;
+  onRemove?(entry: HistoryEntry): void;
 }
 
-export function HistoryRow({ entry, onRemove }: HistoryRowProps): ReactNode {
+// mergeHistory builds new entry objects whenever a completion changes.
+function arePropsEqual(
+  previous: HistoryRowProps,
+  next: HistoryRowProps,
+): boolean {
+  return (
+    previous.onRemove === next.onRemove &&
+    shallowEqual(previous.entry, next.entry)
+  );
+}
+
+export const HistoryRow = memo(function HistoryRow({
+  entry,
+  onRemove,
+}: HistoryRowProps): ReactNode {
   const styles = useStyles();
   const consumer = useAppSelector(state =>
     selectRow(state, 'consumers', entry.consumer_id),
@@ -66,10 +81,10 @@ export function HistoryRow({ entry, onRemove }: HistoryRowProps): ReactNode {
           variant="plain"
           icon={Undo}
           label={`Remove ${entry.title}, ${name}, ${time}`}
-          onPress={onRemove}
+          onPress={() => onRemove(entry)}
           style={styles.removeButton}
         />
       )}
     </Card>
   );
-}
+}, arePropsEqual);

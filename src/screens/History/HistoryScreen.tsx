@@ -126,6 +126,7 @@ export function HistoryScreen({
         data={entries}
         keyExtractor={entry => entry.id}
         onEndReached={loadNextPage}
+        windowSize={7}
         renderItem={({ item, index }) => (
           <>
             {item.local_date !== entries[index - 1]?.local_date && (
@@ -135,7 +136,7 @@ export function HistoryScreen({
             )}
             <HistoryRow
               entry={item}
-              onRemove={canEdit ? () => setEntryToRemove(item) : undefined}
+              onRemove={canEdit ? setEntryToRemove : undefined}
             />
           </>
         )}

@@ -20,8 +20,14 @@ interface HistorySources {
   filter: HistoryFilter;
 }
 
-function getSortKey(completion: Completion): string {
-  return completion.local_date + completion.completed_at + completion.id;
+/** The server's order: by local_date, then completed_at, then id. */
+function isOlder(first: Completion, second: Completion): boolean {
+  if (first.local_date !== second.local_date) {
+    return first.local_date < second.local_date;
+  }
+  return first.completed_at === second.completed_at
+    ? first.id < second.id
+    : first.completed_at < second.completed_at;
 }
 
 function matchesFilter(
@@ -44,8 +50,7 @@ export function mergeHistory({
   tasksById,
   filter,
 }: HistorySources): HistoryEntry[] {
-  const oldestEntry = serverEntries.at(-1);
-  const minSortKey = hasNextPage && oldestEntry ? getSortKey(oldestEntry) : '';
+  const pageEndEntry = hasNextPage ? serverEntries.at(-1) : undefined;
   const entriesById = new Map(serverEntries.map(entry => [entry.id, entry]));
   for (const completion of localCompletions) {
     const serverEntry = entriesById.get(completion.id);
@@ -53,7 +58,7 @@ export function mergeHistory({
     if (
       task &&
       matchesFilter(completion, filter) &&
-      getSortKey(completion) >= minSortKey
+      !(pageEndEntry && isOlder(completion, pageEndEntry))
     ) {
       const { title, image_ref, category } = task;
       entriesById.set(completion.id, {
@@ -67,5 +72,5 @@ export function mergeHistory({
   }
   return [...entriesById.values()]
     .filter(entry => !entry.deleted_at)
-    .sort((first, second) => (getSortKey(first) < getSortKey(second) ? 1 : -1));
+    .sort((first, second) => (isOlder(first, second) ? 1 : -1));
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import ReorderableList from 'react-native-reorderable-list';
 import listIllustration from '../../../assets/illustrations/list.png';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
@@ -43,7 +43,7 @@ interface ItemListProps {
   onOpenDayOff?(): void;
 }
 
-export function ItemList({
+export const ItemList = memo(function ItemList({
   editorItems,
   filter,
   onOpenItem,
@@ -89,4 +89,4 @@ export function ItemList({
       }
     />
   );
-}
+});

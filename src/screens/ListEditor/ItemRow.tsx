@@ -19,6 +19,7 @@ import { useIsSelf } from '../../hooks/useIsSelf';
 import { useAppSelector } from '../../redux/hooks';
 import { selectIsPairedDevice } from '../../redux/selectors/session';
 import {
+  areEditorItemsEqual,
   type EditorItem,
   selectAssigneeName,
   selectOwnerName,
@@ -79,6 +80,14 @@ function getStatusPill(
     : { icon: Bell, label };
 }
 
+function arePropsEqual(previous: ItemRowProps, next: ItemRowProps): boolean {
+  return (
+    previous.canReorder === next.canReorder &&
+    previous.onOpen === next.onOpen &&
+    areEditorItemsEqual(previous.editorItem, next.editorItem)
+  );
+}
+
 export const ItemRow = memo(function ItemRow({
   editorItem,
   canReorder,
@@ -115,4 +124,4 @@ export const ItemRow = memo(function ItemRow({
       </AppText>
     </ReorderableRow>
   );
-});
+}, arePropsEqual);

@@ -1,7 +1,7 @@
 import History from 'lucide-react-native/icons/history';
 import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import { ChipBar } from '../../components/ChipBar/ChipBar';
@@ -57,6 +57,7 @@ export function ListEditorScreen({
   const showsPastFilter =
     filter === 'past' ||
     editorItems.some(editorItem => matchesListFilter(editorItem, 'past'));
+  const openDayOff = useCallback(() => setIsDayOffOpen(true), []);
   const openItem = editorItems.find(({ item }) => item.id === openItemId);
 
   return (
@@ -110,9 +111,7 @@ export function ListEditorScreen({
         editorItems={editorItems}
         filter={filter}
         onOpenItem={canEdit ? setOpenItemId : undefined}
-        onOpenDayOff={
-          canEdit && !isPairedDevice ? () => setIsDayOffOpen(true) : undefined
-        }
+        onOpenDayOff={canEdit && !isPairedDevice ? openDayOff : undefined}
       />
       {openItem && (
         <ItemSheet

@@ -6,6 +6,7 @@ import {
 } from '../../domain/dayList';
 import { selectDayAssignee } from '../../redux/selectors/assignments';
 import {
+  areDayItemsEqual,
   type DayItem,
   selectDayItems,
   selectPersonRows,
@@ -22,6 +23,17 @@ export interface EditorItem extends DayItem {
   isSkippedToday: boolean;
   /** False for an item that is included from someone else's list. */
   isOwn: boolean;
+}
+
+export function areEditorItemsEqual(
+  first: EditorItem,
+  second: EditorItem,
+): boolean {
+  return (
+    areDayItemsEqual(first, second) &&
+    first.isOnToday === second.isOnToday &&
+    first.isSkippedToday === second.isSkippedToday
+  );
 }
 
 /** Returns all of a person's own items, and those included for today. */

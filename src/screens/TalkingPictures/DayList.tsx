@@ -1,4 +1,10 @@
-import { type ReactNode, useCallback, useMemo, useRef } from 'react';
+import {
+  type ReactNode,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useRef,
+} from 'react';
 import type { FlatList } from 'react-native';
 import finishedIllustration from '../../../assets/illustrations/finished.png';
 import restIllustration from '../../../assets/illustrations/rest.png';
@@ -25,6 +31,8 @@ export function DayList({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const consumer = useConsumer();
   const dayItems = useAppSelector(state => selectDayItems(state, consumer));
+  // Done removes the card first. Its row under Finished renders in a later frame.
+  const deferredDayItems = useDeferredValue(dayItems);
   const listRef = useRef<FlatList<DayItem>>(null);
   const motion = useMotion();
   const minCardWidth = useScreenShape().isLandscapePhone
@@ -96,7 +104,7 @@ export function DayList({ children }: { children: ReactNode }): ReactNode {
         <>
           {nextItem && <TaskSummary task={nextItem.task} overline="Then" />}
           {children}
-          <FinishedSection dayItems={dayItems} />
+          <FinishedSection dayItems={deferredDayItems} />
         </>
       }
     />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { useConsumer } from '../../context/ConsumerContext';
@@ -10,7 +10,7 @@ import { useStyles } from './FinishedSection.styles';
 
 const MIN_CARD_WIDTH = 320;
 
-export function FinishedSection({
+export const FinishedSection = memo(function FinishedSection({
   dayItems,
 }: {
   dayItems: DayItem[];
@@ -39,4 +39,4 @@ export function FinishedSection({
       </View>
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import Animated from 'react-native-reanimated';
 import { AppText } from '../../components/AppText/AppText';
 import { Button } from '../../components/Button/Button';
@@ -24,7 +24,8 @@ export function UndoBar(): ReactNode {
   const motion = useMotion();
   const { textScale } = useTheme();
   const { isShort } = useScreenShape();
-  const latest = useRecentCompletion(UNDO_TIMEOUT_MS);
+  // The bar need not render in the frame that removes the card.
+  const latest = useDeferredValue(useRecentCompletion(UNDO_TIMEOUT_MS));
 
   if (!latest) {
     return null;
