@@ -16,19 +16,18 @@ import {
   reassignItems,
 } from '../../redux/thunks/moves';
 import { AppText } from '../AppText/AppText';
-import { Avatar } from '../Avatar/Avatar';
 import { BottomSheet } from '../BottomSheet/BottomSheet';
 import { DismissButton } from '../BottomSheet/DismissButton';
 import { Button } from '../Button/Button';
 import { ButtonRow } from '../ButtonRow/ButtonRow';
 import { ChipGroup } from '../ChipGroup/ChipGroup';
-import { SelectableRow } from '../SelectableRow/SelectableRow';
 import { showToast } from '../ToastHost/showToast';
 import {
   filterMovedItems,
   type MoveTarget,
   selectMoveTargets,
 } from './moveTargets';
+import { TargetList } from './TargetList';
 
 const SCOPE_OPTIONS: Option<MoveScope>[] = [
   { value: 'day', label: 'Just today' },
@@ -142,18 +141,11 @@ export function MoveSheet({
           {describeReassignment(dayItems)}
         </AppText>
       )}
-      {targets.map(({ consumer, description, isDisabled }) => (
-        <SelectableRow
-          key={consumer.id}
-          role="radio"
-          leading={<Avatar name={consumer.display_name} />}
-          title={consumer.display_name}
-          description={description}
-          disabled={isDisabled}
-          isSelected={consumer.id === target?.id}
-          onPress={() => setTargetId(consumer.id)}
-        />
-      ))}
+      <TargetList
+        targets={targets}
+        selectedId={target?.id}
+        onSelect={setTargetId}
+      />
     </BottomSheet>
   );
 }

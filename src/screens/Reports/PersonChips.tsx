@@ -3,6 +3,7 @@ import { type ScrollView, View } from 'react-native';
 import { Chip } from '../../components/Chip/Chip';
 import { ChipBar } from '../../components/ChipBar/ChipBar';
 import type { Consumer } from '../../domain/types';
+import { useDeferredRows } from '../../hooks/useDeferredRows';
 
 /** Leaves the previous chip in view. */
 const SCROLL_MARGIN = 130;
@@ -19,6 +20,7 @@ export function PersonChips({
   selectedId,
   onSelect,
 }: PersonChipsProps): ReactNode {
+  const renderedConsumers = useDeferredRows(consumers);
   const barRef = useRef<ScrollView>(null);
   const offsetsById = useRef(new Map<string | undefined, number>());
 
@@ -37,7 +39,7 @@ export function PersonChips({
         isSelected={!selectedId}
         onPress={() => onSelect(undefined)}
       />
-      {consumers.map(({ id, display_name }) => (
+      {renderedConsumers.map(({ id, display_name }) => (
         <View
           key={id}
           onLayout={event =>

@@ -2,9 +2,33 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
 import { ReportBoundary } from '../../components/ReportBoundary/ReportBoundary';
+import type { ApiSchemas } from '../../domain/types';
+import { useDeferredRows } from '../../hooks/useDeferredRows';
 import { useTeamReport } from '../../hooks/useReports';
 import { PersonRow } from './PersonRow';
 import { useStyles } from './ReportsScreen.styles';
+
+function PersonGrid({
+  people,
+  onSelect,
+}: {
+  people: ApiSchemas['TeamReport']['people'];
+  onSelect(consumerId: string): void;
+}): ReactNode {
+  const styles = useStyles();
+  const renderedPeople = useDeferredRows(people);
+  return (
+    <View style={styles.grid}>
+      {renderedPeople.map(person => (
+        <PersonRow
+          key={person.consumer_id}
+          person={person}
+          onPress={() => onSelect(person.consumer_id)}
+        />
+      ))}
+    </View>
+  );
+}
 
 export function TeamReport({
   weekCount,
@@ -13,7 +37,6 @@ export function TeamReport({
   weekCount: number;
   onSelect(consumerId: string): void;
 }): ReactNode {
-  const styles = useStyles();
   const reportState = useTeamReport(weekCount);
   return (
     <ReportBoundary state={reportState}>
@@ -23,15 +46,7 @@ export function TeamReport({
             How much of their list each person completed, compared with their
             own week before. Arrows leave out today.
           </AppText>
-          <View style={styles.grid}>
-            {people.map(person => (
-              <PersonRow
-                key={person.consumer_id}
-                person={person}
-                onPress={() => onSelect(person.consumer_id)}
-              />
-            ))}
-          </View>
+          <PersonGrid people={people} onSelect={onSelect} />
         </>
       )}
     </ReportBoundary>
