@@ -72,14 +72,29 @@ function getZoneOffsetMs(timestamp: number, timeZone: string): number {
   return parseAsUtc(getLocalDateTime(timestamp, timeZone)) - timestamp;
 }
 
+const offsetsByZoneAndDay = new Map<string, number>();
+
+/** Cached, because Intl formatting is slow and each alert plan converts many times on the same dates. */
+function getDailyZoneOffsetMs(dayStart: number, timeZone: string): number {
+  const key = `${timeZone}:${dayStart}`;
+  const offsetMs =
+    offsetsByZoneAndDay.get(key) ?? getZoneOffsetMs(dayStart, timeZone);
+  offsetsByZoneAndDay.set(key, offsetMs);
+  return offsetMs;
+}
+
 /** A time that daylight saving skips moves forward. A repeated time is its first occurrence. */
 export function getTimestamp(
   localDateTime: LocalDateTime,
   timeZone: string,
 ): number {
   const wallTime = parseAsUtc(localDateTime);
-  const offsetBefore = getZoneOffsetMs(wallTime - DAY_MS, timeZone);
-  const offsetAfter = getZoneOffsetMs(wallTime + DAY_MS, timeZone);
+  const dayStart = Date.parse(localDateTime.date);
+  const offsetBefore = getDailyZoneOffsetMs(dayStart - DAY_MS, timeZone);
+  const offsetAfter = getDailyZoneOffsetMs(dayStart + 2 * DAY_MS, timeZone);
+  if (offsetBefore === offsetAfter) {
+    return wallTime - offsetBefore;
+  }
   const validOffset = [offsetBefore, offsetAfter].find(
     offset => getZoneOffsetMs(wallTime - offset, timeZone) === offset,
   );
