@@ -37,7 +37,9 @@ function renderCrew() {
 }
 
 function receiveCompletion(server, item) {
-  server.putRows('completions', [buildCompletion(item)]);
+  server.putRows('completions', [
+    buildCompletion(item, { consumer_id: item.consumer_id }),
+  ]);
   return advanceTime(SECOND_MS);
 }
 
