@@ -68,6 +68,7 @@ export function ChatView({
           keyboardDismissMode: 'on-drag',
           maintainVisibleContentPosition: SCROLL_ANCHORING,
           onEndReachedThreshold: 1,
+          windowSize: 7,
         }}
         loadEarlierMessagesProps={{
           isAvailable: hasEarlierMessages,
