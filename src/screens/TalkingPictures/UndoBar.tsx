@@ -24,10 +24,11 @@ export function UndoBar(): ReactNode {
   const motion = useMotion();
   const { textScale } = useTheme();
   const { isShort } = useScreenShape();
-  // The bar need not render in the frame that removes the card.
-  const latest = useDeferredValue(useRecentCompletion(UNDO_TIMEOUT_MS));
+  const latest = useRecentCompletion(UNDO_TIMEOUT_MS);
+  // The bar need not mount in the frame that removes the card.
+  const isVisible = useDeferredValue(latest !== undefined);
 
-  if (!latest) {
+  if (!latest || !isVisible) {
     return null;
   }
   return (
