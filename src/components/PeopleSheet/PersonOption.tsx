@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { formatCount } from '../../domain/formatting';
 import type { Consumer } from '../../domain/types';
 import { useAppSelector } from '../../redux/hooks';
-import { selectOwnItems } from '../../redux/selectors/listItems';
+import { selectCurrentItems } from '../../redux/selectors/listItems';
 import { Avatar } from '../Avatar/Avatar';
 import { SelectableRow } from '../SelectableRow/SelectableRow';
 
@@ -17,7 +17,7 @@ export function PersonOption({
   ...selectionProps
 }: PersonOptionProps): ReactNode {
   const itemCount = useAppSelector(
-    state => selectOwnItems(state, consumer.id).length,
+    state => selectCurrentItems(state, consumer.id).length,
   );
   return (
     <SelectableRow

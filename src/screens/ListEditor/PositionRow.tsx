@@ -5,11 +5,16 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectOrderedItemIds } from '../../redux/selectors/listItems';
 import { moveListItem } from '../../redux/thunks/listItems';
 
+/** Renders nothing for an item whose date has passed, which has no position. */
 export function PositionRow({ item }: { item: ListItem }): ReactNode {
   const dispatch = useAppDispatch();
   const itemIds = useAppSelector(state =>
     selectOrderedItemIds(state, item.consumer_id),
   );
+  if (!itemIds.includes(item.id)) {
+    return null;
+  }
+
   return (
     <OrderRow
       index={itemIds.indexOf(item.id)}
