@@ -1,6 +1,5 @@
-import type { Change, Fields, OutboxEntry } from './types';
+import type { Change, Fields, OutboxEntry, WritableTable } from './types';
 
-type WritableTable = OutboxEntry['table'];
 type UpdateEntry = Extract<OutboxEntry, { operation: 'update' }>;
 
 /** The fields of `Table` that an update may set. */

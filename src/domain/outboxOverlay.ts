@@ -1,6 +1,11 @@
-import type { MoveEntry, OutboxEntry, Row, RowsById } from './types';
+import type {
+  MoveEntry,
+  OutboxEntry,
+  Row,
+  RowsById,
+  WritableTable,
+} from './types';
 
-type WritableTable = OutboxEntry['table'];
 type RowEntry = Exclude<OutboxEntry, { operation: 'move' | 'reorder' }>;
 
 /** Values for the columns that the server sets, until it has. */

@@ -3,6 +3,9 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** ISO weekdays. */
+export const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
+
 /** Wall-clock values, which compare correctly as strings. */
 export interface LocalDateTime {
   /** YYYY-MM-DD */

@@ -33,10 +33,11 @@ export type RowsById<Table extends TableName = TableName> = Record<
 export type Tables = { [Table in TableName]: RowsById<Table> };
 
 export type OutboxEntry = ApiSchemas['OutboxEntry'];
+export type WritableTable = OutboxEntry['table'];
 export type MoveEntry = Extract<OutboxEntry, { operation: 'move' }>;
 
 /** The fields of `Table` that the app sets when it creates a row. */
-export type Fields<Table extends OutboxEntry['table']> = Extract<
+export type Fields<Table extends WritableTable> = Extract<
   OutboxEntry,
   { table: Table; operation: 'create' }
 >['payload'];

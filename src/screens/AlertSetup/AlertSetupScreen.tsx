@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Bell from 'lucide-react-native/icons/bell';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { Screen } from '../../components/Screen/Screen';
 import { useServices } from '../../context/ServicesContext';
+import { useAlertPermissionRequest } from '../../hooks/useAlertPermissionRequest';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectPhoneUserList } from '../../redux/selectors/consumers';
 import { completeAlertSetup } from '../../redux/slices/sessionSlice';
@@ -15,16 +15,10 @@ import { completeAlertSetup } from '../../redux/slices/sessionSlice';
 /** Explains each permission that alerts need, before the system asks for it. */
 export function AlertSetupScreen(): ReactNode {
   const dispatch = useAppDispatch();
-  const {
-    adapters: { notifications },
-    alerts,
-  } = useServices();
+  const { notifications } = useServices().adapters;
   const permissions = useAppSelector(state => state.runtime.alertPermissions);
   const names = useAppSelector(selectPhoneUserList);
-  const permissionRequest = useMutation({
-    mutationFn: () => notifications.requestPermission(),
-    onSettled: alerts.refreshAlerts,
-  });
+  const permissionRequest = useAlertPermissionRequest();
   const finishSetup = (): void => void dispatch(completeAlertSetup());
 
   if (permissions?.notificationsEnabled && permissions.exactAlarmsEnabled) {

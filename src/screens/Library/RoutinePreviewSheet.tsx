@@ -5,10 +5,13 @@ import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
 import { DismissButton } from '../../components/BottomSheet/DismissButton';
 import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
+import { PassedTimeBanner } from '../../components/PassedTimeBanner/PassedTimeBanner';
 import { SwitchRow } from '../../components/SwitchRow/SwitchRow';
 import { hasTimePassed } from '../../domain/dayList';
 import { formatCount } from '../../domain/formatting';
+import { MONDAY_TO_FRIDAY } from '../../domain/time';
 import type { Consumer } from '../../domain/types';
+import { useAddToLists } from '../../hooks/useAddToLists';
 import { useAppSelector } from '../../redux/hooks';
 import { selectLocalDateTime } from '../../redux/selectors/day';
 import {
@@ -16,13 +19,9 @@ import {
   selectTeamConsumers,
 } from '../../redux/selectors/session';
 import { DEFAULT_SCHEDULE } from '../../redux/thunks/listItems';
-import { PassedTimeBanner } from '../ListEditor/PassedTimeBanner';
 import { PeopleChips } from './PeopleChips';
 import { RoutineItemRow } from './RoutineItemRow';
-import { useAddToLists } from './useAddToLists';
 import { useRoutineItems } from './useRoutineItems';
-
-const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 
 interface RoutinePreviewSheetProps {
   routine: Routine;

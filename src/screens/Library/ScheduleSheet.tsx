@@ -1,11 +1,15 @@
 import { type ReactNode, useState } from 'react';
 import { shallowEqual } from 'react-redux';
+import { AlertTimeField } from '../../components/AlertTimeField/AlertTimeField';
 import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
 import { Button } from '../../components/Button/Button';
+import { PassedTimeBanner } from '../../components/PassedTimeBanner/PassedTimeBanner';
+import { RecurrenceField } from '../../components/RecurrenceField/RecurrenceField';
 import { TaskPicture } from '../../components/TaskPicture/TaskPicture';
 import { ConsumerContext } from '../../context/ConsumerContext';
 import { hasTimePassed } from '../../domain/dayList';
 import { getNextHour } from '../../domain/time';
+import type { AddedItems } from '../../hooks/useAddToLists';
 import { useAppSelector, useAppStore } from '../../redux/hooks';
 import { selectLocalDateTime } from '../../redux/selectors/day';
 import { selectRow } from '../../redux/selectors/rows';
@@ -15,10 +19,6 @@ import {
   skipPassedOccurrence,
   updateListItem,
 } from '../../redux/thunks/listItems';
-import { AlertTimeField } from '../ListEditor/AlertTimeField';
-import { PassedTimeBanner } from '../ListEditor/PassedTimeBanner';
-import { RecurrenceField } from '../ListEditor/RecurrenceField';
-import type { AddedItems } from './useAddToLists';
 
 /** Sets one schedule for a task that was just added to one or more lists. */
 export function ScheduleSheet({

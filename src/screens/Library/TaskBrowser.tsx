@@ -9,6 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SearchField } from '../../components/SearchField/SearchField';
 import { hideToast } from '../../components/ToastHost/showToast';
 import type { Consumer, Task } from '../../domain/types';
+import { type AddedItems, useAddToLists } from '../../hooks/useAddToLists';
 import type { StackParams } from '../../navigation/stack';
 import { useAppSelector } from '../../redux/hooks';
 import { selectCanEdit } from '../../redux/selectors/session';
@@ -20,7 +21,6 @@ import { getTaskSearch } from './libraryResults';
 import { ScheduleSheet } from './ScheduleSheet';
 import { TaskGrid } from './TaskGrid';
 import { TaskPreviewSheet } from './TaskPreviewSheet';
-import { type AddedItems, useAddToLists } from './useAddToLists';
 
 interface TaskBrowserProps {
   /** Whose list a task is added to. Without it, a sheet asks. */

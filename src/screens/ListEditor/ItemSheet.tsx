@@ -5,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
+import { AlertTimeField } from '../../components/AlertTimeField/AlertTimeField';
 import { AppText } from '../../components/AppText/AppText';
 import { Banner } from '../../components/Banner/Banner';
 import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
@@ -12,6 +13,8 @@ import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import { Icon } from '../../components/Icon/Icon';
 import { ListRow } from '../../components/ListRow/ListRow';
+import { PassedTimeBanner } from '../../components/PassedTimeBanner/PassedTimeBanner';
+import { RecurrenceField } from '../../components/RecurrenceField/RecurrenceField';
 import { SwitchRow } from '../../components/SwitchRow/SwitchRow';
 import { TaskPicture } from '../../components/TaskPicture/TaskPicture';
 import { showToast } from '../../components/ToastHost/showToast';
@@ -30,15 +33,12 @@ import {
   updateListItem,
 } from '../../redux/thunks/listItems';
 import { restoreOccurrences } from '../../redux/thunks/moves';
-import { AlertTimeField } from './AlertTimeField';
 import {
   type EditorItem,
   selectAssigneeName,
   selectOwnerName,
 } from './editorItems';
-import { PassedTimeBanner } from './PassedTimeBanner';
 import { PositionRow } from './PositionRow';
-import { RecurrenceField } from './RecurrenceField';
 import { useScheduleDraft } from './useScheduleDraft';
 
 export function ItemSheet({

@@ -3,7 +3,7 @@ import restIllustration from '../../../assets/illustrations/rest.png';
 import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { Screen } from '../../components/Screen/Screen';
-import { SignOutSheet } from '../Settings/SignOutSheet';
+import { SignOutSheet } from '../../components/SignOutSheet/SignOutSheet';
 
 /** No PIN is left to check, so caregiver screens require a new sign-in. */
 export function ListRemovedScreen(): ReactNode {

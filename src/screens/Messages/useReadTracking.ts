@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, useSyncExternalStore } from 'react';
-import { useServices } from '../../context/ServicesContext';
+import { useEffect, useState } from 'react';
+import { useIsForeground } from '../../hooks/useIsForeground';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import {
   selectRecentMessages,
@@ -11,11 +11,7 @@ import { setReadSequence } from '../../redux/slices/readSequencesSlice';
 /** Marks messages as read while the thread is visible. Returns the id of the first that was unread when it appeared. */
 export function useReadTracking(teamId: string): string | undefined {
   const dispatch = useAppDispatch();
-  const { appState } = useServices().adapters;
-  const isForeground = useSyncExternalStore(
-    appState.subscribe,
-    appState.isForeground,
-  );
+  const isForeground = useIsForeground();
   const isVisible = useIsFocused() && isForeground;
   const sequence = useAppSelector(
     state => selectRecentMessages(state, teamId)[0]?.sequence ?? 0,

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import Bell from 'lucide-react-native/icons/bell';
@@ -6,6 +5,7 @@ import Power from 'lucide-react-native/icons/power';
 import type { ReactNode } from 'react';
 import { RowGroup } from '../../components/RowGroup/RowGroup';
 import { useServices } from '../../context/ServicesContext';
+import { useAlertPermissionRequest } from '../../hooks/useAlertPermissionRequest';
 import type { AlertPermissions } from '../../platform/adapters';
 import { PermissionRow } from './PermissionRow';
 import { usePowerRestrictions } from './usePowerRestrictions';
@@ -15,15 +15,9 @@ export function PermissionList({
 }: {
   permissions: AlertPermissions;
 }): ReactNode {
-  const {
-    adapters: { notifications },
-    alerts,
-  } = useServices();
+  const { notifications } = useServices().adapters;
   const restrictions = usePowerRestrictions();
-  const permissionRequest = useMutation({
-    mutationFn: () => notifications.requestPermission(),
-    onSettled: alerts.refreshAlerts,
-  });
+  const permissionRequest = useAlertPermissionRequest();
 
   return (
     <RowGroup>

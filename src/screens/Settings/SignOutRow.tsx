@@ -2,9 +2,9 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { type ReactNode, useState } from 'react';
 import { ListRow } from '../../components/ListRow/ListRow';
+import { SignOutSheet } from '../../components/SignOutSheet/SignOutSheet';
 import { useAppSelector } from '../../redux/hooks';
 import { selectIsPairedDevice } from '../../redux/selectors/session';
-import { SignOutSheet } from './SignOutSheet';
 
 const ACCOUNT_CONTENT = {
   icon: LogOut,

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useConsumer } from '../../context/ConsumerContext';
 import { useServices } from '../../context/ServicesContext';
 import { formatList } from '../../domain/formatting';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsForeground } from '../../hooks/useIsForeground';
 import { usePromptPlayer } from '../../hooks/usePromptPlayer';
 import { useAppSelector, useAppStore } from '../../redux/hooks';
 import type { DayItem } from '../../redux/selectors/day';
@@ -21,15 +22,12 @@ export function useDueAnnouncements(
 ): void {
   const store = useAppStore();
   const { adapters, audioPlayer } = useServices();
-  const { appState, notifications } = adapters;
+  const { notifications } = adapters;
   const consumer = useConsumer();
   const playPrompt = usePromptPlayer();
   const isFocused = useIsFocused();
   // On Android, a notification's delivery runs the clock and the timers in the background.
-  const isForeground = useSyncExternalStore(
-    appState.subscribe,
-    appState.isForeground,
-  );
+  const isForeground = useIsForeground();
   const itemIds = useAppSelector(state => state.runtime.unannouncedItemIds);
   const dueItems = dayItems.filter(
     dayItem => dayItem.isOverdue && itemIds.includes(dayItem.item.id),

@@ -3,8 +3,6 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { Banner } from '../../components/Banner/Banner';
-import { ConfirmSheet } from '../../components/ConfirmSheet/ConfirmSheet';
 import { useServices } from '../../context/ServicesContext';
 import { formatCount } from '../../domain/formatting';
 import { useAppSelector } from '../../redux/hooks';
@@ -16,6 +14,8 @@ import {
   revokeSession,
   signOutUser,
 } from '../../services/session/sessionActions';
+import { Banner } from '../Banner/Banner';
+import { ConfirmSheet } from '../ConfirmSheet/ConfirmSheet';
 
 interface SignOutSheetProps {
   title: string;

@@ -1,10 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
-import { Chip } from '../../components/Chip/Chip';
-import { Icon } from '../../components/Icon/Icon';
-import { IconButton } from '../../components/IconButton/IconButton';
-import { ListRow } from '../../components/ListRow/ListRow';
 import { useConsumer } from '../../context/ConsumerContext';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
@@ -15,6 +11,10 @@ import {
   selectLocalDateTime,
   selectZoneSuffix,
 } from '../../redux/selectors/day';
+import { Chip } from '../Chip/Chip';
+import { Icon } from '../Icon/Icon';
+import { IconButton } from '../IconButton/IconButton';
+import { ListRow } from '../ListRow/ListRow';
 
 export function AlertTimeField({
   value,

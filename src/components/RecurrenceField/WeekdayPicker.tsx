@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText/AppText';
-import { Touchable } from '../../components/Touchable/Touchable';
 import { WEEKDAY_NAMES } from '../../domain/formatting';
+import { AppText } from '../AppText/AppText';
+import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './WeekdayPicker.styles';
 
 /** At least one day stays selected. */

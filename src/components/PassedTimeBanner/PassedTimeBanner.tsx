@@ -1,7 +1,7 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
-import { Banner } from '../../components/Banner/Banner';
+import { Banner } from '../Banner/Banner';
 
 /** Warns that a new time is earlier than now, and offers to leave today out. */
 export function PassedTimeBanner({

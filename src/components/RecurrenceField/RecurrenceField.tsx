@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ChipGroup } from '../../components/ChipGroup/ChipGroup';
-import { DateRow } from '../../components/DateRow/DateRow';
 import type { Option } from '../../constants/options';
+import { MONDAY_TO_FRIDAY } from '../../domain/time';
 import type { ListItem } from '../../domain/types';
+import { ChipGroup } from '../ChipGroup/ChipGroup';
+import { DateRow } from '../DateRow/DateRow';
 import { WeekdayPicker } from './WeekdayPicker';
 
 type Recurrence = Pick<ListItem, 'weekdays' | 'on_date'>;
@@ -13,7 +14,6 @@ const KIND_OPTIONS: Option<RecurrenceKind>[] = [
   { value: 'weekdays', label: 'Some days' },
   { value: 'date', label: 'One date' },
 ];
-const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 
 function getRecurrenceKind({ weekdays, on_date }: Recurrence): RecurrenceKind {
   if (on_date) {

@@ -1,21 +1,18 @@
 import { useCallback } from 'react';
-import {
-  showToast,
-  type ToastAction,
-} from '../../components/ToastHost/showToast';
-import { MAX_ITEMS_PER_LIST } from '../../constants/limits';
-import type { Consumer, Task } from '../../domain/types';
-import { useAppStore } from '../../redux/hooks';
-import { selectOwnItems } from '../../redux/selectors/listItems';
-import { selectPossessive } from '../../redux/selectors/self';
-import { selectEntryTask } from '../../redux/selectors/tasks';
+import { showToast, type ToastAction } from '../components/ToastHost/showToast';
+import { MAX_ITEMS_PER_LIST } from '../constants/limits';
+import type { Consumer, Task } from '../domain/types';
+import { useAppStore } from '../redux/hooks';
+import { selectOwnItems } from '../redux/selectors/listItems';
+import { selectPossessive } from '../redux/selectors/self';
+import { selectEntryTask } from '../redux/selectors/tasks';
 import {
   addListItem,
   type ItemSchedule,
   removeListItem,
   skipPassedOccurrence,
-} from '../../redux/thunks/listItems';
-import { ERROR_MESSAGES } from '../../services/api/errorMessages';
+} from '../redux/thunks/listItems';
+import { ERROR_MESSAGES } from '../services/api/errorMessages';
 
 interface NewItem {
   entryKey: string;
