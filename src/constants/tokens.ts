@@ -79,7 +79,7 @@ export const TILE_COLORS: Record<TileColor, string> = {
 export const PICTURE_COLORS = COLORS.consumer.light;
 export const VIDEO_COLORS = COLORS.consumer.dark;
 
-export const FONTS = {
+const FONTS = {
   regular: 'Lexend-Regular',
   medium: 'Lexend-Medium',
   semiBold: 'Lexend-SemiBold',

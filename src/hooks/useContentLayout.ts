@@ -21,7 +21,7 @@ export function useContentLayout(): ContentLayout {
   return useContext(ContentLayoutContext);
 }
 
-/** True on a small phone or with large text, where decoration gives way to text. */
+/** True on a small phone or with large text, where decorative elements are reduced or omitted. */
 export function useIsCompact(): boolean {
   const { textScale } = useTheme();
   return useContentLayout().width / textScale < MIN_REGULAR_WIDTH;

@@ -4,7 +4,7 @@ import type { AppLink } from '../domain/links';
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
 import { updateRuntime } from '../redux/slices/runtimeSlice';
 
-/** Hands the token of an opened link to the focused screen, once. */
+/** Calls `onToken` once with the token of an opened link, when the screen is focused. */
 export function usePendingLink(
   kind: AppLink['kind'],
   onToken: (token: string) => void,

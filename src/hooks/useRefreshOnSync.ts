@@ -9,7 +9,7 @@ export const REFRESH_DELAY_MS = 1500;
 
 /**
  * Refetches the focused screen's query after the team's data, the connection or the hour changes.
- * The hour stands for each person's midnight.
+ * The hourly refetch covers the date change in each person's zone.
  */
 export function useRefreshOnSync(
   query: { isFetching: boolean; refetch(): unknown },

@@ -5,7 +5,7 @@ import { getErrorMessage } from '../../services/api/errorMessages';
 import { Button } from '../Button/Button';
 import { TextField } from '../TextField/TextField';
 
-/** The first half of proving an address: asking for the e-mail. */
+/** Requests the e-mail with the link and code that verify an address. */
 export function EmailForm({
   onSent,
 }: {

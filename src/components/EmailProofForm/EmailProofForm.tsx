@@ -21,7 +21,7 @@ interface EmailProofFormProps {
   onVerified(): void;
 }
 
-/** The second half of proving an address: opening the e-mail's link or typing its code. */
+/** Verifies `email` with the link or the code that EmailForm requested. */
 export function EmailProofForm({
   email,
   submitLabel,

@@ -22,7 +22,7 @@ export interface MoveRequest {
 export interface MoveTarget {
   consumer: Consumer;
   unfinishedCount: number;
-  familiarCount: number;
+  previouslyCompletedCount: number;
   isAbsent: boolean;
   isDisabled: boolean;
   description: string;
@@ -55,7 +55,7 @@ function describeLoad(
 }
 
 /** Counts the items whose task the person has completed within the days that the local copy keeps. */
-function countFamiliarItems(
+function countPreviouslyCompletedItems(
   state: RootState,
   consumerId: string,
   dayItems: DayItem[],
@@ -68,9 +68,12 @@ function countFamiliarItems(
   return dayItems.filter(({ task }) => completedTaskIds.has(task.id)).length;
 }
 
-function describeExperience(familiarCount: number, itemCount: number): string {
-  if (familiarCount < itemCount) {
-    return `has done ${familiarCount} of them`;
+function describeExperience(
+  previouslyCompletedCount: number,
+  itemCount: number,
+): string {
+  if (previouslyCompletedCount < itemCount) {
+    return `has done ${previouslyCompletedCount} of them`;
   }
   return `has done ${['it', 'both'][itemCount - 1] ?? 'all'} before`;
 }
@@ -84,8 +87,17 @@ function buildMoveTarget(
   const date = futureDate ?? selectToday(state, consumer);
   const unfinishedCount = selectUnfinishedItems(state, consumer, date).length;
   const isAbsent = selectAbsenceDates(state, consumer).includes(date);
-  const familiarCount = countFamiliarItems(state, consumer.id, dayItems);
-  const target = { consumer, unfinishedCount, familiarCount, isAbsent };
+  const previouslyCompletedCount = countPreviouslyCompletedItems(
+    state,
+    consumer.id,
+    dayItems,
+  );
+  const target = {
+    consumer,
+    unfinishedCount,
+    previouslyCompletedCount,
+    isAbsent,
+  };
   const addedCount = dayItems.filter(
     ({ item }) => item.consumer_id !== consumer.id,
   ).length;
@@ -111,7 +123,8 @@ function buildMoveTarget(
   }
   const details = [
     describeLoad(unfinishedCount, futureDate),
-    familiarCount > 0 && describeExperience(familiarCount, dayItems.length),
+    previouslyCompletedCount > 0 &&
+      describeExperience(previouslyCompletedCount, dayItems.length),
   ];
   return {
     ...target,
@@ -132,6 +145,6 @@ export function selectMoveTargets(
       (first, second) =>
         Number(first.isAbsent) - Number(second.isAbsent) ||
         first.unfinishedCount - second.unfinishedCount ||
-        second.familiarCount - first.familiarCount,
+        second.previouslyCompletedCount - first.previouslyCompletedCount,
     );
 }

@@ -20,7 +20,7 @@ export function TalkingPicturesButton({
   const dispatch = useAppDispatch();
   const isSelf = useIsSelf(consumer);
   const navigation = useNavigation();
-  const knownAnswer = useAppSelector(
+  const storedPhoneUse = useAppSelector(
     state => selectCanEdit(state) && state.session.phoneUse[consumer.id],
   );
   const [isAsking, setIsAsking] = useState(false);
@@ -42,9 +42,9 @@ export function TalkingPicturesButton({
         icon={Play}
         label="Talking Pictures"
         onPress={() =>
-          knownAnswer === undefined
+          storedPhoneUse === undefined
             ? setIsAsking(true)
-            : openTalkingPictures({ usesPhone: knownAnswer })
+            : openTalkingPictures({ usesPhone: storedPhoneUse })
         }
       />
       {isAsking && (

@@ -13,7 +13,7 @@ export function getTrendIcon(change: number): LucideIcon {
   return change > 0 ? ArrowUp : ArrowDown;
 }
 
-/** A figure's change from the previous week. A harder week is neutral, never red. */
+/** A figure's change from the previous week. A regression has the neutral tone. */
 export function TrendPill({
   format,
   change,

@@ -24,20 +24,20 @@ export function filterSendableEntries(
     return entries;
   }
   const sendableEntries: OutboxEntry[] = [];
-  const heldRowKeys = new Set<string>();
+  const blockedRowKeys = new Set<string>();
   // Rows that the server does not have yet, or has on another person's list.
   const unavailableRowIds = new Set<string>();
   for (const entry of entries) {
     const rowKey = `${entry.table}/${entry.row_id}`;
-    const isHeld =
-      heldRowKeys.has(rowKey) ||
+    const isBlocked =
+      blockedRowKeys.has(rowKey) ||
       listRequiredRowIds(entry).some(id => unavailableRowIds.has(id)) ||
       listUploadRefs(entry).some(ref => pendingRefs.includes(ref));
-    if (!isHeld) {
+    if (!isBlocked) {
       sendableEntries.push(entry);
       continue;
     }
-    heldRowKeys.add(rowKey);
+    blockedRowKeys.add(rowKey);
     if (entry.operation === 'create' || 'consumer_id' in entry.payload) {
       unavailableRowIds.add(entry.row_id);
     }

@@ -46,10 +46,7 @@ const selectQueuedConsumerIds = lruMemoize(
 );
 
 /** Returns true when every other phone of the person has stored the latest change to their list. */
-export function selectIsListDelivered(
-  state: RootState,
-  consumer: Consumer,
-): boolean {
+function selectIsListDelivered(state: RootState, consumer: Consumer): boolean {
   const otherDevices = selectConsumerRows(state, 'devices', consumer.id).filter(
     device => device.installation_id !== state.installation.id,
   );

@@ -37,7 +37,7 @@ export function selectOwnName(state: RootState): string {
 }
 
 /** Returns the account's role in the active team. A paired device has none. */
-export function selectRole(state: RootState): Role | undefined {
+function selectRole(state: RootState): Role | undefined {
   return selectOwnMembership(state)?.role;
 }
 
@@ -100,7 +100,7 @@ export function selectModeConsumer(state: RootState): Consumer | undefined {
     : undefined;
 }
 
-/** True when a sync took away a signed-in phone's last list, and its PIN, in consumer mode. */
+/** True when a sync removed a signed-in phone's last list, and its PIN, in consumer mode. */
 export function selectIsListRemoved(state: RootState): boolean {
   return (
     state.session.identity?.kind === 'account' &&

@@ -16,7 +16,7 @@ import { selectPersonRows, selectToday } from '../../redux/selectors/day';
 import { selectTeamConsumers } from '../../redux/selectors/session';
 import { selectTasksById } from '../../redux/selectors/tasks';
 
-function OpenItems({
+function UnfinishedItems({
   consumer,
   onSave,
 }: {
@@ -31,10 +31,12 @@ function OpenItems({
   const completedIds = filterByDay(rows.completions, consumer.id, date).map(
     row => row.list_item_id,
   );
-  const openItems = getItemsForDate(rows, consumer.id, date).flatMap(item => {
-    const task = tasksById[item.task_id];
-    return task && !completedIds.includes(item.id) ? { item, task } : [];
-  });
+  const unfinishedItems = getItemsForDate(rows, consumer.id, date).flatMap(
+    item => {
+      const task = tasksById[item.task_id];
+      return task && !completedIds.includes(item.id) ? { item, task } : [];
+    },
+  );
 
   return (
     <>
@@ -46,7 +48,7 @@ function OpenItems({
         maximumDate={today}
         onChange={setDate}
       />
-      {openItems.map(({ item, task }) => (
+      {unfinishedItems.map(({ item, task }) => (
         <ListRow
           key={item.id}
           leading={<TaskPicture task={task} size={48} />}
@@ -57,7 +59,7 @@ function OpenItems({
           onPress={() => setSelection({ item, task })}
         />
       ))}
-      {openItems.length === 0 && (
+      {unfinishedItems.length === 0 && (
         <AppText color="mutedText">Nothing is left to do on this day.</AppText>
       )}
       {selection && (
@@ -99,7 +101,7 @@ export function MarkDoneSheet({
       onClose={onClose}
     >
       {consumer ? (
-        <OpenItems consumer={consumer} onSave={onClose} />
+        <UnfinishedItems consumer={consumer} onSave={onClose} />
       ) : (
         consumers.map(({ id, display_name }) => (
           <ListRow

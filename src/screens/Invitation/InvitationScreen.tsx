@@ -24,7 +24,7 @@ import {
 } from '../../services/api/requestError';
 import { JoinStep } from './JoinStep';
 
-const FAULT_TITLES: Partial<Record<RequestErrorCode, string>> = {
+const ERROR_TITLES: Partial<Record<RequestErrorCode, string>> = {
   invitation_invalid: "This invitation link doesn't work",
   invitation_expired: 'This invitation has expired',
   invitation_used: 'This invitation was already used',
@@ -45,16 +45,16 @@ function InvitationDetails({
       api.sendRequest('post', '/invitations/preview', { body: { token } }),
     gcTime: 0,
   });
-  const faultTitle = error instanceof RequestError && FAULT_TITLES[error.code];
+  const errorTitle = error instanceof RequestError && ERROR_TITLES[error.code];
 
   if (isFetching) {
     return <LoadingState label="Opening the invitation…" />;
   }
-  if (faultTitle) {
+  if (errorTitle) {
     return (
       <EmptyState
         illustration={errorIllustration}
-        title={faultTitle}
+        title={errorTitle}
         message="If you haven't joined yet, ask the person who invited you to send a new one."
         action={{ label: 'Continue', onPress: onClose }}
       />

@@ -41,7 +41,7 @@ export function PersonRow({
     return null;
   }
   const firstPercent = percents.find(percent => percent !== null);
-  const hasRate = week.figures.completion_percent !== null;
+  const hasCompletionPercent = week.figures.completion_percent !== null;
   const descriptions = [
     name,
     describeWeek(week),
@@ -58,7 +58,7 @@ export function PersonRow({
         {!isCompact && <Avatar name={name} size={44} />}
         <View style={styles.texts}>
           <AppText variant="label">{name}</AppText>
-          {hasRate && (
+          {hasCompletionPercent && (
             <View style={styles.rate}>
               <AppText variant="section">
                 {COMPLETED.formatValue(week.figures.completion_percent)}
@@ -70,7 +70,9 @@ export function PersonRow({
             </View>
           )}
           <AppText variant="caption" color="mutedText">
-            {hasRate ? describeWeek(week) : 'Nothing to report yet'}
+            {hasCompletionPercent
+              ? describeWeek(week)
+              : 'Nothing to report yet'}
           </AppText>
         </View>
         <Sparkline

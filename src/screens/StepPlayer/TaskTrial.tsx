@@ -41,7 +41,7 @@ function buildTrialItem(task: Task): DayItem {
   };
 }
 
-/** Plays any task, saved or not, for nobody in particular. Nothing is recorded. */
+/** Plays any task, saved or not, with a placeholder consumer. Nothing is recorded. */
 export function TaskTrial({
   task,
   onClose,

@@ -28,12 +28,16 @@ export function watchDueItems(
         return;
       }
       const { alertPermissions } = state.runtime;
-      const notificationSounds =
+      const hasTimelyNotification =
         alertPermissions?.notificationsEnabled &&
         alertPermissions.exactAlarmsEnabled;
       const isDueNow =
         listItemIdsDueSince(state, minute - MINUTE_MS).length > 0;
-      if (isDueNow && !notificationSounds && adapters.appState.isForeground()) {
+      if (
+        isDueNow &&
+        !hasTimelyNotification &&
+        adapters.appState.isForeground()
+      ) {
         void audioPlayer.playSound('alert');
       }
       store.dispatch(queueAnnouncements(itemIds));

@@ -1,7 +1,7 @@
 import { TABLE_NAMES } from '../../domain/localCopy';
 import type { RootState } from '../../redux/store';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /**
  * Stored records by collection and id. Each record is one JSON value under `<collection>/<id>`:

@@ -9,7 +9,7 @@ import { reserveFiles } from '../media/uploads';
 const MAX_BATCH_CHARACTERS = 680_000;
 const PUSH_TIMEOUT_MS = 60_000;
 
-function takeBatch(entries: OutboxEntry[]): OutboxEntry[] {
+function buildBatch(entries: OutboxEntry[]): OutboxEntry[] {
   const batch: OutboxEntry[] = [];
   let characterCount = 0;
   for (const entry of entries.slice(0, MAX_BATCH_ENTRIES)) {
@@ -32,7 +32,7 @@ export async function pushOutbox(
 ): Promise<void> {
   const { api, store } = services;
   while (selectSendableEntries(store.getState()).length > 0) {
-    const batch = takeBatch(selectSendableEntries(store.getState()));
+    const batch = buildBatch(selectSendableEntries(store.getState()));
     await reserveFiles(services, batch, signal);
     // The reservation can return files to the upload queue.
     const state = store.getState();
