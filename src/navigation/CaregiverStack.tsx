@@ -64,7 +64,15 @@ export function CaregiverStack(): ReactNode {
           layout={renderConsumerLayout}
         />
         <Stack.Screen name="History" getComponent={() => HistoryScreen} />
-        <Stack.Screen name="Invite" getComponent={() => InviteScreen} />
+        <Stack.Screen
+          name="Invite"
+          getComponent={() => InviteScreen}
+          layout={({ route, children }) => (
+            <TeamContext value={route.params?.team ?? team}>
+              {children}
+            </TeamContext>
+          )}
+        />
         <Stack.Screen
           name="ListEditor"
           getComponent={() => ListEditorScreen}

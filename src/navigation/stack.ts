@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native-stack';
 import { useMotion } from '../context/MotionContext';
 import type { TaskEditorParams } from '../domain/taskDraft';
-import type { Attachment, Task } from '../domain/types';
+import type { Attachment, Task, Team } from '../domain/types';
 import type { DayItem } from '../redux/selectors/day';
 
 export type TeamSectionName = 'Today' | 'People' | 'Resources';
@@ -52,7 +52,8 @@ export type StackParams = {
   EditPerson: { consumerId: string };
   FailedChanges: undefined;
   History: { consumerId?: string } | undefined;
-  Invite: undefined;
+  /** Without `team`, the invitation is to the active team. */
+  Invite: { team: Team } | undefined;
   ListEditor: { consumerId: string };
   PairingCode: { consumerId: string };
   Person: { consumerId: string };

@@ -78,3 +78,23 @@ test('a team that was not in the confirmation prevents the deletion', async () =
     'You now also own Harbor Café',
   );
 });
+
+test('a successor can be invited to a team that is not the active one', async () => {
+  const ownedTeam = buildTeam({ id: generateId(), name: 'Owned team' });
+  await renderCaregiverApp({
+    teams: [
+      buildTeam({ name: 'Active team', owner_id: generateId() }),
+      ownedTeam,
+    ],
+    memberships: [
+      buildMembership({ role: 'coach' }),
+      buildMembership({ team_id: ownedTeam.id }),
+    ],
+  });
+  await pressButton('Settings');
+  await pressButton('Delete account');
+
+  await pressButton('Invite someone to take over');
+
+  expect(screen.getByText('Invite to Owned team')).toBeOnTheScreen();
+});

@@ -6,20 +6,12 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button/Button';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { formatCount } from '../../domain/formatting';
-import { useAppDispatch } from '../../redux/hooks';
-import { setActiveTeam } from '../../redux/slices/sessionSlice';
 import { NewOwnerSheet } from './NewOwnerSheet';
 import type { OwnedTeam } from './ownedTeams';
 
 export function OwnedTeamRow({ team }: { team: OwnedTeam }): ReactNode {
-  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [isTransferring, setIsTransferring] = useState(false);
-
-  function inviteMember(): void {
-    dispatch(setActiveTeam(team.id));
-    navigation.navigate('Invite');
-  }
 
   return (
     <>
@@ -41,7 +33,7 @@ export function OwnedTeamRow({ team }: { team: OwnedTeam }): ReactNode {
           variant="secondary"
           icon={UserPlus}
           label="Invite someone to take over"
-          onPress={inviteMember}
+          onPress={() => navigation.navigate('Invite', { team })}
         />
       )}
       {isTransferring && (
