@@ -69,7 +69,7 @@ describe('Home and the crew board', () => {
     const texts = await listRenderedTexts(() => advanceTime(MINUTE_MS));
 
     expect(new Set(texts)).toEqual(
-      new Set(['Phone is up to date · synced 1 min ago']),
+      new Set(['Phone has this list · synced 1 min ago']),
     );
   });
 

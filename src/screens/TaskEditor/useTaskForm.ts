@@ -34,5 +34,5 @@ export function useTaskForm(params: TaskEditorParams): {
     };
   });
   const draftKey = getTaskDraftKey(team.id, params);
-  return { form: useDraftForm(draftKey, initialDraft), draftKey };
+  return { form: useDraftForm(draftKey, initialDraft, 'allFields'), draftKey };
 }
