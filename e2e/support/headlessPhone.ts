@@ -1,3 +1,4 @@
+import { QueryClient } from '@tanstack/react-query';
 import { setClock } from '../../src/redux/slices/runtimeSlice';
 import { createStore } from '../../src/redux/store';
 import { pullChanges } from '../../src/services/sync/pullChanges';
@@ -11,7 +12,12 @@ export async function createHeadlessPhone(api) {
     getTimeZone: () => environment.timeZone,
   };
   const store = createStore(clock);
-  const services = { api, store, adapters: { clock } };
+  const services = {
+    api,
+    store,
+    queryClient: new QueryClient(),
+    adapters: { clock },
+  };
   store.dispatch(
     setClock({ time: clock.getTime(), timeZone: clock.getTimeZone() }),
   );
