@@ -7,7 +7,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
   scrim: {
     position: 'absolute',
     inset: 0,
-    opacity: 0.6,
+    opacity: 0.8,
     backgroundColor: colors.page,
   },
   card: {
@@ -18,7 +18,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
   badge: {
     position: 'absolute',
     right: -18,
-    bottom: -14,
+    bottom: -4,
     padding: SPACING.gap,
     borderRadius: 36,
     borderWidth: 4,
