@@ -2,7 +2,10 @@ import { SPACING } from '../../constants/tokens';
 import { createStylesHook } from '../../hooks/createStylesHook';
 
 export const useStyles = createStylesHook(({ colors, sizes }) => ({
+  container: { gap: SPACING.gap },
+  row: { flexDirection: 'row' },
   person: {
+    flexGrow: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

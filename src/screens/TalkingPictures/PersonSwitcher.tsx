@@ -1,6 +1,7 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { AppText } from '../../components/AppText/AppText';
 import { Avatar } from '../../components/Avatar/Avatar';
@@ -10,6 +11,7 @@ import { Touchable } from '../../components/Touchable/Touchable';
 import { useConsumer } from '../../context/ConsumerContext';
 import { useServices } from '../../context/ServicesContext';
 import type { Consumer } from '../../domain/types';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectDueItems } from '../../redux/selectors/dueItems';
 import { selectPhoneUsers } from '../../redux/selectors/session';
@@ -20,6 +22,7 @@ import { useStyles } from './PersonSwitcher.styles';
 /** On a phone that several people use, names the open list and opens the others. */
 export function PersonSwitcher(): ReactNode {
   const styles = useStyles();
+  const { isLandscapePhone } = useScreenShape();
   const dispatch = useAppDispatch();
   const { audioPlayer } = useServices();
   const { display_name: name } = useConsumer();
@@ -38,7 +41,7 @@ export function PersonSwitcher(): ReactNode {
   }
 
   return (
-    <>
+    <View style={[styles.container, isLandscapePhone && styles.row]}>
       <Touchable
         aria-label={`${name}'s list. Switch person`}
         onPress={openSheet}
@@ -77,6 +80,6 @@ export function PersonSwitcher(): ReactNode {
           ))}
         </BottomSheet>
       )}
-    </>
+    </View>
   );
 }
