@@ -11,6 +11,7 @@ import {
   selectLocalDateTime,
   selectZoneSuffix,
 } from '../../redux/selectors/day';
+import { AppText } from '../AppText/AppText';
 import { Chip } from '../Chip/Chip';
 import { Icon } from '../Icon/Icon';
 import { IconButton } from '../IconButton/IconButton';
@@ -47,9 +48,7 @@ export function AlertTimeField({
       <ListRow
         leading={<Icon icon={Bell} />}
         title="Alert time"
-        description={
-          zoneSuffix && `${consumer.display_name}'s time${zoneSuffix}`
-        }
+
         trailing={
           <>
             <Chip
@@ -69,6 +68,11 @@ export function AlertTimeField({
           </>
         }
       />
+      {zoneSuffix !== '' && (
+        <AppText variant="caption" color="mutedText">
+          {consumer.display_name}'s time{zoneSuffix}
+        </AppText>
+      )}
       {isPickerOpen && value && (
         <DateTimePicker
           mode="time"

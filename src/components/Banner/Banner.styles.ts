@@ -1,7 +1,7 @@
 import { SPACING } from '../../constants/tokens';
 import { createStylesHook } from '../../hooks/createStylesHook';
 
-export const useStyles = createStylesHook(({ sizes }) => ({
+export const useStyles = createStylesHook(({ sizes, textScale }) => ({
   banner: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -11,7 +11,11 @@ export const useStyles = createStylesHook(({ sizes }) => ({
     paddingHorizontal: 14,
     borderRadius: 16,
   },
-  message: { flex: 1, minWidth: '55%', paddingVertical: SPACING.gap },
+  message: {
+    flex: 1,
+    minWidth: textScale > 1 ? '65%' : '45%',
+    paddingVertical: SPACING.gap,
+  },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

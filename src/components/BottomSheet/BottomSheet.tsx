@@ -7,6 +7,7 @@ import { SPACING } from '../../constants/tokens';
 import { useMotion, useTransitionStyle } from '../../context/MotionContext';
 import { ActivityTracker } from '../ActivityTracker/ActivityTracker';
 import { AppText } from '../AppText/AppText';
+import { ButtonRowContext } from '../ButtonRow/ButtonRow';
 import { Touchable } from '../Touchable/Touchable';
 import { DismissalContext, useDismissal } from './useDismissal';
 import { useStyles } from './BottomSheet.styles';
@@ -91,7 +92,8 @@ export function BottomSheet({
                     {title}
                   </AppText>
                 </View>
-                {children}
+                {/* A button in a row can own this sheet. */}
+                <ButtonRowContext value={false}>{children}</ButtonRowContext>
               </ScrollView>
               {footer && (
                 <View style={styles.footer}>

@@ -60,7 +60,7 @@ export function TimeZoneField({
       {query !== null && (
         <BottomSheet title="Time zone" onClose={() => setQuery(null)}>
           <SearchField
-            label="Search for a city or country"
+            label="City or country"
             value={query}
             onChangeText={setQuery}
           />

@@ -12,6 +12,7 @@ import { TalkingPicturesButton } from '../../components/TalkingPicturesButton/Ta
 import { Touchable } from '../../components/Touchable/Touchable';
 import { formatAbsences, formatTime } from '../../domain/formatting';
 import type { Consumer } from '../../domain/types';
+import { useIsCompact } from '../../hooks/useContentLayout';
 import { useAppSelector } from '../../redux/hooks';
 import { selectAbsenceDates } from '../../redux/selectors/assignments';
 import {
@@ -42,6 +43,7 @@ export const PersonCard = memo(function PersonCard({
   consumer: Consumer;
 }): ReactNode {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const navigation = useNavigation();
   const dayItems = useAppSelector(
     state => selectDayItems(state, consumer),
@@ -67,7 +69,7 @@ export const PersonCard = memo(function PersonCard({
         style={styles.content}
       >
         <View style={styles.row}>
-          <Avatar name={consumer.display_name} />
+          {!isCompact && <Avatar name={consumer.display_name} />}
           <View style={styles.texts}>
             <AppText variant="largeLabel">{consumer.display_name}</AppText>
             <AppText variant="caption" color="mutedText">

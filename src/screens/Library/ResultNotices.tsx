@@ -127,7 +127,7 @@ export function NoTasksState(props: NoticeProps): ReactNode {
     <EmptyState
       illustration={cameraIllustration}
       title="No tasks of your own yet"
-      message="Tasks that your team makes with its own photos and voices appear here."
+
       action={
         onCreate && {
           icon: Plus,

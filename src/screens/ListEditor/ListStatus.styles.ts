@@ -11,7 +11,7 @@ export const useStyles = createStylesHook(({ textScale }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.tiny,
+    columnGap: SPACING.small,
   },
   texts: {
     flexGrow: 1,
