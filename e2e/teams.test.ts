@@ -57,7 +57,7 @@ test("a revoked phone deletes the person's data", async ({
   await openPeopleSection(ownerPhone);
   await pressButton(ownerPhone, /^Maya Alerts are on/);
   await pressButton(ownerPhone, /^Disconnect /);
-  await pressButton(ownerPhone, 'Disconnect');
+  await pressButton(ownerPhone, 'Disconnect phone');
 
   await expect(
     personPhone.getByText('A caregiver disconnected this phone'),

@@ -81,7 +81,7 @@ export function DeviceCard({ device }: { device: Device }): ReactNode {
       {isRevoking && (
         <ConfirmRequestSheet
           message={revocation.message}
-          confirmLabel={revocation.verb}
+          confirmLabel={`${revocation.verb} phone`}
           title={`${revocation.verb} ${device.name}?`}
           sendRequest={() =>
             api.sendRequest('delete', '/devices/{device_id}', {

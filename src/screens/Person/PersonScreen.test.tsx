@@ -37,7 +37,7 @@ test('a disconnected phone leaves the screen', async () => {
   await renderPersonScreen({ devices: [buildDevice({ name: 'iPad' })] });
 
   await pressButton('Disconnect iPad');
-  await pressButton('Disconnect');
+  await pressButton('Disconnect phone');
 
   expect(
     await screen.findByText('No phone is set up, so Maya gets no alerts.'),
