@@ -42,8 +42,13 @@ export const useStyles = createStylesHook(({ colors, sizes, textScale }) => ({
     paddingHorizontal: 10,
     paddingVertical: 3,
   },
-  // The touch target extends under the text, whose links stay on top.
-  statusUnderText: { zIndex: -1, marginTop: -26, paddingTop: 29 },
+  // The touch target extends under the text, whose links stay on top. Its center must stay uncovered.
+  statusUnderText: {
+    zIndex: -1,
+    marginTop: -20,
+    marginBottom: -SPACING.tiny,
+    paddingTop: 20,
+  },
   failure: {
     alignSelf: 'flex-end',
     maxWidth: '84%',
