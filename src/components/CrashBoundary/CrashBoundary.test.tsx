@@ -52,7 +52,7 @@ describe('a render error', () => {
 
     await advanceTime(AUTOMATIC_RESET_DELAY_MS);
 
-    expect(screen.getByText('Brush teeth')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Listen: Brush teeth')).toBeOnTheScreen();
   });
 
   test('waits for the button the second time', async () => {
@@ -63,7 +63,7 @@ describe('a render error', () => {
 
     await pressButton('Try again');
 
-    expect(screen.getByText('Brush teeth')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Listen: Brush teeth')).toBeOnTheScreen();
   });
 
   test('recovers without a tap again after 10 minutes', async () => {
