@@ -68,6 +68,8 @@ export const ItemList = memo(function ItemList({
 
   return (
     <ReorderableList
+      // A keyboard must be able to scroll a read-only list.
+      tabIndex={0}
       data={visibleItems}
       keyExtractor={({ item }) => item.id}
       renderItem={({ item }) => (
