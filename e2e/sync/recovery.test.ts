@@ -32,8 +32,8 @@ function completeList(phone, person) {
   }
 }
 
-async function fetchHistory({ team }) {
-  const { entries } = await team.owner.sendRequest('get', '/history', {
+async function fetchHistory({ team }, api = team.owner) {
+  const { entries } = await api.sendRequest('get', '/history', {
     query: { team_id: team.id, limit: 100 },
   });
   return entries;
@@ -102,5 +102,5 @@ test('a phone whose token expired sends its Outbox after the next sign-in', asyn
 
   await signInPhone(phone, person.team.email);
 
-  expect(await fetchHistory(person)).toHaveLength(2);
+  expect(await fetchHistory(person, phone.services.api)).toHaveLength(2);
 });

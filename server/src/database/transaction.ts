@@ -1,5 +1,8 @@
-import type { Pool } from 'pg';
+import type { DatabaseError, Pool } from 'pg';
 import type { Database } from './pool.js';
+
+const DEADLOCK_ERROR_CODE = '40P01';
+const MAX_ATTEMPTS = 3;
 
 type TransactionCallback<Result> = (database: Database) => Promise<Result>;
 
@@ -22,11 +25,23 @@ async function runInTransaction<Result>(
   }
 }
 
-export function runTransaction<Result>(
+/** Repeats `callback` after a deadlock, which the implicit locks of foreign keys can cause. */
+export async function runTransaction<Result>(
   pool: Pool,
   callback: TransactionCallback<Result>,
 ): Promise<Result> {
-  return runInTransaction(pool, 'BEGIN', callback);
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await runInTransaction(pool, 'BEGIN', callback);
+    } catch (error) {
+      if (
+        (error as DatabaseError).code !== DEADLOCK_ERROR_CODE ||
+        attempt === MAX_ATTEMPTS
+      ) {
+        throw error;
+      }
+    }
+  }
 }
 
 /** Every query of `callback` reads the same database snapshot. */
