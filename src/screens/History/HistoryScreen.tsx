@@ -123,6 +123,8 @@ export function HistoryScreen({
       }
     >
       <ScreenList
+        // A keyboard must be able to scroll a read-only list.
+        tabIndex={0}
         data={entries}
         keyExtractor={entry => entry.id}
         onEndReached={loadNextPage}
