@@ -34,3 +34,11 @@ export const DEMO_LOGINS = {
     label: 'Both teams: viewer',
   },
 } satisfies Record<string, DemoLogin>;
+
+/** The people as whom the preview can pair its second phone. */
+export const DEMO_PAIRINGS = [
+  { owner: DEMO_LOGINS.familyOwner, personName: 'Maya' },
+  { owner: DEMO_LOGINS.familyOwner, personName: 'Walter' },
+  { owner: DEMO_LOGINS.crewOwner, personName: 'Daniel' },
+  { owner: DEMO_LOGINS.crewOwner, personName: 'Amir' },
+];

@@ -5,17 +5,9 @@ import {
   requestSignInMessage,
   signInCaller,
 } from '../../demo/apiCaller';
-import { DEMO_LOGINS, DEMO_PIN } from '../../demo/demoLogins';
-import {
-  DEMO_CREW,
-  DEMO_FAMILY,
-  type DemoPerson,
-  type DemoTeam,
-} from '../../demo/demoTeams';
+import { DEMO_LOGINS, DEMO_PAIRINGS, DEMO_PIN } from '../../demo/demoLogins';
 import { findLink } from '../../demo/inboxClient';
 import { BACKEND_URLS, getPhoneControls } from './phones';
-
-const PAIRABLE_PEOPLE_PER_TEAM = 2;
 
 async function signInPhone(email: string): Promise<void> {
   const message = await requestSignInMessage(BACKEND_URLS, email);
@@ -23,14 +15,17 @@ async function signInPhone(email: string): Promise<void> {
   getPhoneControls('caregiver').openLink(findLink(message) ?? '');
 }
 
-async function pairPhone(team: DemoTeam, person: DemoPerson): Promise<void> {
-  const owner = await signInCaller(BACKEND_URLS, team.owner.email);
+async function pairPhone(
+  ownerEmail: string,
+  personName: string,
+): Promise<void> {
+  const owner = await signInCaller(BACKEND_URLS, ownerEmail);
   const { rows } = await owner.sendRequest('get', '/sync', {});
   const consumer = rows.consumers?.find(
-    ({ display_name }) => display_name === person.display_name,
+    ({ display_name }) => display_name === personName,
   );
   if (!consumer) {
-    throw new Error(`${person.display_name} is no longer in ${team.name}`);
+    throw new Error(`${personName} is no longer in the team of ${ownerEmail}`);
   }
   await getPhoneControls('person').resetPhone();
   await getPhoneControls('person').pairPhone(
@@ -55,16 +50,14 @@ export function TestLogins(): ReactNode {
         </button>
       ))}
       <h3>Pair the person's phone</h3>
-      {[DEMO_FAMILY, DEMO_CREW].flatMap(team =>
-        team.people.slice(0, PAIRABLE_PEOPLE_PER_TEAM).map(person => (
-          <button
-            key={person.display_name}
-            onClick={() => runLogin(() => pairPhone(team, person))}
-          >
-            {person.display_name}
-          </button>
-        )),
-      )}
+      {DEMO_PAIRINGS.map(({ owner, personName }) => (
+        <button
+          key={personName}
+          onClick={() => runLogin(() => pairPhone(owner.email, personName))}
+        >
+          {personName}
+        </button>
+      ))}
       {error && <p role="alert">{error.message}</p>}
     </section>
   );
