@@ -144,7 +144,7 @@ describe('media', () => {
   test('the asset index lists exactly the referenced files', () => {
     // Read as text because an import would transform thousands of assets.
     const source = readFileSync(ASSET_INDEX_PATH, 'utf8');
-    const indexedFiles = [...source.matchAll(/^ {2}'(.+)':/gm)].map(
+    const indexedFiles = [...source.matchAll(/case '(.+)':/g)].map(
       match => match[1],
     );
 
