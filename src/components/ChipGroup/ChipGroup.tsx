@@ -4,7 +4,7 @@ import type { Option } from '../../constants/options';
 import { Chip } from '../Chip/Chip';
 import { useStyles } from './ChipGroup.styles';
 
-interface ChipGroupProps<Value> {
+export interface ChipGroupProps<Value> {
   /** Read by screen readers. */
   label: string;
   options: Option<Value>[];

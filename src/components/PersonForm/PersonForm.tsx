@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { AGE_BAND_OPTIONS } from '../../constants/options';
-import { ChipGroup } from '../ChipGroup/ChipGroup';
-import { Field } from '../Field/Field';
+import { ChipField } from '../ChipField/ChipField';
 import { FormTextField } from '../FormTextField/FormTextField';
 import type { PersonValues } from './personValues';
 import { TimeZoneField } from './TimeZoneField';
@@ -26,14 +25,12 @@ export function PersonForm({
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <Field label="Age">
-        <ChipGroup
-          label="Age"
-          options={AGE_BAND_OPTIONS}
-          value={ageBand.value}
-          onChange={ageBand.onChange}
-        />
-      </Field>
+      <ChipField
+        label="Age"
+        options={AGE_BAND_OPTIONS}
+        value={ageBand.value}
+        onChange={ageBand.onChange}
+      />
       <TimeZoneField value={timeZone.value} onChange={timeZone.onChange} />
     </>
   );

@@ -2,8 +2,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { Button } from '../../components/Button/Button';
-import { ChipGroup } from '../../components/ChipGroup/ChipGroup';
-import { Field } from '../../components/Field/Field';
+import { ChipField } from '../../components/ChipField/ChipField';
 import type { PersonValues } from '../../components/PersonForm/personValues';
 import { useServices } from '../../context/ServicesContext';
 import { getCatalogRef } from '../../domain/tasks';
@@ -38,30 +37,25 @@ export function PresentationFields({
   const speechRate = useController({ control, name: 'speech_rate' }).field;
   return (
     <>
-      <Field label="Show">
-        <ChipGroup
-          label="Show"
-          options={LAYOUT_OPTIONS}
-          value={layout.value}
-          onChange={layout.onChange}
-        />
-      </Field>
-      <Field label="Voice" hint="Your own recordings always come first.">
-        <ChipGroup
-          label="Voice"
-          options={VOICE_OPTIONS}
-          value={voice.value}
-          onChange={voice.onChange}
-        />
-      </Field>
-      <Field label="Speed">
-        <ChipGroup
-          label="Speed"
-          options={SPEECH_RATE_OPTIONS}
-          value={speechRate.value}
-          onChange={speechRate.onChange}
-        />
-      </Field>
+      <ChipField
+        label="Show"
+        options={LAYOUT_OPTIONS}
+        value={layout.value}
+        onChange={layout.onChange}
+      />
+      <ChipField
+        label="Voice"
+        hint="Your own recordings always come first."
+        options={VOICE_OPTIONS}
+        value={voice.value}
+        onChange={voice.onChange}
+      />
+      <ChipField
+        label="Speed"
+        options={SPEECH_RATE_OPTIONS}
+        value={speechRate.value}
+        onChange={speechRate.onChange}
+      />
       <Button
         variant="outline"
         icon={Volume2}

@@ -3,9 +3,8 @@ import { useController, useForm } from 'react-hook-form';
 import supportIllustration from '../../../assets/illustrations/support.png';
 import { AppText } from '../../components/AppText/AppText';
 import { Button } from '../../components/Button/Button';
-import { ChipGroup } from '../../components/ChipGroup/ChipGroup';
+import { ChipField } from '../../components/ChipField/ChipField';
 import { ErrorBanner } from '../../components/ErrorBanner/ErrorBanner';
-import { Field } from '../../components/Field/Field';
 import { FormTextField } from '../../components/FormTextField/FormTextField';
 import { Illustration } from '../../components/Illustration/Illustration';
 import { Screen } from '../../components/Screen/Screen';
@@ -46,14 +45,12 @@ export function NewTeamScreen({
       <AppText color="mutedText">
         A team is the people you support, and everyone who helps them.
       </AppText>
-      <Field label="Kind of team">
-        <ChipGroup
-          label="Kind of team"
-          options={TEAM_KIND_OPTIONS}
-          value={kind.value}
-          onChange={kind.onChange}
-        />
-      </Field>
+      <ChipField
+        label="Kind of team"
+        options={TEAM_KIND_OPTIONS}
+        value={kind.value}
+        onChange={kind.onChange}
+      />
       <FormTextField
         control={control}
         name="name"

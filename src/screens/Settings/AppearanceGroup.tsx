@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { ChipGroup } from '../../components/ChipGroup/ChipGroup';
-import { Field } from '../../components/Field/Field';
+import { ChipField } from '../../components/ChipField/ChipField';
 import { RowGroup } from '../../components/RowGroup/RowGroup';
 import type { Option } from '../../constants/options';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
@@ -27,22 +26,18 @@ export function AppearanceGroup(): ReactNode {
   const { appearance, textScale } = useAppSelector(state => state.installation);
   return (
     <RowGroup title="Appearance">
-      <Field label="Colors">
-        <ChipGroup
-          label="Colors"
-          options={APPEARANCE_OPTIONS}
-          value={appearance}
-          onChange={value => dispatch(setAppearance(value))}
-        />
-      </Field>
-      <Field label="Text size">
-        <ChipGroup
-          label="Text size"
-          options={TEXT_SCALE_OPTIONS}
-          value={textScale}
-          onChange={value => dispatch(setTextScale(value))}
-        />
-      </Field>
+      <ChipField
+        label="Colors"
+        options={APPEARANCE_OPTIONS}
+        value={appearance}
+        onChange={value => dispatch(setAppearance(value))}
+      />
+      <ChipField
+        label="Text size"
+        options={TEXT_SCALE_OPTIONS}
+        value={textScale}
+        onChange={value => dispatch(setTextScale(value))}
+      />
     </RowGroup>
   );
 }

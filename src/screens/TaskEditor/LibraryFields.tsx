@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import type { AgeBand } from '../../catalog/types';
 import { Chip } from '../../components/Chip/Chip';
-import { ChipGroup } from '../../components/ChipGroup/ChipGroup';
+import { ChipField } from '../../components/ChipField/ChipField';
 import { Field } from '../../components/Field/Field';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { AGE_BAND_OPTIONS, SETTING_OPTIONS } from '../../constants/options';
@@ -44,14 +44,12 @@ export function LibraryFields({
           ))}
         </View>
       </Field>
-      <Field label="Setting">
-        <ChipGroup
-          label="Setting"
-          options={SETTING_OPTIONS}
-          value={setting.value}
-          onChange={setting.onChange}
-        />
-      </Field>
+      <ChipField
+        label="Setting"
+        options={SETTING_OPTIONS}
+        value={setting.value}
+        onChange={setting.onChange}
+      />
     </>
   );
 }
