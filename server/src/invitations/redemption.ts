@@ -95,6 +95,7 @@ export async function signUpInvitee(
     linkedInvitation.id,
     async (write, invitation) => {
       const { database, now } = write;
+      assertAcceptable(invitation, now);
       const profile = await insertProfile(
         database,
         { email: invitation.email, display_name },
