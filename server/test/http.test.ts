@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { parseConfig } from '../src/config.js';
-import { createApiClient, services } from './support/testServer.js';
+import { createApiClient } from './support/testServer.js';
 
 const api = createApiClient();
 
@@ -37,8 +37,11 @@ test('an unknown route gets not_found', async () => {
 
 test('production refuses a PUBLIC_URL without HTTPS', () => {
   const environment = {
-    ...services.config,
     NODE_ENV: 'production',
+    DATABASE_URL: 'postgres://localhost/steplark',
+    SMTP_URL: 'smtp://localhost',
+    MAIL_FROM: 'steplark@example.com',
+    MEDIA_DIRECTORY: 'media',
     PUBLIC_URL: 'http://steplark.example.com',
   };
 
