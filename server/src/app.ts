@@ -32,6 +32,8 @@ export function createApp(services: Services): Express {
   // On a large sync page, these levels take half the time of the defaults for 15% more bytes.
   app.use(
     compression({
+      // A response with a few changed rows is sent sooner without compression.
+      threshold: '4kb',
       level: 3,
       brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 2 } },
     }),

@@ -1,3 +1,4 @@
+import { prepareStatement } from '../database/statements.js';
 import type { TeamWrite } from '../sync/teamWrites.js';
 import type { OutboxWrite } from './outboxWrite.js';
 import type { EntryResult } from './schemas.js';
@@ -24,10 +25,10 @@ export async function insertReceipts(
   results: EntryResult[],
 ): Promise<void> {
   await write.database.query(
-    `INSERT INTO outbox_receipts (team_id, entry_id, status, error_code, installation_id, received_at)
+    prepareStatement(`INSERT INTO outbox_receipts (team_id, entry_id, status, error_code, installation_id, received_at)
      SELECT $1, entry_id, status, error_code, $3, $4
      FROM json_to_recordset($2) AS results (entry_id uuid, status text, error_code text)
-     ON CONFLICT DO NOTHING`,
+     ON CONFLICT DO NOTHING`),
     [write.teamId, JSON.stringify(results), write.installationId, write.now],
   );
 }
@@ -37,7 +38,9 @@ export async function updateListVersions(
   consumerIds: string[],
 ): Promise<void> {
   await write.database.query(
-    'UPDATE consumers SET list_version = $3, sync_version = $3 WHERE team_id = $1 AND id = ANY($2)',
+    prepareStatement(
+      'UPDATE consumers SET list_version = $3, sync_version = $3 WHERE team_id = $1 AND id = ANY($2)',
+    ),
     [write.teamId, consumerIds, write.syncVersion],
   );
 }

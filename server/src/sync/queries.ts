@@ -76,11 +76,11 @@ function getFirstRetainedDate(now: Date): string {
 }
 
 /** Reads every table in one round trip. Tables without rows are absent from the result. */
-function buildRowsStatement(sources: RowSources): string {
+function buildRowsStatement(sources: RowSources, orderClause = ''): string {
   return Object.entries(sources)
     .map(
       ([table, source]) =>
-        `SELECT '${table}' AS name, json_agg(selected ORDER BY id) AS table_rows
+        `SELECT '${table}' AS name, json_agg(selected ${orderClause}) AS table_rows
        FROM (SELECT ${listColumns(table as TableName)} FROM ${source}) AS selected
        HAVING count(*) > 0`,
     )
@@ -88,7 +88,11 @@ function buildRowsStatement(sources: RowSources): string {
 }
 
 const SELECT_TEAM_ROWS = buildRowsStatement(TEAM_ROW_SOURCES);
-const SELECT_DEVICE_ROWS = buildRowsStatement(DEVICE_ROW_SOURCES);
+// A snapshot is hashed, so its rows need a stable order.
+const SELECT_DEVICE_ROWS = buildRowsStatement(
+  DEVICE_ROW_SOURCES,
+  'ORDER BY id',
+);
 const SELECT_DEVICE_TASKS = buildRowsStatement({
   tasks: DEVICE_ROW_SOURCES.tasks,
 });
