@@ -23,5 +23,7 @@ export const useStyles = createStylesHook(({ colors, sizes }) => ({
     paddingTop: 14,
     paddingBottom: 14,
   },
+  // Keeps the send button above the tab bar when the draft has an attachment.
+  landscapeInput: { maxHeight: 80 },
   error: { paddingHorizontal: SPACING.card, paddingVertical: SPACING.small },
 }));

@@ -10,6 +10,7 @@ import { IconButton } from '../../components/IconButton/IconButton';
 import { MAX_MESSAGE_LENGTH } from '../../constants/limits';
 import { useTeam } from '../../context/TeamContext';
 import { findTextError } from '../../domain/textValidation';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { useStyles } from './Composer.styles';
 import {
@@ -27,6 +28,7 @@ export function Composer({ onAttach, onSend }: ComposerProps): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const team = useTeam();
+  const { isLandscapePhone } = useScreenShape();
   const draft = useAppSelector(state => selectMessageDraft(state, team.id));
   const lengthError = findTextError(draft.body, {
     maxLength: MAX_MESSAGE_LENGTH,
@@ -67,7 +69,7 @@ export function Composer({ onAttach, onSend }: ComposerProps): ReactNode {
           multiline
           value={draft.body}
           onChangeText={body => dispatch(updateMessageDraft(team.id, { body }))}
-          style={styles.input}
+          style={[styles.input, isLandscapePhone && styles.landscapeInput]}
         />
         <IconButton
           variant="primary"
