@@ -14,6 +14,7 @@ import { LoadingState } from '../../components/LoadingState/LoadingState';
 import { Screen } from '../../components/Screen/Screen';
 import { useServices } from '../../context/ServicesContext';
 import { usePendingLink } from '../../hooks/usePendingLink';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import type { ScreenProps } from '../../navigation/stack';
 import { useAppSelector } from '../../redux/hooks';
 import { signInWithProof } from '../../services/session/sessionActions';
@@ -24,6 +25,7 @@ import { useStyles } from './SignInScreen.styles';
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const styles = useStyles();
   const services = useServices();
+  const { isLandscapePhone } = useScreenShape();
   const isSigningInAgain = useAppSelector(
     state => state.session.identity !== null,
   );
@@ -61,7 +63,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
       </View>
       <ErrorBanner error={linkSignIn.error} />
       <RevocationBanner />
-      <SamplePictures />
+      {!isLandscapePhone && <SamplePictures />}
       <AppText role="heading" variant="step">
         See it. Hear it. Do it.
       </AppText>
