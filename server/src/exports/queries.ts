@@ -1,5 +1,5 @@
 import type { Database } from '../database/pool.js';
-import { getTeamRow } from '../database/results.js';
+import { getSingleRow } from '../database/results.js';
 
 /** Returns the name of the scope's consumer, or of its team when it has no consumer. */
 export async function selectScopeName(
@@ -13,5 +13,5 @@ export async function selectScopeName(
      FROM teams WHERE id = $1`,
     [scope.team_id, scope.consumer_id],
   );
-  return getTeamRow(result, scope.team_id).name;
+  return getSingleRow(result).name;
 }

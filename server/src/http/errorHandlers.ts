@@ -1,10 +1,20 @@
 import type { NextFunction, Request, Response } from 'express';
 import { ApiError } from './errors.js';
 
-// Express and its body parser throw errors with a numeric `status`.
-function convertToApiError(error: Error & { status?: number }): ApiError {
+const FOREIGN_KEY_VIOLATION = '23503';
+
+// Errors of Express and its body parser have a numeric `status`, and those of PostgreSQL a `code`.
+function convertToApiError(
+  error: Error & { status?: number; code?: string },
+): ApiError {
   if (error instanceof ApiError) {
     return error;
+  }
+  if (error.code === FOREIGN_KEY_VIOLATION) {
+    return new ApiError(
+      'not_found',
+      'a referenced row was deleted during the request',
+    );
   }
   if (error.status === 413) {
     return new ApiError('payload_too_large', error.message);

@@ -1,6 +1,6 @@
 import type { DeviceCaller } from '../auth/callers.js';
 import type { Database } from '../database/pool.js';
-import { getSingleRow, getTeamRow } from '../database/results.js';
+import { getSingleRow } from '../database/results.js';
 import { prepareStatement } from '../database/statements.js';
 import type { Role } from '../teams/schemas.js';
 
@@ -49,5 +49,5 @@ export async function selectDeviceHead(
      FROM teams WHERE id = $1`),
     [device.teamId, device.consumerId],
   );
-  return getTeamRow(result, device.teamId);
+  return getSingleRow(result);
 }

@@ -11,7 +11,7 @@ export async function holdLock(statement, values) {
   onTestFinished(() => client.end());
   await client.query('BEGIN');
   await client.query(statement, values);
-  return () => client.query('ROLLBACK');
+  return (endStatement = 'ROLLBACK') => client.query(endStatement);
 }
 
 export async function waitForBlockedQueries(queryCount) {
