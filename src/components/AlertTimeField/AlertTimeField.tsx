@@ -48,7 +48,6 @@ export function AlertTimeField({
       <ListRow
         leading={<Icon icon={Bell} />}
         title="Alert time"
-
         trailing={
           <>
             <Chip

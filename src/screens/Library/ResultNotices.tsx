@@ -127,7 +127,6 @@ export function NoTasksState(props: NoticeProps): ReactNode {
     <EmptyState
       illustration={cameraIllustration}
       title="No tasks of your own yet"
-
       action={
         onCreate && {
           icon: Plus,

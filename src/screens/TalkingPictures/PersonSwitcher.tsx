@@ -50,7 +50,6 @@ export function PersonSwitcher(): ReactNode {
         <Avatar name={name} />
         <AppText
           variant="section"
-
           maxScale={1.2}
           numberOfLines={1}
           style={styles.name}
