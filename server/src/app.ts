@@ -3,7 +3,10 @@ import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
-import { handleError, handleUnknownRoute } from './http/errorHandlers.js';
+import {
+  createErrorHandler,
+  handleUnknownRoute,
+} from './http/errorHandlers.js';
 import { createRequestLimiter } from './http/requestLimits.js';
 import { mountRoute } from './http/route.js';
 import { ROUTES } from './routes.js';
@@ -42,6 +45,6 @@ export function createApp(services: Services): Express {
     mountRoute(app, route, services);
   }
   app.use(handleUnknownRoute);
-  app.use(handleError);
+  app.use(createErrorHandler(services));
   return app;
 }

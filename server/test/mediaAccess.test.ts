@@ -3,21 +3,13 @@ import { createPairedTeam, createTeamOwner } from './support/clients.js';
 import { buildDelete, buildStep, buildTaskEntry } from './support/entries.js';
 import {
   generateRef,
-  readFixture,
   requestDownload,
+  sendPhoto,
   sendUpload,
   uploadFixture,
   uploadItemPicture,
 } from './support/media.js';
 import { createMember } from './support/members.js';
-
-function sendPhoto(client, ref = generateRef('photo.jpg')) {
-  return sendUpload(client, {
-    ref,
-    kind: 'picture',
-    bytes: readFixture('photo.jpg'),
-  });
-}
 
 async function createTeamWithPhotoItem() {
   const team = await createPairedTeam();

@@ -1,6 +1,6 @@
 import { hashSecret } from '../auth/secrets.js';
 import type { Database } from '../database/pool.js';
-import { getSingleRow } from '../database/results.js';
+import { ApiError } from '../http/errors.js';
 import type { TeamWrite } from '../sync/teamWrites.js';
 import type { Invitation, NewInvitation } from './schemas.js';
 
@@ -65,13 +65,18 @@ export async function selectSenderNames(
   teamId: string,
   profileId: string,
 ): Promise<Pick<Invitation, 'team_name' | 'inviter_name'>> {
-  return getSingleRow(
-    await database.query(
-      `SELECT teams.name AS team_name, profiles.display_name AS inviter_name
-       FROM teams, profiles WHERE teams.id = $1 AND profiles.id = $2`,
-      [teamId, profileId],
-    ),
+  const { rows } = await database.query(
+    `SELECT teams.name AS team_name, profiles.display_name AS inviter_name
+     FROM teams, profiles WHERE teams.id = $1 AND profiles.id = $2`,
+    [teamId, profileId],
   );
+  if (!rows[0]) {
+    throw new ApiError(
+      'not_found',
+      `team ${teamId} or profile ${profileId} does not exist`,
+    );
+  }
+  return rows[0];
 }
 
 /** Creates or renews the pending invitation of the address, and adds a link to it. */

@@ -1,6 +1,6 @@
 import { NIL as NIL_UUID } from 'uuid';
 import type { Database } from '../database/pool.js';
-import { getSingleRow } from '../database/results.js';
+import { createDeletedRowHandler, getSingleRow } from '../database/results.js';
 import { MEDIA_REFERENCES } from './references.js';
 import type { MediaMetadata } from './schemas.js';
 
@@ -19,11 +19,15 @@ export async function insertMedia(
   database: Database,
   row: MediaRow,
 ): Promise<boolean> {
-  const { rowCount } = await database.query(
-    `INSERT INTO media SELECT * FROM json_populate_record(NULL::media, $1)
+  const { rowCount } = await database
+    .query(
+      `INSERT INTO media SELECT * FROM json_populate_record(NULL::media, $1)
      ON CONFLICT (ref) DO NOTHING`,
-    [row],
-  );
+      [row],
+    )
+    .catch(
+      createDeletedRowHandler('media_team_id_fkey', `team ${row.team_id}`),
+    );
   return rowCount === 1;
 }
 

@@ -1,4 +1,5 @@
 import type { Database } from '../database/pool.js';
+import { createDeletedRowHandler } from '../database/results.js';
 import type { MissedItem } from './detection.js';
 
 export interface Subscription {
@@ -27,11 +28,18 @@ export async function insertSubscription(
   consumerId: string,
   now: Date,
 ): Promise<void> {
-  await database.query(
-    `INSERT INTO missed_item_subscriptions (profile_id, consumer_id, created_at)
+  await database
+    .query(
+      `INSERT INTO missed_item_subscriptions (profile_id, consumer_id, created_at)
      VALUES ($1, $2, $3) ON CONFLICT DO NOTHING`,
-    [profileId, consumerId, now],
-  );
+      [profileId, consumerId, now],
+    )
+    .catch(
+      createDeletedRowHandler(
+        'missed_item_subscriptions_consumer_id_fkey',
+        `consumer ${consumerId}`,
+      ),
+    );
 }
 
 export async function deleteSubscription(

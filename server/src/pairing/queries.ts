@@ -1,5 +1,5 @@
 import type { Database } from '../database/pool.js';
-import { getSingleRow } from '../database/results.js';
+import { createDeletedRowHandler, getSingleRow } from '../database/results.js';
 import type { TeamWrite } from '../sync/teamWrites.js';
 
 interface StoredPairingCode {
@@ -20,14 +20,27 @@ export async function insertPairingCode(
     now: Date;
   },
 ): Promise<boolean> {
-  const { rowCount } = await database.query(
-    `INSERT INTO pairing_codes (code_hash, consumer_id, created_by, expires_at)
+  const { rowCount } = await database
+    .query(
+      `INSERT INTO pairing_codes (code_hash, consumer_id, created_by, expires_at)
      VALUES ($1, $2, $3, $4)
      ON CONFLICT (code_hash) DO UPDATE
        SET consumer_id = $2, created_by = $3, expires_at = $4, used_at = NULL
        WHERE pairing_codes.expires_at <= $5`,
-    [code.codeHash, code.consumerId, code.profileId, code.expiresAt, code.now],
-  );
+      [
+        code.codeHash,
+        code.consumerId,
+        code.profileId,
+        code.expiresAt,
+        code.now,
+      ],
+    )
+    .catch(
+      createDeletedRowHandler(
+        'pairing_codes_consumer_id_fkey',
+        `consumer ${code.consumerId}`,
+      ),
+    );
   return rowCount === 1;
 }
 

@@ -22,6 +22,14 @@ export function sendUpload(client, { ref, kind, bytes }) {
     .send(bytes);
 }
 
+export function sendPhoto(client, ref = generateRef('photo.jpg')) {
+  return sendUpload(client, {
+    ref,
+    kind: 'picture',
+    bytes: readFixture('photo.jpg'),
+  });
+}
+
 /** Uploads a file of test/fixtures/media and returns its ref. */
 export async function uploadFixture(
   client,

@@ -99,6 +99,16 @@ test('fetchFile rejects each time that the download fails', async () => {
   });
 });
 
+test('a download is repeated after not_found, without a foreground or network event', async () => {
+  server.media.clear();
+  const services = await runServices(await createPairedServices(server));
+
+  putServerMedia(server, 'voice.m4a', 'audio', ref);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(await listStoredNames(services)).toEqual([ref]);
+});
+
 test('a corrupted download is discarded and repeated', async () => {
   const services = await createPairedServices(server);
   const { files, transfer } = services.adapters;

@@ -139,11 +139,7 @@ export class TransferQueue {
     const delayMs =
       calculateRetryDelayMs(failureCount, Math.random()) *
       getLimits(ref).retryDelayFactor;
-    // A file that the server does not have is requested again only by retryTransfers.
-    const timer =
-      errorCode === 'not_found'
-        ? undefined
-        : setTimeout(() => this.retryTransfers([ref]), delayMs);
+    const timer = setTimeout(() => this.retryTransfers([ref]), delayMs);
     this.attempts.set(ref, {
       status: 'delayed',
       failureCount,

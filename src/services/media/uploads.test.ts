@@ -115,6 +115,18 @@ test.each(['isOffline', 'isRefusing'])(
   },
 );
 
+test('an upload is repeated after not_found, without a foreground or network event', async () => {
+  services.adapters.transfer.uploadFile.mockResolvedValueOnce({
+    status: 404,
+    body: JSON.stringify({ error: { code: 'not_found' } }),
+  });
+  const task = await saveVideoTask();
+
+  await runServices(10_000);
+
+  expect(listServerItemTaskIds()).toEqual([task.id]);
+});
+
 test("a captive portal's page does not count as an upload", async () => {
   services.adapters.transfer.uploadFile.mockResolvedValue({
     status: 200,
