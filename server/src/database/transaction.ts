@@ -25,14 +25,28 @@ async function runInTransaction<Result>(
   }
 }
 
-/** Repeats `callback` after a deadlock, which the implicit locks of foreign keys can cause. */
+/**
+ * For a callback that sends mail or changes files, which a rollback cannot undo. It must run its
+ * queries first, so that only COMMIT can fail after the side effect.
+ */
+export function runTransactionOnce<Result>(
+  pool: Pool,
+  callback: TransactionCallback<Result>,
+): Promise<Result> {
+  return runInTransaction(pool, 'BEGIN', callback);
+}
+
+/**
+ * Repeats `callback` after a deadlock, which the implicit locks of foreign keys can cause.
+ * `callback` must therefore have no side effect outside the transaction.
+ */
 export async function runTransaction<Result>(
   pool: Pool,
   callback: TransactionCallback<Result>,
 ): Promise<Result> {
   for (let attempt = 1; ; attempt++) {
     try {
-      return await runInTransaction(pool, 'BEGIN', callback);
+      return await runTransactionOnce(pool, callback);
     } catch (error) {
       if (
         (error as DatabaseError).code !== DEADLOCK_ERROR_CODE ||

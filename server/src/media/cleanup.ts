@@ -1,6 +1,6 @@
 import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { runTransaction } from '../database/transaction.js';
+import { runTransactionOnce } from '../database/transaction.js';
 import type { Job } from '../jobs/scheduler.js';
 import type { Services } from '../services.js';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../time.js';
@@ -20,7 +20,7 @@ function deleteExpiredBatch({
   clock,
 }: Services): Promise<number> {
   const cutoffTime = addMilliseconds(clock.getTime(), -GRACE_PERIOD_MS);
-  return runTransaction(pool, async database => {
+  return runTransactionOnce(pool, async database => {
     const refs = await deleteExpiredMedia(
       database,
       cutoffTime,

@@ -4,7 +4,7 @@ import { mkdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 import type { Caller } from '../auth/callers.js';
-import { runTransaction } from '../database/transaction.js';
+import { runTransactionOnce } from '../database/transaction.js';
 import { ApiError } from '../http/errors.js';
 import { MAX_MEDIA_BYTES, MAX_MEDIA_BYTES_PER_TEAM } from '../limits.js';
 import type { Services } from '../services.js';
@@ -66,7 +66,7 @@ function commitUpload(
   row: MediaRow,
   incomingPath: string,
 ): Promise<MediaRow> {
-  return runTransaction(pool, async database => {
+  return runTransactionOnce(pool, async database => {
     if (await insertMedia(database, row)) {
       const mediaPath = getMediaPath(config, row.ref);
       await mkdir(path.dirname(mediaPath), { recursive: true });

@@ -1,5 +1,5 @@
 import type { Database } from '../database/pool.js';
-import { runTransaction } from '../database/transaction.js';
+import { runTransactionOnce } from '../database/transaction.js';
 import type { Job } from '../jobs/scheduler.js';
 import { deliverMail } from '../mail/delivery.js';
 import type { Services } from '../services.js';
@@ -8,6 +8,7 @@ import { buildMissedItemMail } from './content.js';
 import { findMissedItems } from './detection.js';
 import {
   claimSubscription,
+  deleteDeliveries,
   deleteDeliveriesBefore,
   insertDeliveries,
   updateRetryTime,
@@ -30,26 +31,32 @@ async function notifySubscriber(
     return;
   }
   const content = buildMissedItemMail(subscription, items, now);
+  // Recorded before sending, so that a failed insert cannot cause a second e-mail.
+  await insertDeliveries(database, items);
   try {
     await deliverMail(services, subscription.email, content);
   } catch {
+    await deleteDeliveries(database, items);
     const retryAt = addMilliseconds(now, RETRY_DELAY_MS);
     await updateRetryTime(database, subscriptionId, retryAt);
-    return;
   }
-  await insertDeliveries(database, items);
 }
 
 export const missedItemsJob: Job = {
   name: 'e-mail missed items',
   intervalMs: MINUTE_MS / 2,
   async run(services) {
-    const { pool, clock } = services;
+    const { pool, clock, logger } = services;
     const items = await findMissedItems(pool, clock.getTime());
     const subscriptionIds = new Set(items.map(item => item.subscription_id));
     for (const subscriptionId of subscriptionIds) {
-      await runTransaction(pool, database =>
+      await runTransactionOnce(pool, database =>
         notifySubscriber(services, database, subscriptionId),
+      ).catch(error =>
+        logger.error(
+          { subscriptionId, stack: error.stack },
+          'missed-item e-mail failed',
+        ),
       );
     }
     await deleteDeliveriesBefore(

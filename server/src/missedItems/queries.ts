@@ -95,6 +95,19 @@ export async function insertDeliveries(
   );
 }
 
+export async function deleteDeliveries(
+  database: Database,
+  items: MissedItem[],
+): Promise<void> {
+  await database.query(
+    `DELETE FROM missed_item_deliveries WHERE (subscription_id, list_item_id, local_date) IN (
+       SELECT subscription_id, list_item_id, local_date
+       FROM json_populate_recordset(NULL::missed_item_deliveries, $1)
+     )`,
+    [JSON.stringify(items)],
+  );
+}
+
 export async function deleteDeliveriesBefore(
   database: Database,
   cutoffTime: Date,

@@ -6,7 +6,7 @@ import { createPairedTeam, createTeamOwner } from '../support/clients.js';
 import { sendPhoto } from '../support/media.js';
 import { requestInvitation } from '../support/members.js';
 import { subscribeToConsumer } from '../support/missedItems.js';
-import { createAppClient, services } from '../support/testServer.js';
+import { createAppClient } from '../support/testServer.js';
 import { holdLock, waitForBlockedQueries } from './locks.js';
 import { createTrigger } from './triggers.js';
 
