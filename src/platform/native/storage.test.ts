@@ -20,7 +20,6 @@ function createAndroid11Database() {
   const rows = new Map();
   return {
     getAllKeys: async () => [...rows.keys()],
-    getItem: async key => rows.get(key),
     getMany: async keys =>
       Object.fromEntries(bindVariables(keys).map(key => [key, rows.get(key)])),
     setMany: jest.fn(async values =>
@@ -28,9 +27,9 @@ function createAndroid11Database() {
         rows.set(key, values[key]),
       ),
     ),
-    removeItem: jest.fn(async key => rows.delete(key)),
-    removeMany: async keys =>
+    removeMany: jest.fn(async keys =>
       bindVariables(keys).forEach(key => rows.delete(key)),
+    ),
   };
 }
 
@@ -39,20 +38,21 @@ async function readAfterRestart() {
   return restartedStorage.getMany(await restartedStorage.getAllKeys());
 }
 
+let database;
 let journal;
 let storage;
 beforeEach(() => {
+  database = createAndroid11Database();
   journal = createAndroid11Database();
-  const databases = {
-    steplark: createAndroid11Database(),
-    steplark_journal: journal,
-  };
+  const databases = { steplark: database, steplark_journal: journal };
   createAsyncStorage.mockImplementation(name => databases[name]);
   storage = createStorageAdapter();
 });
 
 async function interruptLargeWrite() {
-  journal.removeItem.mockRejectedValueOnce(new Error('disk I/O error'));
+  database.setMany
+    .mockImplementationOnce(database.setMany.getMockImplementation())
+    .mockRejectedValueOnce(new Error('disk I/O error'));
   await expect(storage.setMany(MANY_VALUES)).rejects.toThrow('disk I/O error');
 }
 

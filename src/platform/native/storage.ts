@@ -3,13 +3,12 @@ import type { StorageAdapter } from '../adapters';
 
 // The library binds one SQL variable per key. SQLite allows 999 before Android 12.
 const MAX_KEYS_PER_CALL = 999;
-// Android cannot read a value of more than 2 MB.
-const ENTRIES_PER_JOURNAL_RECORD = 100;
 
-function splitIntoBatches<Item>(items: Item[], batchSize: number): Item[][] {
+function splitIntoBatches<Item>(items: Item[]): Item[][] {
   return Array.from(
-    { length: Math.ceil(items.length / batchSize) },
-    (_, index) => items.slice(index * batchSize, (index + 1) * batchSize),
+    { length: Math.ceil(items.length / MAX_KEYS_PER_CALL) },
+    (_, index) =>
+      items.slice(index * MAX_KEYS_PER_CALL, (index + 1) * MAX_KEYS_PER_CALL),
   );
 }
 
@@ -23,18 +22,31 @@ export function createStorageAdapter(): StorageAdapter {
   const database = createAsyncStorage('steplark');
   const journal = createAsyncStorage('steplark_journal');
 
+  // Android cannot read a value of more than 2 MB, so the entries are spread over every available key.
   async function writeJournal(entries: [string, string][]): Promise<void> {
-    const records = splitIntoBatches(entries, ENTRIES_PER_JOURNAL_RECORD).map(
-      (batch, index) => [index, JSON.stringify(Object.fromEntries(batch))],
+    const records: Record<string, string>[] = [];
+    entries.forEach(([key, value], index) => {
+      (records[index % MAX_KEYS_PER_CALL] ??= {})[key] = value;
+    });
+    await journal.setMany(
+      Object.fromEntries(
+        records.map((record, index) => [index, JSON.stringify(record)]),
+      ),
     );
-    await journal.setMany(Object.fromEntries(records));
   }
 
   async function applyJournal(): Promise<void> {
-    for (const key of await journal.getAllKeys()) {
-      await database.setMany(JSON.parse((await journal.getItem(key)) ?? '{}'));
-      await journal.removeItem(key);
+    const keys = await journal.getAllKeys();
+    if (keys.length === 0) {
+      return;
     }
+    const entries = Object.values(await journal.getMany(keys)).flatMap(record =>
+      Object.entries<string>(JSON.parse(record ?? '{}')),
+    );
+    for (const batch of splitIntoBatches(entries)) {
+      await database.setMany(Object.fromEntries(batch));
+    }
+    await journal.removeMany(keys);
   }
 
   return {
@@ -46,9 +58,7 @@ export function createStorageAdapter(): StorageAdapter {
     async getMany(keys) {
       await applyJournal();
       const results = await Promise.all(
-        splitIntoBatches(keys, MAX_KEYS_PER_CALL).map(batch =>
-          database.getMany(batch),
-        ),
+        splitIntoBatches(keys).map(batch => database.getMany(batch)),
       );
       return Object.assign({}, ...results);
     },
@@ -65,7 +75,7 @@ export function createStorageAdapter(): StorageAdapter {
 
     async removeMany(keys) {
       await applyJournal();
-      for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_CALL)) {
+      for (const batch of splitIntoBatches(keys)) {
         await database.removeMany(batch);
       }
     },

@@ -1,8 +1,11 @@
 import type { StorageAdapter } from '../../platform/adapters';
-import type { Collections } from './storageFormat';
+import { type Collections, getBucketPrefixLength } from './storageFormat';
 
-// Only setMany is atomic, so a deletion is first written as this value and then removed.
-const DELETED_VALUE = '';
+// Only setMany is atomic, so a bucket is first written empty and then removed.
+const EMPTY_BUCKET = '[]';
+
+type Records = Record<string, unknown>;
+type Bucket = [id: string, record: unknown][];
 
 export async function readCollections(
   storage: StorageAdapter,
@@ -10,13 +13,31 @@ export async function readCollections(
   const values = await storage.getMany(await storage.getAllKeys());
   const collections: Collections = {};
   for (const [key, value] of Object.entries(values)) {
-    if (value !== null && value !== DELETED_VALUE) {
-      const separatorIndex = key.indexOf('/');
-      const records = (collections[key.slice(0, separatorIndex)] ??= {});
-      records[key.slice(separatorIndex + 1)] = JSON.parse(value);
+    const records = (collections[key.slice(0, key.indexOf('/'))] ??= {});
+    for (const [id, record] of JSON.parse(value ?? EMPTY_BUCKET) as Bucket) {
+      records[id] = record;
     }
   }
   return collections;
+}
+
+/** Returns, by id prefix, the content of each bucket that has an added, replaced or deleted record. */
+function buildChangedBuckets(
+  storedRecords: Records,
+  records: Records,
+  prefixLength: number,
+): Map<string, Bucket> {
+  const ids = Object.keys(records);
+  const buckets = new Map<string, Bucket>();
+  for (const id of ids.concat(Object.keys(storedRecords))) {
+    if (records[id] !== storedRecords[id]) {
+      buckets.set(id.slice(0, prefixLength), []);
+    }
+  }
+  for (const id of ids) {
+    buckets.get(id.slice(0, prefixLength))?.push([id, records[id]]);
+  }
+  return buckets;
 }
 
 /** Writes, atomically, the records whose identity differs between `stored` and `current`. */
@@ -26,29 +47,28 @@ export async function writeChangedRecords(
   current: Collections,
 ): Promise<void> {
   const changedValues: Record<string, string> = {};
-  const deletedKeys: string[] = [];
   for (const [name, records = {}] of Object.entries(current)) {
-    const storedRecords = stored[name] ?? {};
-    if (records === storedRecords) {
+    if (records === stored[name]) {
       continue;
     }
-    for (const id of Object.keys(records)) {
-      if (records[id] !== storedRecords[id]) {
-        changedValues[`${name}/${id}`] = JSON.stringify(records[id]);
-      }
-    }
-    for (const id of Object.keys(storedRecords)) {
-      if (!(id in records)) {
-        changedValues[`${name}/${id}`] = DELETED_VALUE;
-        deletedKeys.push(`${name}/${id}`);
-      }
+    const buckets = buildChangedBuckets(
+      stored[name] ?? {},
+      records,
+      getBucketPrefixLength(name),
+    );
+    for (const [prefix, bucket] of buckets) {
+      changedValues[`${name}/${prefix}`] = JSON.stringify(bucket);
     }
   }
 
-  if (Object.keys(changedValues).length > 0) {
+  const changedKeys = Object.keys(changedValues);
+  if (changedKeys.length > 0) {
     await storage.setMany(changedValues);
   }
-  if (deletedKeys.length > 0) {
-    await storage.removeMany(deletedKeys);
+  const emptyKeys = changedKeys.filter(
+    key => changedValues[key] === EMPTY_BUCKET,
+  );
+  if (emptyKeys.length > 0) {
+    await storage.removeMany(emptyKeys);
   }
 }

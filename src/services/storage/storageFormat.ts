@@ -4,10 +4,21 @@ import type { RootState } from '../../redux/store';
 const FORMAT_VERSION = 1;
 
 /**
- * Stored records by collection and id. Each record is one JSON value under `<collection>/<id>`:
- * a synced row, an Outbox entry, a failed entry, a draft, a media file's details, or one of the small slices.
+ * Stored records by collection and id: synced rows, Outbox entries, failed entries, drafts, media
+ * files' details, reports, and the small slices.
  */
 export type Collections = Record<string, Record<string, unknown> | undefined>;
+
+const LARGE_COLLECTIONS: string[] = [...TABLE_NAMES, 'outbox'];
+
+/**
+ * The records whose ids share a prefix are one bucket: a JSON array of [id, record] pairs under the
+ * key `<collection>/<prefix>`. A key costs more to read or write than a row, so a collection with
+ * thousands of UUIDs has 256 buckets. Any other record has its own.
+ */
+export function getBucketPrefixLength(collectionName: string): number {
+  return LARGE_COLLECTIONS.includes(collectionName) ? 2 : Infinity;
+}
 
 export function convertToCollections(state: RootState): Collections {
   const { localCopy, outbox, drafts, mediaFiles, reports, runtime, ...slices } =
