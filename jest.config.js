@@ -16,7 +16,12 @@ const TRANSFORMED_PACKAGES = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src', '<rootDir>/test'],
+  roots: [
+    '<rootDir>/src',
+    '<rootDir>/test',
+    '<rootDir>/dev',
+    '<rootDir>/tools',
+  ],
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['./test/setup.ts'],
   // With a cold cache, the first test of a file also transforms the modules that React Native loads lazily.

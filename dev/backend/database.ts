@@ -1,16 +1,23 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
+import dotenv from 'dotenv';
 import pg from 'pg';
 
 const ENVIRONMENT_FILE = path.resolve(__dirname, '../../.env');
 const DEFAULT_DATABASE_URL =
   'postgres://postgres:postgres@localhost:5432/steplark';
+const DATABASE_URL_PATTERN = /^postgres(ql)?:\/\/[^/?#]*\/[^/?#]+(\?|$)/;
 
-export function getDatabaseUrl(): string {
-  if (existsSync(ENVIRONMENT_FILE)) {
-    process.loadEnvFile(ENVIRONMENT_FILE);
+/** Also adds the file's other variables to process.env. A variable that is already set keeps its value. */
+export function getDatabaseUrl(environmentFile = ENVIRONMENT_FILE): string {
+  // Node 20's process.loadEnvFile drops a variable that follows a byte order mark or a line of spaces.
+  dotenv.config({ path: environmentFile, quiet: true });
+  const databaseUrl = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+  if (!URL.canParse(databaseUrl) || !DATABASE_URL_PATTERN.test(databaseUrl)) {
+    throw new Error(
+      'DATABASE_URL must have the form postgres://user:password@host:port/database. Percent-encode #, / and ? in the password.',
+    );
   }
-  return process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
+  return databaseUrl;
 }
 
 export function replaceDatabaseName(

@@ -1,15 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
+import dotenv from 'dotenv';
 import pg from 'pg';
 
-const ENVIRONMENT_FILE = new URL('../../../.env', import.meta.url);
-if (existsSync(ENVIRONMENT_FILE)) {
-  process.loadEnvFile(ENVIRONMENT_FILE);
-}
+dotenv.config({ path: new URL('../../../.env', import.meta.url), quiet: true });
 
 export function getDatabaseUrl(databaseName) {
   const url = new URL(
-    process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432',
+    process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432',
   );
   url.pathname = `/${databaseName}`;
   return url.href;
