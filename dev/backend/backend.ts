@@ -1,5 +1,7 @@
 import { type ChildProcess, execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { createServer } from 'node:net';
 import path from 'node:path';
 import { setTimeout as waitForDelay } from 'node:timers/promises';
 import type { BackendUrls } from '../demo/apiCaller';
@@ -19,6 +21,20 @@ interface BackendOptions {
 export interface Backend extends BackendUrls {
   serverProcessId: number;
   stopBackend(): Promise<void>;
+}
+
+async function assertServerCanStart(apiPort: number): Promise<void> {
+  if (!existsSync(path.join(SERVER_DIRECTORY, 'node_modules'))) {
+    throw new Error(
+      "The server's packages are not installed. Run: npm ci --prefix server",
+    );
+  }
+  // Another process on the port could otherwise pass the health check.
+  const probeServer = createServer().listen(apiPort);
+  await once(probeServer, 'listening').catch(error => {
+    throw new Error(`Cannot listen on API port ${apiPort} (${error.code}).`);
+  });
+  await once(probeServer.close(), 'close');
 }
 
 async function waitUntilHealthy(
@@ -43,6 +59,7 @@ export async function startBackend({
   mediaDirectory,
   watchesSource,
 }: BackendOptions): Promise<Backend> {
+  await assertServerCanStart(apiPort);
   const { smtpUrl, inboxUrl, stopInbox } = await startInbox();
   const apiUrl = `http://localhost:${apiPort}`;
   const processOptions = {

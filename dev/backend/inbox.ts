@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import getPort from 'get-port';
@@ -37,7 +38,7 @@ export async function startInbox(): Promise<Inbox> {
         attachmentEncoding: 'base64',
       });
       messages.unshift({
-        id: session.id,
+        id: randomUUID(),
         to: session.envelope.rcptTo[0]?.address ?? '',
         subject,
         text,
