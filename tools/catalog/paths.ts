@@ -1,6 +1,5 @@
 import path from 'node:path';
-
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+import { PROJECT_DIRECTORY } from '../projectDirectory';
 
 export const CATEGORY_DIRECTORY = path.join(__dirname, 'categories');
 export const SPRITE_DIRECTORY = path.join(__dirname, 'sprites');

@@ -1,9 +1,9 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp, { type Sharp } from 'sharp';
+import { PROJECT_DIRECTORY } from '../projectDirectory';
 import { readIconVariants } from './variants';
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const ANDROID_RESOURCES = 'android/app/src/main/res';
 const IOS_ASSETS = 'ios/Steplark/Images.xcassets';
 const ANDROID_SCALES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };

@@ -1,8 +1,8 @@
 import { execSync } from 'node:child_process';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { PROJECT_DIRECTORY } from '../projectDirectory';
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const OUTPUT_PATH = 'src/screens/Credits/credits.generated.json';
 const NOTICE_FILE_PATTERN = /^(licen[cs]e|copying|notice)/i;
 

@@ -1,6 +1,6 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { PROJECT_DIRECTORY } from './commands';
+import { PROJECT_DIRECTORY } from '../projectDirectory';
 
 // Android needs these files inside its source set. The Xcode project references the originals.
 const ASSET_COPIES = [

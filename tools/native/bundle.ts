@@ -1,12 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
-import {
-  OUTPUT_DIRECTORY,
-  type Platform,
-  PROJECT_DIRECTORY,
-  runReactNative,
-} from './commands';
+import { PROJECT_DIRECTORY } from '../projectDirectory';
+import { OUTPUT_DIRECTORY, type Platform, runReactNative } from './commands';
 
 const FORBIDDEN_SOURCE_PATTERN =
   /^(dev|test)\/|node_modules\/react-native-web\//;

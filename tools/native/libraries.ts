@@ -1,11 +1,14 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 import {
-  OUTPUT_DIRECTORY,
-  type Platform,
-  PROJECT_DIRECTORY,
-  runReactNative,
-} from './commands';
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { PROJECT_DIRECTORY } from '../projectDirectory';
+import { OUTPUT_DIRECTORY, type Platform, runReactNative } from './commands';
 
 interface PackageManifest {
   dependencies: Record<string, string>;
@@ -43,14 +46,23 @@ export function checkAutolinking(platforms: Platform[]): void {
   console.log(`autolinking: ${libraries.length} libraries`);
 }
 
+/** The CLI creates a temporary directory per library and deletes none. */
+function runCodegen(platform: Platform, outputPath: string): void {
+  const directory = mkdtempSync(path.join(tmpdir(), 'steplark-codegen-'));
+  try {
+    runReactNative(
+      ['codegen', `--platform=${platform}`, `--outputPath=${outputPath}`],
+      { TMPDIR: directory, TEMP: directory },
+    );
+  } finally {
+    rmSync(directory, { recursive: true });
+  }
+}
+
 /** The CLI exits with code 0 after some failures, so this also looks for each library's output. */
 export function checkCodegen(platform: Platform): void {
   const outputPath = path.join(OUTPUT_DIRECTORY, platform, 'codegen');
-  runReactNative([
-    'codegen',
-    `--platform=${platform}`,
-    `--outputPath=${outputPath}`,
-  ]);
+  runCodegen(platform, outputPath);
 
   const filePaths = readdirSync(outputPath, {
     recursive: true,
