@@ -1,3 +1,4 @@
+import { MONDAY_TO_FRIDAY } from '../../src/domain/time';
 import type { AssignableRole, Fields, Team } from '../../src/domain/types';
 import { DEMO_LOGINS, type DemoLogin } from './demoLogins';
 import {
@@ -26,8 +27,6 @@ export interface DemoTeam extends Pick<Team, 'name' | 'kind'> {
   messages: DemoMessage[];
   resources: ResourcePlan[];
 }
-
-const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 
 const DINING_SHIFT: ItemPlan[] = [
   { key: 'clock-in', daily_time: '09:00' },

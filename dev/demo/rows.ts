@@ -1,13 +1,13 @@
 import { findCatalogTask } from '../../src/catalog/catalogTasks';
-import { buildCreate } from '../../src/domain/changes';
+import { buildCreate, type RowKey } from '../../src/domain/changes';
 import { deriveOccurrenceId, generateId } from '../../src/domain/ids';
 import { hashPin } from '../../src/domain/pin';
 import { buildBuiltinTask, getTaskFields } from '../../src/domain/tasks';
 import type { Fields, Task, Team } from '../../src/domain/types';
+import { DEFAULT_SCHEDULE } from '../../src/redux/thunks/listItems';
 import { type ApiCaller, sendChanges, type StampedChange } from './apiCaller';
 import { DEMO_PIN } from './demoLogins';
 
-type RowKey = { id: string; team_id: string };
 export type CreatedConsumer = RowKey & Fields<'consumers'>;
 export type CreatedItem = RowKey & Fields<'list_items'> & { task: Task };
 
@@ -57,20 +57,14 @@ export async function createItems(
       throw new Error(`catalog has no task ${key}`);
     }
     const task = buildBuiltinTask(catalogTask, consumer.team_id);
-    const defaults = {
-      position,
-      daily_time: null,
-      weekdays: null,
-      on_date: null,
-      choosable: false,
-    };
     return {
       id: generateId(),
       team_id: consumer.team_id,
       consumer_id: consumer.id,
       task_id: task.id,
       task,
-      ...defaults,
+      position,
+      ...DEFAULT_SCHEDULE,
       ...schedule,
     };
   });

@@ -3,6 +3,7 @@ import { buildCreate } from '../../src/domain/changes';
 import { generateId } from '../../src/domain/ids';
 import { getCatalogRef } from '../../src/domain/tasks';
 import type { Step } from '../../src/domain/types';
+import { DEFAULT_SCHEDULE } from '../../src/redux/thunks/listItems';
 import { type ApiCaller, sendChanges } from './apiCaller';
 import { uploadMedia } from './media';
 import type { CreatedConsumer } from './rows';
@@ -75,10 +76,7 @@ export async function createVideoTask(
         consumer_id: consumer.id,
         task_id: taskId,
         position,
-        daily_time: null,
-        weekdays: null,
-        on_date: null,
-        choosable: false,
+        ...DEFAULT_SCHEDULE,
       },
     ),
   ]);

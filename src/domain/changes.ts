@@ -8,7 +8,7 @@ export type UpdateFields<Table extends UpdateEntry['table']> = Extract<
   { table: Table }
 >['payload'];
 
-interface RowKey {
+export interface RowKey {
   id: string;
   team_id: string;
 }

@@ -1,6 +1,10 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
+import {
+  MAX_NAME_LENGTH,
+  MAX_SPOKEN_TEXT_LENGTH,
+} from '../../src/constants/limits';
 import { PERSON_KEYS } from './cast';
 import { layerSchema } from './layers';
 import { CATEGORY_DIRECTORY } from './paths';
@@ -11,8 +15,8 @@ export const pictureSchema = z.array(layerSchema).min(1).max(4);
 
 const taskSchema = z.strictObject({
   key: z.string().regex(/^[a-z][a-z0-9]*(-[a-z0-9]+)*$/),
-  title: z.string().min(1).max(60),
-  spoken_text: z.string().min(1).max(200),
+  title: z.string().min(1).max(MAX_NAME_LENGTH),
+  spoken_text: z.string().min(1).max(MAX_SPOKEN_TEXT_LENGTH),
   age: z.array(z.enum(['child', 'teen', 'adult', 'older_adult'])).min(1),
   setting: z.enum(['home', 'work', 'school']),
   synonyms: z.array(z.string()).min(1),
@@ -21,7 +25,7 @@ const taskSchema = z.strictObject({
   steps: z
     .array(
       z.strictObject({
-        text: z.string().min(1).max(200),
+        text: z.string().min(1).max(MAX_SPOKEN_TEXT_LENGTH),
         picture: pictureSchema,
       }),
     )

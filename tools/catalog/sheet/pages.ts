@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import type { TileColor } from '../../../src/catalog/types';
+import { TILE_COLORS } from '../../../src/constants/tokens';
 import { PICTURE_SIZE_PX } from '../pictures';
 import type { SheetCell } from './cells';
 
@@ -13,15 +13,6 @@ const TILE_PADDING = 8;
 const CAPTION_LINE_HEIGHT = 14;
 // Wraps at a word boundary after at most 27 characters.
 const CAPTION_LINE_PATTERN = /\S.{0,26}(?=\s|$)|\S+/g;
-
-const TILE_COLORS: Record<TileColor, string> = {
-  blue: '#CFE4FD',
-  pink: '#FCE0EE',
-  yellow: '#FEF0C0',
-  green: '#D1FAE5',
-  purple: '#E9E2FE',
-  orange: '#FFE4D1',
-};
 
 function escapeXml(text: string): string {
   return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
