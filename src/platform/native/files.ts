@@ -13,21 +13,17 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import { generateId } from '../../domain/ids';
 import type { FileAdapter } from '../media';
+import { convertToPath, convertToUri } from './fileUris';
 
 // The system can purge the caches directory at any time.
 const MEDIA_DIRECTORY = `${DocumentDirectoryPath}/media`;
-
-// react-native-fs removes the file scheme but does not decode the path.
-function convertToPath(uri: string): string {
-  return decodeURIComponent(uri.replace(/^file:\/\//, ''));
-}
 
 export function createTemporaryPath(extension: string): string {
   return `${CachesDirectoryPath}/${generateId()}.${extension}`;
 }
 
 function getStoredUri(name: string): string {
-  return encodeURI(`file://${MEDIA_DIRECTORY}/${name}`);
+  return convertToUri(`${MEDIA_DIRECTORY}/${name}`);
 }
 
 async function deleteFile(uri: string): Promise<void> {

@@ -2,6 +2,7 @@ import { createSound } from 'react-native-nitro-sound';
 import { SECOND_MS } from '../../domain/time';
 import type { RecorderAdapter } from '../media';
 import { createTemporaryPath } from './files';
+import { convertToUri } from './fileUris';
 
 const PROGRESS_INTERVAL_SECONDS = 0.1;
 const AUDIO_SETTINGS = {
@@ -27,7 +28,7 @@ export const recorder: RecorderAdapter = {
       async stopRecording() {
         sound.removeRecordBackListener();
         await sound.stopRecorder();
-        return encodeURI(`file://${path}`);
+        return convertToUri(path);
       },
     };
   },

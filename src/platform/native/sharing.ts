@@ -15,6 +15,7 @@ import { fromByteArray } from 'base64-js';
 import Share from 'react-native-share';
 import sanitizeFileName from 'sanitize-filename';
 import type { SharedFile, SharingAdapter } from '../sharing';
+import { convertToPath, convertToUri } from './fileUris';
 
 // On Android, react-native-share can expose no private directory other than the cache.
 const SHARE_DIRECTORY = `${CachesDirectoryPath}/share`;
@@ -39,10 +40,9 @@ async function createSharedCopy({
   if ('bytes' in source) {
     await writeFile(path, fromByteArray(source.bytes), 'base64');
   } else {
-    // react-native-fs removes the file scheme but does not decode the path.
-    await copyFile(decodeURIComponent(source.uri), path);
+    await copyFile(convertToPath(source.uri), path);
   }
-  return `file://${SHARE_DIRECTORY}/${encodeURIComponent(safeName)}`;
+  return convertToUri(path);
 }
 
 async function openShareDialog(

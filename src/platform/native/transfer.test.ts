@@ -45,6 +45,12 @@ test('an upload streams the file as a chunked body', () => {
   );
 });
 
+test('an upload reads the decoded path', () => {
+  transfer.uploadFile('file:///my%20media/a.mp4', request);
+
+  expect(BlobUtil.fetch.mock.lastCall[3]).toBe('wrapped:/my media/a.mp4');
+});
+
 test('a refused upload resolves with its status and body', async () => {
   const upload = transfer.uploadFile('file:///media/a.mp4', request);
 

@@ -3,6 +3,7 @@ import BlobUtil, {
   type StatefulPromise,
 } from 'react-native-blob-util';
 import type { TransferAdapter } from '../media';
+import { convertToPath, convertToUri } from './fileUris';
 
 const PROGRESS_OPTIONS = { interval: 250 };
 
@@ -30,7 +31,7 @@ export const transfer: TransferAdapter = {
         // Without this header, iOS reads the whole file into memory.
         'Transfer-Encoding': 'chunked',
       },
-      BlobUtil.wrap(uri.replace(/^file:\/\//, '')),
+      BlobUtil.wrap(convertToPath(uri)),
     ).uploadProgress(PROGRESS_OPTIONS, onProgress);
     const response = await waitForResponse(task, signal);
     return { status: response.info().status, body: await response.text() };
@@ -43,10 +44,7 @@ export const transfer: TransferAdapter = {
       .progress(PROGRESS_OPTIONS, onProgress);
     try {
       const response = await waitForResponse(task, signal);
-      return {
-        status: response.info().status,
-        uri: encodeURI(`file://${path}`),
-      };
+      return { status: response.info().status, uri: convertToUri(path) };
     } catch (error) {
       await Promise.allSettled([BlobUtil.fs.unlink(path)]);
       throw error;
