@@ -63,7 +63,7 @@ export interface PowerRestrictions {
   hasPowerManager: boolean;
 }
 
-export interface NotificationAdapter {
+export interface NotificationSettingsAdapter {
   getPermissions(): Promise<AlertPermissions>;
   /** Shows the system prompt, unless the user has answered it before. */
   requestPermission(): Promise<void>;
@@ -72,6 +72,9 @@ export interface NotificationAdapter {
   getPowerRestrictions(): Promise<PowerRestrictions>;
   openBatterySettings(): Promise<void>;
   openPowerManagerSettings(): Promise<void>;
+}
+
+export interface NotificationAdapter extends NotificationSettingsAdapter {
   /** Replaces a notification with the same id. */
   scheduleNotification(notification: PlannedNotification): Promise<void>;
   /** Lists scheduled and displayed notifications. */

@@ -1,11 +1,7 @@
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import notifee, {
   AlarmType,
   AndroidCategory,
-  type AndroidChannel,
-  AndroidImportance,
-  AndroidNotificationSetting,
-  AuthorizationStatus,
   type Event,
   EventType,
   type Notification,
@@ -14,21 +10,11 @@ import notifee, {
 import { COLORS } from '../../constants/tokens';
 import type { PlannedNotification } from '../../domain/notificationSchedule';
 import type { NotificationAdapter } from '../adapters';
-
-const SOUND_NAME = 'steplark_alert';
+import { ALERT_CHANNEL, SOUND_NAME } from './alertChannel';
+import { notificationSettings } from './notificationSettings';
 
 // The library throws for a past timestamp, and iOS truncates a trigger to whole seconds.
 const MIN_TRIGGER_DELAY_MS = 2000;
-
-// Android fixes a channel's sound and importance at creation. Changing either needs a new id.
-const ALERT_CHANNEL: AndroidChannel = {
-  id: 'alerts-v1',
-  name: 'Task alerts',
-  description: 'Sounds when it is time for a task.',
-  importance: AndroidImportance.HIGH,
-  sound: SOUND_NAME,
-  vibration: true,
-};
 
 // On Android, the library renders the title and the body as HTML.
 function escapeText(text: string): string {
@@ -63,49 +49,7 @@ function buildNotification({
 }
 
 export const notifications: NotificationAdapter = {
-  async getPermissions() {
-    const settings = await notifee.getNotificationSettings();
-    const isChannelBlocked = await notifee.isChannelBlocked(ALERT_CHANNEL.id);
-    return {
-      notificationsEnabled:
-        settings.authorizationStatus === AuthorizationStatus.AUTHORIZED &&
-        !isChannelBlocked,
-      exactAlarmsEnabled:
-        settings.android.alarm !== AndroidNotificationSetting.DISABLED,
-    };
-  },
-
-  async requestPermission() {
-    await notifee.requestPermission();
-  },
-
-  async openNotificationSettings() {
-    // The library's method does nothing on iOS.
-    if (Platform.OS === 'ios') {
-      return Linking.openSettings();
-    }
-    const { authorizationStatus } = await notifee.getNotificationSettings();
-    const isOnlyChannelBlocked =
-      authorizationStatus === AuthorizationStatus.AUTHORIZED &&
-      (await notifee.isChannelBlocked(ALERT_CHANNEL.id));
-    return notifee.openNotificationSettings(
-      isOnlyChannelBlocked ? ALERT_CHANNEL.id : undefined,
-    );
-  },
-
-  openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
-
-  async getPowerRestrictions() {
-    const { activity } = await notifee.getPowerManagerInfo();
-    return {
-      isBatteryOptimized: await notifee.isBatteryOptimizationEnabled(),
-      hasPowerManager: Boolean(activity),
-    };
-  },
-
-  openBatterySettings: () => notifee.openBatteryOptimizationSettings(),
-
-  openPowerManagerSettings: () => notifee.openPowerManagerSettings(),
+  ...notificationSettings,
 
   async scheduleNotification(notification) {
     await notifee.createChannel(ALERT_CHANNEL);
