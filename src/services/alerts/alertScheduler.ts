@@ -41,6 +41,15 @@ export function createAlertScheduler({
   const { notifications, clock, crashReporter } = adapters;
   // Empty at launch, so everything is scheduled again: a force-stop clears alarms without notice.
   let scheduledSignatures = new Set<string>();
+  let hasFailed = false;
+
+  /** Reports the first error of a refresh, which is then repeated at the next minute. */
+  function recordFailure(error: unknown): void {
+    if (!hasFailed) {
+      crashReporter.reportError(error);
+    }
+    hasFailed = true;
+  }
 
   async function applySchedule({
     upcoming,
@@ -53,7 +62,7 @@ export function createAlertScheduler({
     const existingIds = await notifications.listNotificationIds();
     for (const id of existingIds) {
       if (id.startsWith(ALERT_ID_PREFIX) && !retainedIds.has(id)) {
-        await notifications.cancelNotification(id);
+        await notifications.cancelNotification(id).catch(recordFailure);
       }
     }
 
@@ -67,17 +76,22 @@ export function createAlertScheduler({
         alertPermissions,
         timeZone,
       ]);
-      if (
-        !previousSignatures.has(signature) ||
-        !existingIds.includes(notification.id)
-      ) {
-        await notifications.scheduleNotification(notification);
+      try {
+        if (
+          !previousSignatures.has(signature) ||
+          !existingIds.includes(notification.id)
+        ) {
+          await notifications.scheduleNotification(notification);
+        }
+        scheduledSignatures.add(signature);
+      } catch (error) {
+        recordFailure(error);
       }
-      scheduledSignatures.add(signature);
     }
   }
 
   const refreshAlerts = createSerialTask(async () => {
+    hasFailed = false;
     try {
       const alertPermissions = await notifications.getPermissions();
       const schedule = buildNotificationSchedule(
@@ -88,7 +102,7 @@ export function createAlertScheduler({
       );
       await applySchedule(schedule);
     } catch (error) {
-      crashReporter.reportError(error);
+      recordFailure(error);
     }
   });
 
@@ -101,6 +115,11 @@ export function createAlertScheduler({
           clearTimeout(timer);
           timer = setTimeout(refreshAlerts, PLANNING_DELAY_MS);
         }),
+        watchState(
+          store,
+          state => state.runtime.minute,
+          () => hasFailed && refreshAlerts(),
+        ),
         adapters.appState.subscribe(refreshAlerts),
         () => clearTimeout(timer),
       ]);
