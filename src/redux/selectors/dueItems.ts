@@ -9,7 +9,10 @@ export interface DueItem extends Pick<DayItem, 'item' | 'task'> {
   dueTimestamp: number;
 }
 
-/** Returns the overdue items of everyone who uses this phone, the most recently due first. */
+/**
+ * Returns the overdue items of everyone who uses this phone, the most recently due first.
+ * A time that daylight saving skips is overdue before its dueTimestamp, and is omitted until then.
+ */
 export function selectDueItems(state: RootState): DueItem[] {
   return selectPhoneUsers(state)
     .flatMap(consumer =>
@@ -28,5 +31,6 @@ export function selectDueItems(state: RootState): DueItem[] {
             : [],
       ),
     )
+    .filter(({ dueTimestamp }) => dueTimestamp <= state.runtime.minute)
     .sort((first, second) => second.dueTimestamp - first.dueTimestamp);
 }
