@@ -124,3 +124,9 @@ test('a follow-up never falls on the next day', () => {
 
   expect(listLocalTimes(schedule)).toEqual(['2027-01-12 23:55']);
 });
+
+test('an item whose task was deleted has no notification', () => {
+  const item = buildListItem({ taskKey: 'deleted', daily_time: '10:00' });
+
+  expect(buildSchedule({ items: [item] }).upcoming).toEqual([]);
+});

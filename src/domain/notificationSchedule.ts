@@ -94,10 +94,16 @@ function listAlertsForDate(
 }
 
 /** Lists whole days from today on, until they hold more notifications than can be scheduled. */
-function listAlerts(person: PersonRows, now: number): Alert[] {
+function listAlerts(
+  person: PersonRows,
+  { tasksById, now }: ScheduleInput,
+): Alert[] {
+  // The items of a deleted task stay in the local copy until the deletion syncs.
   const timedRows = {
     ...person,
-    items: person.items.filter(item => item.daily_time),
+    items: person.items.filter(
+      item => item.daily_time && item.task_id in tasksById,
+    ),
   };
   const today = getLocalDateTime(now, person.consumer.timezone).date;
   const alerts: Alert[] = [];
@@ -137,7 +143,7 @@ function buildNotification(
   { people, tasksById }: ScheduleInput,
 ): PlannedNotification {
   const titles = group.map(alert => {
-    const title = tasksById[alert.taskId]?.title ?? 'Your next task';
+    const title = tasksById[alert.taskId]?.title ?? '';
     return people.length > 1 ? `${alert.personName}: ${title}` : title;
   });
   const { timestamp, dueTime, isFollowUp } =
@@ -156,7 +162,7 @@ export function buildNotificationSchedule(
   input: ScheduleInput,
 ): NotificationSchedule {
   const groups = groupByTimestamp(
-    input.people.flatMap(person => listAlerts(person, input.now)),
+    input.people.flatMap(person => listAlerts(person, input)),
   );
   const pastGroups = groups.filter(([alert]) => alert.timestamp <= input.now);
   const futureGroups = groups.slice(pastGroups.length);
@@ -186,7 +192,7 @@ export function buildLateNotifications(
   timestamps: number[],
 ): PlannedNotification[] {
   const alerts = input.people
-    .flatMap(person => listAlerts(person, input.now))
+    .flatMap(person => listAlerts(person, input))
     .filter(alert => !alert.isFollowUp && timestamps.includes(alert.timestamp))
     .map(alert => ({ ...alert, isFollowUp: true }));
   return groupByTimestamp(alerts).map(group => ({
