@@ -50,6 +50,12 @@ test('an existing local time converts to a timestamp with that local time', () =
 test.each([
   ['Asia/Kolkata', '17:30'],
   ['US/Pacific', '04:00'],
+  ['America/Indianapolis', '07:00'],
+  ['Canada/Eastern', '07:00'],
+  ['Asia/Saigon', '19:00'],
+  ['America/Coyhaique', '09:00'],
+  ['America/Ciudad_Juarez', '05:00'],
+  ['Etc/UTC', '12:00'],
 ])('%s has a local time on a phone that rejects that name', (zone, time) => {
   const { DateTimeFormat } = Intl;
   const spy = jest

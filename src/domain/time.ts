@@ -1,3 +1,5 @@
+import { getZoneFormatter } from './zoneFormatter';
+
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -14,50 +16,13 @@ export interface LocalDateTime {
   time: string;
 }
 
-// Older phones throw for recent zone names, and Hermes on iOS for names that iOS does not list.
-// Each equivalent has the same rules today.
-const ZONE_EQUIVALENTS: Record<string, string> = {
-  'America/Ciudad_Juarez': 'America/Denver',
-  'America/Coyhaique': 'America/Punta_Arenas',
-  'America/Nuuk': 'America/Godthab',
-  'Asia/Kolkata': 'Asia/Calcutta',
-  'Etc/UTC': 'UTC',
-  'Europe/Kyiv': 'Europe/Kiev',
-  'Pacific/Kanton': 'Pacific/Enderbury',
-  'US/Alaska': 'America/Anchorage',
-  'US/Arizona': 'America/Phoenix',
-  'US/Central': 'America/Chicago',
-  'US/Eastern': 'America/New_York',
-  'US/Hawaii': 'Pacific/Honolulu',
-  'US/Mountain': 'America/Denver',
-  'US/Pacific': 'America/Los_Angeles',
-};
-
-const formattersByZone = new Map<string, Intl.DateTimeFormat>();
-
-function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  const formatter =
-    formattersByZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone: ZONE_EQUIVALENTS[timeZone] ?? timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      hour12: false,
-    });
-  formattersByZone.set(timeZone, formatter);
-  return formatter;
-}
-
 // On Hermes, formatToParts and dayjs's timezone plugin return wrong values. format is reliable.
 export function getLocalDateTime(
   timestamp: number,
   timeZone: string,
 ): LocalDateTime {
   const digitGroups =
-    getFormatter(timeZone).format(timestamp).match(/\d+/g) ?? [];
+    getZoneFormatter(timeZone).format(timestamp).match(/\d+/g) ?? [];
   const [month, day, year, hour, minute] = digitGroups.map(digits =>
     digits.padStart(2, '0'),
   );
