@@ -1,7 +1,8 @@
-import { QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import type { KeychainAdapter, PlatformAdapters } from '../platform/adapters';
 import { type AppStore, createStore } from '../redux/store';
 import { type ApiClient, createApiClient } from './api/apiClient';
+import { createQueryClient } from './api/queryClient';
 import { createTokenStore } from './session/tokenStore';
 import { createPersistence, type Persistence } from './storage/persistence';
 
@@ -24,12 +25,6 @@ export function createCoreServices(adapters: PlatformAdapters): CoreServices {
     tokenStore,
     api: createApiClient(adapters.server, tokenStore.readToken),
     persistence: createPersistence(store, adapters),
-    // A request fails at once, also offline, so that the screen can name the cause and offer a retry.
-    queryClient: new QueryClient({
-      defaultOptions: {
-        queries: { retry: false, networkMode: 'always' },
-        mutations: { networkMode: 'always' },
-      },
-    }),
+    queryClient: createQueryClient(adapters.crashReporter),
   };
 }
