@@ -6,6 +6,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TapGuardContext } from '../../context/TapGuardContext';
+import { useAppDispatch } from '../../redux/hooks';
+import { recordCaregiverActivity } from '../../redux/thunks/mode';
 import { useStyles } from './Touchable.styles';
 
 export interface TouchableProps extends Omit<
@@ -27,9 +29,12 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactNode {
   const styles = useStyles();
+  const dispatch = useAppDispatch();
   const tapGuard = useContext(TapGuardContext);
 
   function handlePress(): void {
+    // TalkBack, Switch Access and keyboards send no touch to ActivityTracker.
+    dispatch(recordCaregiverActivity());
     if (onPress && (!tapGuard || tapGuard.acceptTap({ changesLayout }))) {
       onPress();
     }
