@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
+import { hideToast } from '../components/ToastHost/showToast';
 import { TapGuard } from '../domain/tapGuard';
 import { useServices } from './ServicesContext';
 import { TapGuardContext } from './TapGuardContext';
@@ -12,6 +13,9 @@ export function ConsumerScope({
 }): ReactNode {
   const { clock } = useServices().adapters;
   const [tapGuard] = useState(() => new TapGuard(clock.getTime));
+
+  // A caregiver's toast would cover Done, and its Undo changes the list.
+  useEffect(hideToast, []);
   return (
     <ThemeProvider audience="consumer">
       <TapGuardContext value={tapGuard}>{children}</TapGuardContext>
