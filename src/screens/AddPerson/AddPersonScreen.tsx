@@ -27,6 +27,10 @@ export function AddPersonScreen({
   );
 
   const submitForm = handleSubmit(values => {
+    // Validation is asynchronous, so a double tap submits twice.
+    if (!navigation.isFocused()) {
+      return;
+    }
     const consumerId = dispatch(
       createConsumer(team.id, {
         ...values,
