@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
@@ -9,15 +11,12 @@ export function addMilliseconds(time: Date, milliseconds: number): Date {
 function createZoneFormatter(
   options: Intl.DateTimeFormatOptions,
 ): (time: Date, timeZone: string) => string {
-  const formattersByZone = new Map<string, Intl.DateTimeFormat>();
-  return (time, timeZone) => {
-    // The Swedish locale formats as ISO 8601.
-    const formatter =
-      formattersByZone.get(timeZone) ??
-      new Intl.DateTimeFormat('sv-SE', { ...options, timeZone });
-    formattersByZone.set(timeZone, formatter);
-    return formatter.format(time);
-  };
+  // The Swedish locale formats as ISO 8601.
+  const getFormatter = memoize(
+    (timeZone: string) =>
+      new Intl.DateTimeFormat('sv-SE', { ...options, timeZone }),
+  );
+  return (time, timeZone) => getFormatter(timeZone).format(time);
 }
 
 /** Returns the calendar date of `time` in `timeZone`, as YYYY-MM-DD. */

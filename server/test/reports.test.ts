@@ -186,6 +186,23 @@ describe('the team', () => {
     ]);
   });
 
+  test('a crew that is read in several transactions keeps its order and figures', async () => {
+    const people = [await createPerson([{}], { display_name: 'A' })];
+    for (const display_name of 'BCDEFGHIJKLMNOPQ') {
+      people.push(await addPerson(people[0].owner, [{}], { display_name }));
+    }
+    await people[11].completeItems(people[11].items, [0]);
+
+    const report = await people[0].readReport('/reports/team');
+
+    expect(report.people).toMatchObject(
+      people.map(({ consumer }, index) => ({
+        consumer_id: consumer.id,
+        latest_week: { counts: { completion_count: index === 11 ? 1 : 0 } },
+      })),
+    );
+  });
+
   test("each person's current week follows their own zone", async () => {
     const maya = await createPerson([]);
     await addPerson(maya.owner, [], {

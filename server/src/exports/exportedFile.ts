@@ -1,5 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { stringify } from 'csv-stringify/sync';
+import { chunk } from 'es-toolkit';
 import { z } from 'zod';
 
 /** An export travels as JSON, so the app reads it, and its errors, like any other response. */
@@ -34,10 +35,10 @@ export async function createCsvFile<Row>(
   const getters = Object.values(columns);
   // Excel reads UTF-8 only after a byte order mark.
   let csv = stringify([Object.keys(columns)], { ...CSV_OPTIONS, bom: true });
-  for (let index = 0; index < rows.length; index += CHUNK_ROW_COUNT) {
-    const records = rows
-      .slice(index, index + CHUNK_ROW_COUNT)
-      .map(row => getters.map(getValue => getValue(row)));
+  for (const chunkRows of chunk(rows, CHUNK_ROW_COUNT)) {
+    const records = chunkRows.map(row =>
+      getters.map(getValue => getValue(row)),
+    );
     csv += stringify(records, CSV_OPTIONS);
     await yieldToEventLoop();
   }

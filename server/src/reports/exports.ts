@@ -1,3 +1,4 @@
+import type { Pool } from 'pg';
 import type { Database } from '../database/pool.js';
 import {
   createCsvFile,
@@ -8,10 +9,13 @@ import { selectScopeName } from '../exports/queries.js';
 import { ApiError } from '../http/errors.js';
 import { renderReportPdf } from './pdf/document.js';
 import { type Period, selectPeriods } from './periods.js';
-import { readPersonReport, readWeeks } from './reports.js';
+import { readPersonSummary, readWeeks } from './personReport.js';
 import type { ReportQuery, ReportWeek } from './schemas.js';
+import { readConcurrently } from './transactions.js';
 
-const CSV_COLUMNS: CsvColumns<ReportWeek & { display_name: string }> = {
+type CsvRow = ReportWeek & { display_name: string };
+
+const CSV_COLUMNS: CsvColumns<CsvRow> = {
   Person: row => row.display_name,
   'Week of': row => row.week_start,
   'Week finished': row => (row.is_current ? 'No' : 'Yes'),
@@ -44,37 +48,39 @@ async function selectExportScope(
   };
 }
 
-export async function exportReportCsv(
+async function readCsvRows(
   database: Database,
+  period: Period,
+): Promise<CsvRow[]> {
+  const { weeks } = await readWeeks(database, period);
+  return weeks.map(week => ({ ...week, display_name: period.display_name }));
+}
+
+export async function exportReportCsv(
+  pool: Pool,
   query: ReportQuery,
   now: Date,
 ): Promise<ExportedFile> {
-  const { periods, baseName } = await selectExportScope(database, query, now);
+  const { periods, baseName } = await selectExportScope(pool, query, now);
   const rows = [];
-  for (const period of periods) {
-    const { weeks } = await readWeeks(database, period);
-    rows.push(
-      ...weeks.map(week => ({ ...week, display_name: period.display_name })),
-    );
+  for await (const personRows of readConcurrently(pool, periods, readCsvRows)) {
+    rows.push(...personRows);
   }
   return createCsvFile(baseName, CSV_COLUMNS, rows);
 }
 
 export async function exportReportPdf(
-  database: Database,
+  pool: Pool,
   query: ReportQuery,
   now: Date,
 ): Promise<ExportedFile> {
-  const { periods, baseName } = await selectExportScope(database, query, now);
-  const teamName = await selectScopeName(database, { team_id: query.team_id });
-  const pages = [];
-  for (const period of periods) {
-    pages.push({
-      teamName,
-      period,
-      report: await readPersonReport(database, period),
-    });
-  }
+  const { periods, baseName } = await selectExportScope(pool, query, now);
+  const teamName = await selectScopeName(pool, { team_id: query.team_id });
+  const pages = readConcurrently(pool, periods, async (database, period) => ({
+    teamName,
+    period,
+    report: await readPersonSummary(database, period),
+  }));
   return {
     file_name: `${baseName}.pdf`,
     mime_type: 'application/pdf',

@@ -1,26 +1,7 @@
+import { groupBy, sumBy } from 'es-toolkit';
 import { addDays, getWeekStart } from '../time.js';
-import { listDates, type Period } from './periods.js';
-import type { DayCounts } from './queries.js';
 import type { Counts, Figures, ReportWeek } from './schemas.js';
-
-/** Map.groupBy needs Node 21. */
-export function groupRows<Row>(
-  rows: Row[],
-  getKey: (row: Row) => string,
-): Record<string, Row[] | undefined> {
-  const groups: Record<string, Row[]> = {};
-  for (const row of rows) {
-    (groups[getKey(row)] ??= []).push(row);
-  }
-  return groups;
-}
-
-function sumValues(
-  days: DayCounts[],
-  getValue: (day: DayCounts) => number,
-): number {
-  return days.reduce((sum, day) => sum + getValue(day), 0);
-}
+import type { Totals, WeekTotals } from './totals.js';
 
 /** toFixed removes the binary error that would round an exact half down. */
 function roundNumber(value: number, decimalCount: number): number {
@@ -49,25 +30,24 @@ function calculateChanges(current: Figures, previous: Figures): Figures {
 }
 
 /** The completion rate is the mean of the daily rates. Today counts from its first completion. */
-export function summarizeDays(
-  allDays: DayCounts[],
-  today: string,
-): { counts: Counts; figures: Figures } {
-  const days = allDays.filter(
-    day => day.local_date < today || day.completion_count > 0,
-  );
+export function summarizeTotals(allRows: Totals[]): {
+  counts: Counts;
+  figures: Figures;
+} {
+  const rows = allRows.filter(row => !row.is_today || row.completion_count > 0);
   const counts = {
-    item_count: sumValues(days, day => day.item_count),
-    completion_count: sumValues(days, day => day.completion_count),
-    prompt_count: sumValues(days, day => day.prompt_count),
-    timed_count: sumValues(days, day => day.timed_count),
-    on_time_count: sumValues(days, day => day.on_time_count),
+    item_count: sumBy(rows, row => row.item_count),
+    completion_count: sumBy(rows, row => row.completion_count),
+    prompt_count: sumBy(rows, row => row.prompt_count),
+    timed_count: sumBy(rows, row => row.timed_count),
+    on_time_count: sumBy(rows, row => row.on_time_count),
   };
-  const rateSum = sumValues(days, day => day.completion_count / day.item_count);
+  const rateSum = sumBy(rows, row => row.rate_sum);
+  const dayCount = sumBy(rows, row => row.day_count);
   return {
     counts,
     figures: {
-      completion_percent: calculateRatio(100 * rateSum, days.length, 0),
+      completion_percent: calculateRatio(100 * rateSum, dayCount, 0),
       average_prompts: calculateRatio(
         counts.prompt_count,
         counts.completion_count,
@@ -83,45 +63,42 @@ export function summarizeDays(
 }
 
 export function summarizeWeek(
-  days: DayCounts[],
+  rows: WeekTotals[],
   weekStart: string,
   today: string,
 ): ReportWeek {
   const previousStart = addDays(weekStart, -7);
-  const weekDays = days.filter(day => day.week_start === weekStart);
-  const previousDays = days.filter(day => day.week_start === previousStart);
-  const finishedDays = weekDays.filter(day => day.local_date < today);
+  const weekRows = rows.filter(row => row.week_start === weekStart);
+  const previousRows = rows.filter(row => row.week_start === previousStart);
   return {
     week_start: weekStart,
     is_current: weekStart === getWeekStart(today),
-    ...summarizeDays(weekDays, today),
+    ...summarizeTotals(weekRows),
     changes: calculateChanges(
-      summarizeDays(finishedDays, today).figures,
-      summarizeDays(previousDays, today).figures,
+      summarizeTotals(weekRows.filter(row => !row.is_today)).figures,
+      summarizeTotals(previousRows).figures,
     ),
   };
 }
 
 /** Returns the current week, or the previous one while only that has a counted day. */
 export function summarizeLatestWeek(
-  days: DayCounts[],
+  rows: WeekTotals[],
   today: string,
 ): ReportWeek {
-  const current = summarizeWeek(days, getWeekStart(today), today);
-  const previous = summarizeWeek(days, addDays(current.week_start, -7), today);
+  const current = summarizeWeek(rows, getWeekStart(today), today);
+  const previous = summarizeWeek(rows, addDays(current.week_start, -7), today);
   return current.counts.item_count === 0 && previous.counts.item_count > 0
     ? previous
     : current;
 }
 
-/** Returns the figures of each week of `period`, oldest first. */
 export function listWeeklyFigures(
-  days: DayCounts[],
-  period: Period,
+  rows: WeekTotals[],
+  weekStarts: string[],
 ): Figures[] {
-  const daysByWeek = groupRows(days, day => day.week_start);
-  return listDates(period, 7).map(
-    weekStart =>
-      summarizeDays(daysByWeek[weekStart] ?? [], period.today).figures,
+  const rowsByWeek = groupBy(rows, row => row.week_start);
+  return weekStarts.map(
+    weekStart => summarizeTotals(rowsByWeek[weekStart] ?? []).figures,
   );
 }

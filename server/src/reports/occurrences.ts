@@ -1,8 +1,8 @@
 // SQL fragments that rebuild each day's list. They apply the rule of the app's getItemsForDate to
-// the revision that was valid on each date, and read the current row of PERIODS.
+// the revision that was valid on each date, and read the row named `period`.
 
-/** The JSON array of Period objects in $1. */
-export const PERIODS = `json_to_recordset($1) AS period (
+/** The Period object in $1. */
+export const PERIOD = `json_to_record($1) AS period (
   consumer_id uuid, first_date date, last_date date, today date, local_time time
 )`;
 

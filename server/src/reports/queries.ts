@@ -1,19 +1,14 @@
 import type { Database } from '../database/pool.js';
-import { IS_LIVE_IN_PERIOD, OCCURRENCES, PERIODS } from './occurrences.js';
+import { IS_LIVE_IN_PERIOD, OCCURRENCES, PERIOD } from './occurrences.js';
 import type { Period } from './periods.js';
-import { type Counts, type ReportItem, type ReportTask } from './schemas.js';
+import type { ReportItem, ReportTask } from './schemas.js';
 
 const NO_REPLAY_STREAK_LENGTH = 5;
 const STREAK_WINDOW_DAYS = 365;
 /** Older replays do not show what to teach now. */
 const STEP_PROMPT_WINDOW_DAYS = 28;
 
-export interface DayCounts extends Counts {
-  local_date: string;
-  week_start: string;
-}
-
-type TaskDetails = Pick<
+export type TaskDetails = Pick<
   ReportTask,
   | 'task_id'
   | 'title'
@@ -22,45 +17,6 @@ type TaskDetails = Pick<
   | 'step_prompts'
   | 'needs_no_replays'
 >;
-
-// A timed item that is neither done nor due yet is not counted as timed.
-const DAY_COUNT_COLUMNS = `
-  local_date,
-  date_trunc('week', local_date::timestamp)::date AS week_start,
-  count(*) AS item_count,
-  count(prompts) AS completion_count,
-  coalesce(sum(prompts), 0) AS prompt_count,
-  count(daily_time) FILTER (
-    WHERE prompts IS NOT NULL OR (local_date, daily_time) <= (today, local_time)
-  ) AS timed_count,
-  count(daily_time) FILTER (WHERE NOT overdue) AS on_time_count`;
-
-/** Returns one row per person and date that had an item. */
-export async function selectDayCounts(
-  database: Database,
-  periods: Period[],
-): Promise<(DayCounts & { consumer_id: string })[]> {
-  const { rows } = await database.query(
-    `SELECT consumer_id, days.* FROM ${PERIODS},
-       LATERAL (SELECT ${DAY_COUNT_COLUMNS} FROM ${OCCURRENCES} GROUP BY local_date) AS days`,
-    [JSON.stringify(periods)],
-  );
-  return rows;
-}
-
-/** Returns one row per task and date that had an item. */
-export async function selectTaskDayCounts(
-  database: Database,
-  period: Period,
-): Promise<(DayCounts & { task_id: string })[]> {
-  const { rows } = await database.query(
-    `SELECT days.* FROM ${PERIODS}, LATERAL (
-       SELECT task_id, ${DAY_COUNT_COLUMNS} FROM ${OCCURRENCES} GROUP BY task_id, local_date
-     ) AS days`,
-    [JSON.stringify([period])],
-  );
-  return rows;
-}
 
 /**
  * The details are the same in every range. The streak skips what a caregiver marked done without
@@ -117,9 +73,9 @@ export async function selectItems(
        (SELECT completed_at FROM completions
         WHERE consumer_id = period.consumer_id AND local_date = occurrences.local_date
           AND list_item_id = occurrences.list_item_id AND deleted_at IS NULL)
-     FROM ${PERIODS}, LATERAL ${OCCURRENCES} JOIN tasks ON tasks.id = task_id
+     FROM ${PERIOD}, LATERAL ${OCCURRENCES} JOIN tasks ON tasks.id = task_id
      ORDER BY (SELECT position FROM list_items WHERE id = list_item_id), list_item_id`,
-    [JSON.stringify([period])],
+    [period],
   );
   return rows;
 }
@@ -129,9 +85,9 @@ export async function selectAbsenceDates(
   period: Period,
 ): Promise<string[]> {
   const { rows } = await database.query<{ local_date: string }>(
-    `SELECT local_date FROM ${PERIODS},
+    `SELECT local_date FROM ${PERIOD},
        LATERAL (SELECT local_date FROM absences WHERE ${IS_LIVE_IN_PERIOD}) AS dates`,
-    [JSON.stringify([period])],
+    [period],
   );
   return rows.map(row => row.local_date);
 }

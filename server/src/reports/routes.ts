@@ -1,12 +1,10 @@
+import type { Pool } from 'pg';
 import { authenticateCaller, type Caller } from '../auth/callers.js';
-import type { Database } from '../database/pool.js';
-import { runReadTransaction } from '../database/transaction.js';
 import { exportedFileSchema } from '../exports/exportedFile.js';
 import { defineRoute, type Route } from '../http/route.js';
 import { assertReadAccess } from '../teams/access.js';
 import { exportReportCsv, exportReportPdf } from './exports.js';
-import { selectPeriod } from './periods.js';
-import { readPersonReport, readTeamReport, readWeekReport } from './reports.js';
+import { readPersonReport } from './personReport.js';
 import {
   exportQuerySchema,
   personQuerySchema,
@@ -16,19 +14,22 @@ import {
   weekQuerySchema,
   weekReportSchema,
 } from './schemas.js';
+import { readTeamReport } from './teamReport.js';
+import { runReportTransaction } from './transactions.js';
+import { readWeekReport } from './weekReport.js';
 
 interface ReportRoute<Query, Result> extends Pick<
   Route<Caller, unknown, Query, unknown, Result>,
   'path' | 'summary' | 'query' | 'result'
 > {
   readReport(
-    database: Database,
+    pool: Pool,
     query: NoInfer<Query>,
     now: Date,
   ): Promise<NoInfer<Result>>;
 }
 
-/** Checks the caller's access, then reads the report from one database snapshot. */
+/** Checks the caller's access, then reads the report. */
 function defineReportRoute<
   Query extends { team_id: string; consumer_id?: string },
   Result,
@@ -39,11 +40,7 @@ function defineReportRoute<
     authenticate: authenticateCaller,
     async handle({ caller, query }, { pool, clock }) {
       await assertReadAccess(pool, caller, query);
-      return runReadTransaction(pool, async database => {
-        // The planner overestimates generate_series, and would compile for longer than the query runs.
-        await database.query('SET LOCAL jit = off');
-        return readReport(database, query, clock.getTime());
-      });
+      return readReport(pool, query, clock.getTime());
     },
   });
 }
@@ -61,15 +58,20 @@ export const reportRoutes = [
     summary: "Read one person's figures by week and by task",
     query: personQuerySchema,
     result: personReportSchema,
-    readReport: async (database, query, now) =>
-      readPersonReport(database, await selectPeriod(database, query, now)),
+    readReport: (pool, query, now) =>
+      runReportTransaction(pool, database =>
+        readPersonReport(database, query, now),
+      ),
   }),
   defineReportRoute({
     path: '/reports/week',
     summary: "Read the days and items behind one week's figures",
     query: weekQuerySchema,
     result: weekReportSchema,
-    readReport: readWeekReport,
+    readReport: (pool, query, now) =>
+      runReportTransaction(pool, database =>
+        readWeekReport(database, query, now),
+      ),
   }),
   defineReportRoute({
     path: '/reports/pdf',

@@ -1,15 +1,13 @@
 import type { ReportWeek } from '../schemas.js';
-import { drawText } from './text.js';
 import {
-  type Box,
-  COLORS,
   COMPLETED,
   type FigureFormat,
   formatShortDate,
-  getColumnBox,
-  type Pdf,
   PROMPTS,
-} from './theme.js';
+} from './formats.js';
+import { drawPolylines, type Point } from './lines.js';
+import { drawText } from './text.js';
+import { type Box, COLORS, getColumnBox, type Pdf } from './theme.js';
 
 const MAX_LABELED_WEEKS = 8;
 const DATE_LABEL_COUNT = 4;
@@ -17,7 +15,7 @@ const AXIS_WIDTH = 24;
 const LABEL_STYLE = { size: 7, color: 'mutedText', anchor: 'center' } as const;
 
 /** A week without a value has no point. */
-type Points = ({ x: number; y: number; label: string } | null)[];
+type Points = ((Point & { label: string }) | null)[];
 
 interface Chart {
   title: string;
@@ -46,20 +44,14 @@ function drawBars(pdf: Pdf, plot: Box, points: Points): void {
 }
 
 function drawLine(pdf: Pdf, _plot: Box, points: Points): void {
-  const radius = points.length > MAX_LABELED_WEEKS ? 1.3 : 2.5;
-  points.forEach((point, index) => {
+  const segments = points.flatMap((point, index) => {
     const previous = points[index - 1];
-    if (point && previous) {
-      pdf
-        .lineWidth(1.4)
-        .moveTo(previous.x, previous.y)
-        .lineTo(point.x, point.y)
-        .stroke(COLORS.action);
-    }
-    if (point) {
-      pdf.circle(point.x, point.y, radius).fill(COLORS.action);
-    }
+    return point && previous ? [[previous, point]] : [];
   });
+  const dots = points.flatMap(point => (point ? [[point]] : []));
+  const dotDiameter = points.length > MAX_LABELED_WEEKS ? 2.6 : 5;
+  drawPolylines(pdf, segments, { width: 1.4, color: 'action' });
+  drawPolylines(pdf, dots, { width: dotDiameter, color: 'action' });
 }
 
 function drawChart(

@@ -3,19 +3,14 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import PDFDocument from 'pdfkit';
 import type { Period } from '../periods.js';
-import type { PersonReport } from '../schemas.js';
+import type { PersonSummary } from '../personReport.js';
 import { drawCharts } from './charts.js';
+import { FIGURE_FORMATS, formatFullDate } from './formats.js';
 import { drawFigureTiles, drawTaskLists } from './summary.js';
 import { drawWeekTable } from './table.js';
 import { drawText } from './text.js';
 import { isPrintable, REPLACEMENT_CHARACTER } from './textRuns.js';
-import {
-  COLORS,
-  FIGURE_FORMATS,
-  formatFullDate,
-  GAP,
-  type Pdf,
-} from './theme.js';
+import { COLORS, GAP, type Pdf } from './theme.js';
 
 const ICON_PATH = fileURLToPath(
   new URL('../../../assets/app_icon.png', import.meta.url),
@@ -27,7 +22,7 @@ const CONTENT = { x: 40, width: 532 };
 interface ReportPage {
   teamName: string;
   period: Period;
-  report: PersonReport;
+  report: PersonSummary;
 }
 
 function drawHeader(pdf: Pdf, { teamName, period, report }: ReportPage): void {
@@ -125,14 +120,14 @@ function drawPage(pdf: Pdf, page: ReportPage): void {
 
 export async function renderReportPdf(
   title: string,
-  pages: ReportPage[],
+  pages: AsyncIterable<ReportPage>,
 ): Promise<Buffer> {
   const pdf = new PDFDocument({
     autoFirstPage: false,
     lang: 'en-US',
     info: { Title: title, Creator: 'Steplark' },
   });
-  for (const page of pages) {
+  for await (const page of pages) {
     drawPage(pdf.addPage({ size: 'LETTER', margin: 0 }), page);
     // Other requests are served between the pages of a large crew.
     await yieldToEventLoop();

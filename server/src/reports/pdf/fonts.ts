@@ -1,7 +1,6 @@
 import { createRequire } from 'node:module';
+import { memoize } from 'es-toolkit';
 import { type Font, openSync } from 'fontkit';
-
-export type FontWeight = '400Regular' | '600SemiBold';
 
 export interface FontFamily {
   packageName: string;
@@ -10,7 +9,7 @@ export interface FontFamily {
   isRightToLeft?: boolean;
 }
 
-const LEXEND = { packageName: 'lexend', filePrefix: 'Lexend' };
+export const LEXEND = { packageName: 'lexend', filePrefix: 'Lexend' };
 /** Covers Greek, Cyrillic, Devanagari and the replacement character. */
 export const NOTO_SANS = { packageName: 'noto-sans', filePrefix: 'NotoSans' };
 
@@ -35,24 +34,22 @@ const FONT_FAMILIES: FontFamily[] = [
 ];
 
 const require = createRequire(import.meta.url);
-const pathsBySpecifier = new Map<string, string>();
-const codePointsByFamily = new Map<FontFamily, Set<number>>();
 
-export function getFontPath(family: FontFamily, weight: FontWeight): string {
-  const specifier = `@expo-google-fonts/${family.packageName}/${weight}/${family.filePrefix}_${weight}.ttf`;
-  const fontPath =
-    pathsBySpecifier.get(specifier) ?? require.resolve(specifier);
-  pathsBySpecifier.set(specifier, fontPath);
-  return fontPath;
+function resolveFontPath(family: FontFamily, weight: string): string {
+  return require.resolve(
+    `@expo-google-fonts/${family.packageName}/${weight}/${family.filePrefix}_${weight}.ttf`,
+  );
 }
 
-function getCodePoints(family: FontFamily): Set<number> {
-  const codePoints =
-    codePointsByFamily.get(family) ??
-    new Set((openSync(getFontPath(family, '400Regular')) as Font).characterSet);
-  codePointsByFamily.set(family, codePoints);
-  return codePoints;
-}
+export const getFontPaths = memoize((family: FontFamily) => ({
+  regular: resolveFontPath(family, '400Regular'),
+  bold: resolveFontPath(family, '600SemiBold'),
+}));
+
+const getCodePoints = memoize(
+  (family: FontFamily) =>
+    new Set((openSync(getFontPaths(family).regular) as Font).characterSet),
+);
 
 /** Returns the first family that has every visible character of `grapheme`. */
 export function findFontFamily(grapheme: string): FontFamily | undefined {

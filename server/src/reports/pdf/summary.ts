@@ -1,24 +1,21 @@
-import type { PersonReport, ReportTask, ReportWeek } from '../schemas.js';
-import { drawText } from './text.js';
+import type { PersonSummary, TaskSummary } from '../personReport.js';
+import type { ReportWeek } from '../schemas.js';
 import {
-  type Box,
-  COLORS,
   COMPLETED,
   FIGURE_FORMATS,
   type FigureFormat,
   formatFullDate,
   formatShortDate,
-  GAP,
-  getColumnBox,
-  type Pdf,
   PROMPTS,
-} from './theme.js';
+} from './formats.js';
+import { drawText } from './text.js';
+import { type Box, COLORS, GAP, getColumnBox, type Pdf } from './theme.js';
 
 const MAX_LISTED_TASKS = 3;
 
 /** Names the figure's first value in the range, against which a reader measures progress. */
 function describeBaseline(
-  { weeks, latest_week }: PersonReport,
+  { weeks, latest_week }: PersonSummary,
   format: FigureFormat,
 ): string {
   const week = weeks.find(
@@ -39,7 +36,7 @@ function describeWeek(week: ReportWeek): string {
 export function drawFigureTiles(
   pdf: Pdf,
   box: Box,
-  report: PersonReport,
+  report: PersonSummary,
 ): void {
   FIGURE_FORMATS.forEach((format, index) => {
     const tile = getColumnBox(box, index, FIGURE_FORMATS.length);
@@ -76,8 +73,8 @@ export function drawFigureTiles(
 interface TaskList {
   title: string;
   emptyText: string;
-  tasks: ReportTask[];
-  describeTask(task: ReportTask): string;
+  tasks: TaskSummary[];
+  describeTask(task: TaskSummary): string;
 }
 
 function drawTaskList(
@@ -120,7 +117,7 @@ function drawTaskList(
   });
 }
 
-export function drawTaskLists(pdf: Pdf, box: Box, tasks: ReportTask[]): void {
+export function drawTaskLists(pdf: Pdf, box: Box, tasks: TaskSummary[]): void {
   drawTaskList(pdf, getColumnBox(box, 0, 2), {
     title: 'No replays needed',
     emptyText: 'Still working toward this.',

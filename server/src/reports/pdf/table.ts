@@ -1,14 +1,13 @@
+import { range } from 'es-toolkit';
 import type { ReportWeek } from '../schemas.js';
-import { drawText } from './text.js';
 import {
-  type Box,
-  COLORS,
   FIGURE_FORMATS,
   type FigureFormat,
   formatShortDate,
-  getColumnBox,
-  type Pdf,
-} from './theme.js';
+} from './formats.js';
+import { buildArrow, drawPolylines, type Polyline } from './lines.js';
+import { drawText } from './text.js';
+import { type Box, COLORS, getColumnBox, type Pdf } from './theme.js';
 
 const MAX_ROWS_PER_BLOCK = 18;
 const MAX_ROW_HEIGHT = 26;
@@ -18,25 +17,16 @@ const COLUMN_OFFSETS = {
   average_prompts: 0.53,
   on_time_percent: 0.77,
 };
-const RIGHT_ARROW_PATH = 'M -3 0 H 3 M 0.4 -2.6 L 3 0 L 0.4 2.6';
 
-function drawArrow(
-  pdf: Pdf,
-  center: { x: number; y: number },
-  change: number,
-  format: FigureFormat,
-): void {
-  const sign = Math.sign(change);
-  pdf
-    .save()
-    .translate(center.x, center.y)
-    .rotate(-90 * sign)
-    .lineWidth(0.9)
-    .lineCap('round')
-    .lineJoin('round')
-    .path(RIGHT_ARROW_PATH)
-    .stroke(sign === format.improvementSign ? COLORS.action : COLORS.mutedText)
-    .restore();
+function drawRowBorders(pdf: Pdf, header: Box, rowCount: number): void {
+  const borders = range(rowCount).map(index => {
+    const y = header.y + (index + 2) * header.height;
+    return [
+      { x: header.x, y },
+      { x: header.x + header.width, y },
+    ];
+  });
+  drawPolylines(pdf, borders, { width: 0.5, color: 'outline' });
 }
 
 /** `header` is the box of the heading row. Each week takes a row of the same size below it. */
@@ -61,6 +51,8 @@ function drawBlock(pdf: Pdf, header: Box, weeks: ReportWeek[]): void {
     drawText(pdf, format.columnLabel, { ...headingStyle, x: getX(format) });
   }
 
+  const improvementArrows: Polyline[] = [];
+  const otherArrows: Polyline[] = [];
   weeks.forEach((week, index) => {
     const y = getBaseline(index + 1);
     drawText(
@@ -77,18 +69,17 @@ function drawBlock(pdf: Pdf, header: Box, weeks: ReportWeek[]): void {
       );
       const change = week.changes[format.name];
       if (change !== null) {
-        drawArrow(
-          pdf,
-          { x: x + width + 7, y: y - size * 0.36 },
-          change,
-          format,
+        const isImprovement = Math.sign(change) === format.improvementSign;
+        const arrows = isImprovement ? improvementArrows : otherArrows;
+        arrows.push(
+          ...buildArrow({ x: x + width + 7, y: y - size * 0.36 }, change),
         );
       }
     }
-    pdf
-      .rect(header.x, header.y + (index + 2) * header.height, header.width, 0.5)
-      .fill(COLORS.outline);
   });
+  drawPolylines(pdf, improvementArrows, { width: 0.9, color: 'action' });
+  drawPolylines(pdf, otherArrows, { width: 0.9, color: 'mutedText' });
+  drawRowBorders(pdf, header, weeks.length);
 }
 
 /** Long ranges continue in blocks side by side, so every range fits `box`. Returns the height used. */

@@ -1,4 +1,4 @@
-import { getFontPath } from './fonts.js';
+import { getFontPaths } from './fonts.js';
 import { splitGraphemes, splitTextRuns } from './textRuns.js';
 import { COLORS, type Pdf } from './theme.js';
 
@@ -27,12 +27,9 @@ export function drawText(pdf: Pdf, text: string, options: TextOptions): number {
     maxWidth = Infinity,
   } = options;
   const runs = splitTextRuns(text).map(run => {
-    const fontPath = getFontPath(
-      run.family,
-      isBold ? '600SemiBold' : '400Regular',
-    );
+    const fontPath = getFontPaths(run.family)[isBold ? 'bold' : 'regular'];
     return {
-      ...run,
+      text: run.text,
       fontPath,
       emWidth: pdf.font(fontPath, 1).widthOfString(run.text),
     };

@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
 import type { Bidi } from 'bidi-js';
-import { findFontFamily, type FontFamily, NOTO_SANS } from './fonts.js';
+import { findFontFamily, type FontFamily, LEXEND, NOTO_SANS } from './fonts.js';
 
 export const REPLACEMENT_CHARACTER = '\uFFFD';
 
@@ -28,10 +28,6 @@ function normalizeText(text: string): string {
 
 /** Returns the graphemes from left to right, by the Unicode Bidirectional Algorithm. */
 function listVisualGraphemes(text: string): string[] {
-  // ASCII has nothing to combine or reorder, and is most of a report.
-  if (/^\p{ASCII}*$/u.test(text)) {
-    return [...text];
-  }
   const embedding = bidi.getEmbeddingLevels(text);
   const mirroredCharacters = bidi.getMirroredCharactersMap(
     text,
@@ -53,6 +49,10 @@ function listVisualGraphemes(text: string): string[] {
 
 /** Returns the runs of one line from left to right. PDFKit has no font fallback of its own. */
 export function splitTextRuns(text: string): TextRun[] {
+  // These characters need no fallback or reordering, and are most of a report.
+  if (/^[ -~’—]*$/.test(text)) {
+    return [{ text, family: LEXEND }];
+  }
   const runs: TextRun[] = [];
   for (const grapheme of listVisualGraphemes(normalizeText(text))) {
     const family = findFontFamily(grapheme);
