@@ -146,6 +146,19 @@ const PERMANENT_INITIAL_STATES = {
   'a skipped item': ({ team, item, daniel }) => [
     setScheduleException(team.id, getOccurrence(item, daniel), 'exclude'),
   ],
+  'an item that was moved for today and is skipped tomorrow': ({
+    team,
+    item,
+    daniel,
+    tom,
+  }) => [
+    moveOccurrences([getOccurrence(item, daniel)], tom.id),
+    setScheduleException(
+      team.id,
+      getOccurrence(item, daniel, addDays(getToday(daniel), 1)),
+      'exclude',
+    ),
+  ],
   'a completed item': ({ item, daniel }) => [
     completeOccurrence(item, getOccurrence(item, daniel), 'caregiver'),
   ],

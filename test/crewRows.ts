@@ -1,4 +1,4 @@
-import { deriveId } from '../src/domain/ids';
+import { deriveId, generateId } from '../src/domain/ids';
 import { buildConsumer, buildDevice, buildException } from './factories';
 
 export const MAYA = buildConsumer();
@@ -23,9 +23,14 @@ export function buildCrewRows(rows = {}) {
 
 /** Returns the exceptions of one of Maya's items that `assignee` has for today. */
 export function buildDayMoveExceptions(item, assignee) {
+  const move_id = generateId();
   return [
-    buildException(item, { kind: 'exclude' }),
-    buildException(item, { kind: 'include', consumer_id: assignee.id }),
+    buildException(item, { kind: 'exclude', move_id }),
+    buildException(item, {
+      kind: 'include',
+      consumer_id: assignee.id,
+      move_id,
+    }),
   ];
 }
 

@@ -101,7 +101,11 @@ export function buildListItem({ taskKey = 'brush-teeth', ...fields } = {}) {
 }
 
 export function buildException(item, fields) {
-  return buildOccurrenceRow({ list_item_id: item.id, ...fields });
+  return buildOccurrenceRow({
+    list_item_id: item.id,
+    move_id: null,
+    ...fields,
+  });
 }
 
 export function buildAbsence(fields = {}) {

@@ -23,22 +23,38 @@ export type MoveTables = Pick<
 >;
 
 interface MoveContext {
+  tables: MoveTables;
+  entry: MoveEntry;
   item: ListItem;
   /** The item's live exceptions. */
   exceptions: ScheduleException[];
-  /** Returns a person's local date on the day of the move. */
-  getDate(consumerId: string): string;
+  /** Returns the item's occurrence for a person on the day of the move. */
+  getOccurrence(consumerId: string): Occurrence;
 }
 
-function getMoveDate(
+function getLocalDate(
   tables: MoveTables,
-  { payload, updated_at }: MoveEntry,
   consumerId: string,
+  timestamp: string,
 ): string {
   return getLocalDateTime(
-    Date.parse(payload.scope === 'day' ? payload.day_timestamp : updated_at),
+    Date.parse(timestamp),
     tables.consumers[consumerId]?.timezone ?? 'UTC',
   ).date;
+}
+
+function getMoveOccurrence(
+  tables: MoveTables,
+  { row_id, payload, updated_at }: MoveEntry,
+  consumerId: string,
+): Occurrence {
+  const timestamp =
+    payload.scope === 'day' ? payload.day_timestamp : updated_at;
+  return {
+    list_item_id: row_id,
+    consumer_id: consumerId,
+    local_date: getLocalDate(tables, consumerId, timestamp),
+  };
 }
 
 function filterByItem<
@@ -49,77 +65,116 @@ function filterByItem<
   );
 }
 
-function isOnMoveDay(context: MoveContext, row: Occurrence): boolean {
-  return row.local_date === context.getDate(row.consumer_id);
-}
-
-function isScheduled(
-  { item, getDate }: MoveContext,
-  consumerId: string,
+/** The exclusion and the inclusion of one move can have different dates. */
+export function isSameMove(
+  first: ScheduleException,
+  second: ScheduleException,
 ): boolean {
-  return !item.choosable && matchesRecurrence(item, getDate(consumerId));
+  return first.move_id !== null && first.move_id === second.move_id;
 }
 
-/** Returns the person whose list has the item before the move. */
-function findCurrentAssigneeId(context: MoveContext): string | undefined {
-  const ownerId = context.item.consumer_id;
-  const exceptions = context.exceptions.filter(row =>
-    isOnMoveDay(context, row),
+function isOnMoveDate(context: MoveContext, row: Occurrence): boolean {
+  return row.local_date === context.getOccurrence(row.consumer_id).local_date;
+}
+
+/** Returns the exceptions of the day, including those that a move paired with them on another date. */
+function listDayExceptions(context: MoveContext): ScheduleException[] {
+  const datedRows = context.exceptions.filter(row =>
+    isOnMoveDate(context, row),
   );
-  return isScheduled(context, ownerId) &&
-    !exceptions.some(row => row.consumer_id === ownerId)
-    ? ownerId
-    : exceptions.find(row => row.kind === 'include')?.consumer_id;
+  return context.exceptions.filter(row =>
+    datedRows.some(datedRow => datedRow === row || isSameMove(datedRow, row)),
+  );
+}
+
+function isScheduled(item: ListItem, { local_date }: Occurrence): boolean {
+  return !item.choosable && matchesRecurrence(item, local_date);
+}
+
+/** Returns the day's completion, preferring the target's own. */
+export function findCompletion(context: MoveContext): Occurrence | undefined {
+  const { tables, entry } = context;
+  const occurrenceIds = listDayExceptions(context).map(row => row.id);
+  const completions = filterByItem(tables.completions, entry.row_id).filter(
+    row => isOnMoveDate(context, row) || occurrenceIds.includes(row.id),
+  );
+  return (
+    completions.find(row => row.consumer_id === entry.payload.consumer_id) ??
+    completions[0]
+  );
+}
+
+/** Returns the occurrence that is on a list before the move. */
+function findListedOccurrence(context: MoveContext): Occurrence | undefined {
+  const { item } = context;
+  const exceptions = listDayExceptions(context);
+  const ownerOccurrence = context.getOccurrence(item.consumer_id);
+  return isScheduled(item, ownerOccurrence) &&
+    !exceptions.some(row => row.consumer_id === item.consumer_id)
+    ? ownerOccurrence
+    : exceptions.find(row => row.kind === 'include');
 }
 
 /** After a permanent move, today's occurrence stays on its list when it is completed or the target is absent. */
-function findRemainingAssigneeId(
-  tables: MoveTables,
-  context: MoveContext,
-  { consumer_id: targetId, ignores_absence }: MoveEntry['payload'],
-): string | undefined {
-  const completerIds = filterByItem(tables.completions, context.item.id)
-    .filter(row => isOnMoveDay(context, row))
-    .map(row => row.consumer_id);
-  if (completerIds.length > 0) {
-    return completerIds.includes(targetId) ? targetId : completerIds[0];
-  }
-  const absence =
-    tables.absences[deriveId(targetId, context.getDate(targetId))];
-  return absence?.deleted_at === null && !ignores_absence
-    ? findCurrentAssigneeId(context)
-    : undefined;
+function findRemainingOccurrence(context: MoveContext): Occurrence | undefined {
+  const { consumer_id, ignores_absence } = context.entry.payload;
+  const { local_date } = context.getOccurrence(consumer_id);
+  const absence = context.tables.absences[deriveId(consumer_id, local_date)];
+  const isTargetAbsent = absence?.deleted_at === null && !ignores_absence;
+  return (
+    findCompletion(context) ??
+    (isTargetAbsent ? findListedOccurrence(context) : undefined)
+  );
 }
 
 function buildExceptionChange(
-  { item, getDate }: MoveContext,
-  consumerId: string,
+  { entry }: MoveContext,
+  { list_item_id, consumer_id, local_date }: Occurrence,
   kind: ScheduleException['kind'],
 ): Change {
   const fields = {
-    list_item_id: item.id,
-    consumer_id: consumerId,
-    local_date: getDate(consumerId),
+    list_item_id,
+    consumer_id,
+    local_date,
     kind,
+    move_id: entry.id,
   };
   return buildCreate(
     'schedule_exceptions',
-    { id: deriveOccurrenceId(fields), team_id: item.team_id },
+    { id: deriveOccurrenceId(fields), team_id: entry.team_id },
     fields,
   );
 }
 
-/** Returns the changes that put the item on the assignee's list alone. */
+/** Returns the changes that put the item on the list of `occurrence` alone. */
 function buildDayChanges(
   context: MoveContext,
   ownerId: string,
-  assigneeId: string,
+  occurrence: Occurrence,
 ): Change[] {
-  const inclusion = buildExceptionChange(context, assigneeId, 'include');
-  if (assigneeId !== ownerId) {
-    return [buildExceptionChange(context, ownerId, 'exclude'), inclusion];
+  const ownerOccurrence = context.getOccurrence(ownerId);
+  const inclusion = buildExceptionChange(context, occurrence, 'include');
+  if (occurrence.consumer_id !== ownerId) {
+    return [
+      buildExceptionChange(context, ownerOccurrence, 'exclude'),
+      inclusion,
+    ];
   }
-  return isScheduled(context, ownerId) ? [] : [inclusion];
+  return isScheduled(context.item, ownerOccurrence) ? [] : [inclusion];
+}
+
+export function buildMoveContext(
+  tables: MoveTables,
+  entry: MoveEntry,
+  item: ListItem,
+): MoveContext {
+  return {
+    tables,
+    entry,
+    item,
+    exceptions: filterByItem(tables.schedule_exceptions, item.id),
+    getOccurrence: consumerId => getMoveOccurrence(tables, entry, consumerId),
+  };
 }
 
 /** Returns the changes to schedule_exceptions that the server makes for `entry` when it has the same rows. */
@@ -131,36 +186,31 @@ export function predictExceptionEntries(
   if (!item) {
     return [];
   }
-  const context: MoveContext = {
-    item,
-    exceptions: filterByItem(tables.schedule_exceptions, item.id),
-    getDate: consumerId => getMoveDate(tables, entry, consumerId),
-  };
+  const context = buildMoveContext(tables, entry, item);
   const move = entry.payload;
   const isDayMove = move.scope === 'day';
-  const removedExceptions = context.exceptions.filter(row =>
-    isDayMove
-      ? isOnMoveDay(context, row)
-      : row.local_date >= context.getDate(row.consumer_id),
+  const removedExceptions = (
+    isDayMove ? listDayExceptions(context) : context.exceptions
+  ).filter(
+    row =>
+      row.local_date >= getLocalDate(tables, row.consumer_id, entry.updated_at),
   );
   const ownerId = isDayMove ? item.consumer_id : move.consumer_id;
-  const assigneeId = isDayMove
-    ? move.consumer_id
-    : findRemainingAssigneeId(tables, context, move);
+  const occurrence = isDayMove
+    ? context.getOccurrence(move.consumer_id)
+    : findRemainingOccurrence(context);
   return [
     ...removedExceptions.map(row => buildDelete('schedule_exceptions', row)),
-    ...(assigneeId ? buildDayChanges(context, ownerId, assigneeId) : []),
+    ...(occurrence ? buildDayChanges(context, ownerId, occurrence) : []),
   ].map(change => ({ ...change, id: entry.id, updated_at: entry.updated_at }));
 }
 
 /** Returns true when the item is still where `entry` put it. */
 export function isMoveInEffect(tables: MoveTables, entry: MoveEntry): boolean {
   const { consumer_id, scope } = entry.payload;
-  const exceptionId = deriveOccurrenceId({
-    list_item_id: entry.row_id,
-    consumer_id,
-    local_date: getMoveDate(tables, entry, consumer_id),
-  });
+  const exceptionId = deriveOccurrenceId(
+    getMoveOccurrence(tables, entry, consumer_id),
+  );
   const exception = tables.schedule_exceptions[exceptionId];
   const isOwner = tables.list_items[entry.row_id]?.consumer_id === consumer_id;
   const isAssignee =

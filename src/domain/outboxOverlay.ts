@@ -12,6 +12,7 @@ type RowEntry = Exclude<OutboxEntry, { operation: 'move' | 'reorder' }>;
 const SERVER_COLUMN_DEFAULTS: Partial<Record<WritableTable, object>> = {
   consumers: { list_version: 0 },
   list_items: { recent_moves: [] },
+  schedule_exceptions: { move_id: null },
   tasks: { created_by_device_id: null },
 };
 

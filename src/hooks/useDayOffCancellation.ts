@@ -2,8 +2,11 @@ import { showToast } from '../components/ToastHost/showToast';
 import { formatCount } from '../domain/formatting';
 import type { Consumer } from '../domain/types';
 import { useAppStore } from '../redux/hooks';
-import { selectMovedOccurrences } from '../redux/selectors/assignments';
-import { selectRows } from '../redux/selectors/rows';
+import {
+  selectMovedOccurrences,
+  selectPairedInclusion,
+} from '../redux/selectors/assignments';
+import { selectRow } from '../redux/selectors/rows';
 import { addAbsence, removeAbsence } from '../redux/thunks/absences';
 import { restoreOccurrences } from '../redux/thunks/moves';
 
@@ -14,11 +17,14 @@ export function useDayOffCancellation(
   const store = useAppStore();
   return date => {
     const state = store.getState();
-    const completedItemIds = selectRows(state, 'completions')
-      .filter(row => row.local_date === date)
-      .map(row => row.list_item_id);
+    // A completion has the same derived id as the inclusion of its occurrence.
     const occurrences = selectMovedOccurrences(state, consumer, date).filter(
-      ({ list_item_id }) => !completedItemIds.includes(list_item_id),
+      occurrence =>
+        !selectRow(
+          state,
+          'completions',
+          selectPairedInclusion(state, occurrence)?.id,
+        ),
     );
     store.dispatch(removeAbsence(consumer, date));
     if (occurrences.length === 0) {

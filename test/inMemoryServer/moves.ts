@@ -1,8 +1,13 @@
-import { predictExceptionEntries } from '../../src/domain/moves';
+import {
+  buildMoveContext,
+  findCompletion,
+  predictExceptionEntries,
+} from '../../src/domain/moves';
 import { applyOutboxEntries } from '../../src/domain/outboxOverlay';
 import { getLocalDateTime } from '../../src/domain/time';
 
-export function findMoveErrorCode(server, { row_id, payload }) {
+export function findMoveErrorCode(server, entry) {
+  const { row_id, payload } = entry;
   const { consumers, list_items } = server.tables;
   const targetId = payload.consumer_id;
   if (
@@ -16,24 +21,27 @@ export function findMoveErrorCode(server, { row_id, payload }) {
   }
   const getDate = (consumerId, time = Date.parse(payload.day_timestamp)) =>
     getLocalDateTime(time, consumers[consumerId].timezone).date;
-  const listDayRows = table =>
-    server
-      .listLiveRows(table)
-      .filter(row => row.local_date === getDate(row.consumer_id));
 
   if (getDate(targetId) < getDate(targetId, Date.now())) {
     return 'day_ended';
   }
   if (
     !payload.ignores_absence &&
-    listDayRows('absences').some(row => row.consumer_id === targetId)
+    server
+      .listLiveRows('absences')
+      .some(
+        row =>
+          row.consumer_id === targetId && row.local_date === getDate(targetId),
+      )
   ) {
     return 'consumer_absent';
   }
-  const isCompleted = listDayRows('completions').some(
-    row => row.list_item_id === row_id && row.consumer_id !== targetId,
+  const completion = findCompletion(
+    buildMoveContext(server.tables, entry, list_items[row_id]),
   );
-  return isCompleted ? 'item_completed' : null;
+  return completion && completion.consumer_id !== targetId
+    ? 'item_completed'
+    : null;
 }
 
 /** Writes the exceptions of a move, and marks the moves that its author had not received. */

@@ -163,7 +163,14 @@ export const ROW_SCHEMAS = {
     })
     .meta({ id: 'ListItem' }),
   schedule_exceptions: baseRowSchema
-    .extend(FIELD_SCHEMAS.schedule_exceptions.shape)
+    .extend({
+      ...FIELD_SCHEMAS.schedule_exceptions.shape,
+      move_id: idSchema
+        .nullable()
+        .describe(
+          "The move entry that wrote it. It pairs the owner's exclusion with the inclusion, whose date can differ",
+        ),
+    })
     .meta({ id: 'ScheduleException' }),
   absences: baseRowSchema
     .extend(FIELD_SCHEMAS.absences.shape)

@@ -1,7 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { filterByDay, getItemsForDate } from '../../domain/dayList';
-import type { Occurrence } from '../../domain/ids';
-import type { Consumer } from '../../domain/types';
+import { deriveOccurrenceId, type Occurrence } from '../../domain/ids';
+import { isSameMove } from '../../domain/moves';
+import type { Consumer, ScheduleException } from '../../domain/types';
 import type { RootState } from '../store';
 import { type DayItem, selectPersonRows, selectToday } from './day';
 import { selectConsumerRows, selectRow, selectRows } from './rows';
@@ -62,12 +63,21 @@ export const selectUnfinishedItems = createSelector(
   },
 );
 
-function selectIsToday(state: RootState, occurrence: Occurrence): boolean {
-  const consumer = selectRow(state, 'consumers', occurrence.consumer_id);
-  return (
-    consumer !== undefined &&
-    occurrence.local_date === selectToday(state, consumer)
+/** Returns the other person's inclusion that replaces `occurrence` after a move. */
+export function selectPairedInclusion(
+  state: RootState,
+  occurrence: Occurrence,
+): ScheduleException | undefined {
+  const exception = selectRow(
+    state,
+    'schedule_exceptions',
+    deriveOccurrenceId(occurrence),
   );
+  return exception?.kind === 'exclude'
+    ? selectRows(state, 'schedule_exceptions').find(
+        row => row.kind === 'include' && isSameMove(row, exception),
+      )
+    : undefined;
 }
 
 /** Returns the other person whose list includes the item on the day of `occurrence`. */
@@ -75,15 +85,7 @@ export function selectDayAssignee(
   state: RootState,
   occurrence: Occurrence,
 ): Consumer | undefined {
-  const inclusion = selectRows(state, 'schedule_exceptions').find(
-    row =>
-      row.list_item_id === occurrence.list_item_id &&
-      row.consumer_id !== occurrence.consumer_id &&
-      row.kind === 'include' &&
-      // Today's date can differ between the two people's zones.
-      (row.local_date === occurrence.local_date ||
-        (selectIsToday(state, row) && selectIsToday(state, occurrence))),
-  );
+  const inclusion = selectPairedInclusion(state, occurrence);
   return selectRow(state, 'consumers', inclusion?.consumer_id);
 }
 
@@ -97,11 +99,5 @@ export function selectMovedOccurrences(
     selectConsumerRows(state, 'schedule_exceptions', consumer.id),
     consumer.id,
     date,
-  ).filter(
-    row =>
-      row.kind === 'exclude' &&
-      selectRow(state, 'list_items', row.list_item_id)?.consumer_id ===
-        consumer.id &&
-      selectDayAssignee(state, row),
-  );
+  ).filter(row => selectDayAssignee(state, row));
 }

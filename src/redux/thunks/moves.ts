@@ -1,4 +1,5 @@
 import type { Occurrence } from '../../domain/ids';
+import { isSameMove } from '../../domain/moves';
 import { getTimestamp } from '../../domain/time';
 import type {
   ListItem,
@@ -108,10 +109,8 @@ function undoReassignment(
     // Restoring an inclusion also restores its owner's exclusion. The remaining exclusions are skips.
     const skips = clearedExceptions.filter(
       row =>
-        !inclusions.some(
-          ({ list_item_id, local_date }) =>
-            list_item_id === row.list_item_id && local_date === row.local_date,
-        ),
+        row.kind === 'exclude' &&
+        !inclusions.some(inclusion => isSameMove(inclusion, row)),
     );
     for (const { team_id, list_item_id, consumer_id, local_date } of skips) {
       dispatch(

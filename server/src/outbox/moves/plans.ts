@@ -1,7 +1,12 @@
 import { ApiError } from '../../http/errors.js';
 import type { Row } from '../../sync/rows.js';
 import { getIsoWeekday, getLocalDate } from '../../time.js';
-import type { NewException, PersonDay, ZonedRow } from './queries.js';
+import {
+  type NewException,
+  omitPastRows,
+  type PersonDay,
+  type ZonedRow,
+} from './queries.js';
 
 // The app predicts these plans in src/domain/moves.ts. A contract test keeps the two equal.
 
@@ -41,6 +46,18 @@ function filterByTime<DatedRow extends ZonedRow>(
   );
 }
 
+/** Returns the exceptions of the day, including those that a move paired with them on another date. */
+function listDayExceptions({
+  exceptions,
+  dayTime,
+}: MoveContext): MoveContext['exceptions'] {
+  const datedRows = filterByTime(exceptions, dayTime);
+  const moveIds = datedRows.map(row => row.move_id).filter(Boolean);
+  return exceptions.filter(
+    row => datedRows.includes(row) || moveIds.includes(row.move_id),
+  );
+}
+
 function isScheduled(item: Row<'list_items'>, date: string): boolean {
   const matchesRecurrence = item.on_date
     ? item.on_date === date
@@ -69,12 +86,13 @@ function buildDayExceptions(
 }
 
 /** Returns the day's completion, preferring the target's own. */
-function findCompletion({
-  completions,
-  dayTime,
-  target,
-}: MoveContext): PersonDay | undefined {
-  const dayCompletions = filterByTime(completions, dayTime);
+function findCompletion(context: MoveContext): PersonDay | undefined {
+  const { completions, dayTime, target } = context;
+  const occurrenceIds = listDayExceptions(context).map(row => row.id);
+  const dayCompletions = [
+    ...filterByTime(completions, dayTime),
+    ...completions.filter(row => occurrenceIds.includes(row.id)),
+  ];
   return (
     dayCompletions.find(row => row.consumer_id === target.id) ??
     dayCompletions[0]
@@ -82,13 +100,9 @@ function findCompletion({
 }
 
 /** Returns the day of the person whose list has the item before the move. */
-function findAssigneeDay({
-  item,
-  owner,
-  exceptions,
-  dayTime,
-}: MoveContext): PersonDay | undefined {
-  const dayExceptions = filterByTime(exceptions, dayTime);
+function findAssigneeDay(context: MoveContext): PersonDay | undefined {
+  const { item, owner, dayTime } = context;
+  const dayExceptions = listDayExceptions(context);
   const ownerDay = getPersonDay(owner, dayTime);
   const isOnOwnerList =
     isScheduled(item, ownerDay.local_date) &&
@@ -100,8 +114,8 @@ function findAssigneeDay({
 
 export function planDayMove(context: MoveContext): MovePlan {
   const { item, owner, target, dayTime, now } = context;
-  const removedExceptions = filterByTime(context.exceptions, dayTime);
-  const hasDayEnded = [owner, target, ...removedExceptions].some(
+  const dayExceptions = listDayExceptions(context);
+  const hasDayEnded = [owner, target, ...dayExceptions].some(
     ({ timezone }) =>
       getLocalDate(dayTime, timezone) < getLocalDate(now, timezone),
   );
@@ -126,7 +140,7 @@ export function planDayMove(context: MoveContext): MovePlan {
     );
   }
   return {
-    removedExceptions,
+    removedExceptions: omitPastRows(dayExceptions, now),
     newExceptions: buildDayExceptions(
       item,
       getPersonDay(owner, dayTime),
@@ -142,9 +156,7 @@ export function planPermanentMove(context: MoveContext): MovePlan {
     findCompletion(context) ??
     (context.isTargetAbsent ? findAssigneeDay(context) : undefined);
   return {
-    removedExceptions: context.exceptions.filter(
-      row => row.local_date >= getLocalDate(now, row.timezone),
-    ),
+    removedExceptions: omitPastRows(context.exceptions, now),
     newExceptions: assigneeDay
       ? buildDayExceptions(item, getPersonDay(target, now), assigneeDay)
       : [],

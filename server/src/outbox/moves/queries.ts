@@ -19,17 +19,27 @@ export type ZonedRow<Table extends DatedTable = DatedTable> = Row<Table> & {
   timezone: string;
 };
 
-/** Returns the item's live rows with their consumer's zone, from the earliest current date of any zone. */
+function listZonedColumns(table: DatedTable): string {
+  return `${listColumns(table)}, (SELECT timezone FROM consumers WHERE id = consumer_id)`;
+}
+
+export function omitPastRows<DatedRow extends ZonedRow>(
+  rows: DatedRow[],
+  now: Date,
+): DatedRow[] {
+  return rows.filter(row => row.local_date >= getLocalDate(now, row.timezone));
+}
+
+/** Returns the item's live rows with their consumer's zone, from the earliest date that a move can pair with a current one. */
 export async function selectZonedRows<Table extends DatedTable>(
   write: TeamWrite,
   table: Table,
   itemId: string,
 ): Promise<ZonedRow<Table>[]> {
   const { rows } = await write.database.query(
-    prepareStatement(`SELECT ${listColumns(table)}, (SELECT timezone FROM consumers WHERE id = consumer_id)
-     FROM ${table}
+    prepareStatement(`SELECT ${listZonedColumns(table)} FROM ${table}
      WHERE team_id = $1 AND list_item_id = $2 AND deleted_at IS NULL
-       AND local_date >= $3::date - 1`),
+       AND local_date >= $3::date - 2`),
     [write.teamId, itemId, getLocalDate(write.now, 'UTC')],
   );
   return rows;
@@ -46,15 +56,14 @@ export async function hasAbsence(
   return rows.length > 0;
 }
 
-export async function isIncludedForOtherConsumer(
+export async function hasPairedInclusion(
   write: TeamWrite,
-  occurrence: PersonDay & { list_item_id: string },
+  exclusion: Row<'schedule_exceptions'>,
 ): Promise<boolean> {
   const { rows } = await write.database.query(
     `SELECT FROM schedule_exceptions
-     WHERE list_item_id = $1 AND consumer_id <> $2 AND local_date = $3
-       AND kind = 'include' AND deleted_at IS NULL`,
-    [occurrence.list_item_id, occurrence.consumer_id, occurrence.local_date],
+     WHERE list_item_id = $1 AND move_id = $2 AND kind = 'include' AND deleted_at IS NULL`,
+    [exclusion.list_item_id, exclusion.move_id],
   );
   return rows.length > 0;
 }
@@ -78,15 +87,16 @@ export async function updateMovedItem(
   );
 }
 
-/** Every written exception gets the updated_at of `item`. */
+/** Every written exception gets the updated_at of `item`, and every new one `moveId`. */
 export async function replaceExceptions(
   write: TeamWrite,
   item: Row<'list_items'>,
+  moveId: string,
   removedIds: string[],
   newExceptions: NewException[],
 ): Promise<void> {
   await write.database.query(
-    'UPDATE schedule_exceptions SET deleted_at = $2, updated_at = $3, sync_version = $4 WHERE id = ANY($1)',
+    'UPDATE schedule_exceptions SET move_id = NULL, deleted_at = $2, updated_at = $3, sync_version = $4 WHERE id = ANY($1)',
     [removedIds, write.now, item.updated_at, write.syncVersion],
   );
   const newRows = newExceptions.map(exception => ({
@@ -95,43 +105,42 @@ export async function replaceExceptions(
   }));
   await write.database.query(
     `INSERT INTO schedule_exceptions
-       (id, team_id, list_item_id, consumer_id, local_date, kind, updated_at, sync_version)
-     SELECT id, $2, $3, consumer_id, local_date, kind, $4, $5
+       (id, team_id, list_item_id, consumer_id, local_date, kind, updated_at, sync_version, move_id)
+     SELECT id, $2, $3, consumer_id, local_date, kind, $4, $5, $6
      FROM json_to_recordset($1) AS input (id uuid, consumer_id uuid, local_date date, kind text)
      ON CONFLICT (id) DO UPDATE SET
        kind = excluded.kind, updated_at = excluded.updated_at,
-       sync_version = excluded.sync_version, deleted_at = NULL`,
+       sync_version = excluded.sync_version, move_id = excluded.move_id, deleted_at = NULL`,
     [
       JSON.stringify(newRows),
       write.teamId,
       item.id,
       item.updated_at,
       write.syncVersion,
+      moveId,
     ],
   );
 }
 
-/** Ends the exclusions of the unfinished items that were moved to `consumer` for today or later. Returns their owners' ids. */
+/** Ends the current and future exclusions of the unfinished items that were moved to `consumer`. Returns their owners' ids. */
 export async function returnIncludedItems(
   write: TeamWrite,
   consumer: Row<'consumers'>,
 ): Promise<string[]> {
-  const { rows } = await write.database.query<{ consumer_id: string }>(
-    `UPDATE schedule_exceptions SET deleted_at = $3, sync_version = $4
-     WHERE kind = 'exclude' AND deleted_at IS NULL AND (list_item_id, local_date) IN (
-       SELECT list_item_id, local_date FROM schedule_exceptions
-       WHERE consumer_id = $1 AND local_date >= $2 AND kind = 'include' AND deleted_at IS NULL
-       EXCEPT
-       SELECT list_item_id, local_date FROM completions
-       WHERE consumer_id = $1 AND local_date >= $2 AND deleted_at IS NULL
-     )
-     RETURNING consumer_id`,
-    [
-      consumer.id,
-      getLocalDate(write.now, consumer.timezone),
-      write.now,
-      write.syncVersion,
-    ],
+  // A completion has the same derived id as the inclusion of its occurrence.
+  const { rows } = await write.database.query<ZonedRow<'schedule_exceptions'>>(
+    `SELECT ${listZonedColumns('schedule_exceptions')} FROM schedule_exceptions
+     WHERE kind = 'exclude' AND deleted_at IS NULL AND (list_item_id, move_id) IN (
+       SELECT list_item_id, move_id FROM schedule_exceptions AS inclusion
+       WHERE consumer_id = $1 AND kind = 'include' AND deleted_at IS NULL
+         AND NOT EXISTS (SELECT FROM completions WHERE id = inclusion.id AND deleted_at IS NULL)
+     )`,
+    [consumer.id],
   );
-  return rows.map(row => row.consumer_id);
+  const exclusions = omitPastRows(rows, write.now);
+  await write.database.query(
+    'UPDATE schedule_exceptions SET deleted_at = $2, sync_version = $3 WHERE id = ANY($1)',
+    [exclusions.map(row => row.id), write.now, write.syncVersion],
+  );
+  return exclusions.map(row => row.consumer_id);
 }

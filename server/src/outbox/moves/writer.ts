@@ -89,6 +89,7 @@ export async function writeMove(
   await replaceExceptions(
     write,
     movedItem,
+    entry.id,
     removedExceptions.map(exception => exception.id),
     newExceptions,
   );

@@ -1,7 +1,7 @@
 import { ApiError } from '../../http/errors.js';
 import type { Row } from '../../sync/rows.js';
 import { assertDerivedId } from '../derivedIds.js';
-import { isIncludedForOtherConsumer } from '../moves/queries.js';
+import { hasPairedInclusion } from '../moves/queries.js';
 import { assertConsumerAccess, type OutboxWrite } from '../outboxWrite.js';
 import type { EntryOf, EntryStatus } from '../schemas.js';
 import { findRow, getLiveRow, saveRow } from './rows.js';
@@ -14,7 +14,7 @@ async function isMoveExclusion(
   return (
     exception?.kind === 'exclude' &&
     exception.deleted_at === null &&
-    isIncludedForOtherConsumer(write, exception)
+    hasPairedInclusion(write, exception)
   );
 }
 
