@@ -79,7 +79,7 @@ async function createTeamWithItem({ config, readLinkToken }) {
       buildEntry(buildCreate(table, row, row)),
     ),
   );
-  return { api, config, linkToken, consumer, item };
+  return { api, config, linkToken, consumer, task, item };
 }
 
 async function createTeamWithCoach(server) {
@@ -174,6 +174,23 @@ for (const [serverName, connectServer] of Object.entries(SERVERS)) {
           buildEntry(change, { updated_at: '2020-01-01T00:00:00.000Z' }),
         ]),
       ).toEqual(['stale']);
+    });
+
+    test('an update that replaces outdated steps is rejected', async () => {
+      const { api, task } = await createTeamWithItem(connectServer());
+      const entries = [1, 2].map(stepCount =>
+        buildEntry(
+          buildUpdates('tasks', task, {
+            steps: task.steps.slice(0, stepCount),
+          })[0],
+          { replaced_steps: task.steps },
+        ),
+      );
+
+      expect(await sendEntries(api, entries)).toEqual([
+        'applied',
+        'steps_changed',
+      ]);
     });
 
     test('a second Done leaves one entry in the history', async () => {

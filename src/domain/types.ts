@@ -34,6 +34,10 @@ export type Tables = { [Table in TableName]: RowsById<Table> };
 
 export type OutboxEntry = ApiSchemas['OutboxEntry'];
 export type WritableTable = OutboxEntry['table'];
+export type TaskUpdateEntry = Extract<
+  OutboxEntry,
+  { table: 'tasks'; operation: 'update' }
+>;
 export type MoveEntry = Extract<OutboxEntry, { operation: 'move' }>;
 
 /** The fields of `Table` that the app sets when it creates a row. */

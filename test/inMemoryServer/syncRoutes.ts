@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { SYNCED_MESSAGE_COUNT } from '../../src/constants/limits';
 import { applyOutboxEntries } from '../../src/domain/outboxOverlay';
 import { SECOND_MS } from '../../src/domain/time';
@@ -55,6 +56,12 @@ function applyEntry(server, caller, entry) {
   }
   if (entry.operation === 'update' && row?.deleted_at !== null) {
     return { status: 'rejected', error_code: 'not_found' };
+  }
+  if (
+    entry.replaced_steps &&
+    !isDeepStrictEqual(entry.replaced_steps, row.steps)
+  ) {
+    return { status: 'rejected', error_code: 'steps_changed' };
   }
   if (row && entry.updated_at < row.updated_at) {
     return { status: 'stale' };

@@ -26,6 +26,7 @@ const ERROR_STATUSES = {
   consumer_absent: 409,
   day_ended: 409,
   item_completed: 409,
+  steps_changed: 409,
   too_many_teams: 409,
   too_many_consumers: 409,
   too_many_tasks: 409,

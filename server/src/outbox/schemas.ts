@@ -111,7 +111,13 @@ export const outboxEntrySchema = z
       'tasks',
       'update',
       tasks.omit({ source: true, builtin_key: true }).partial(),
-    ),
+    ).extend({
+      replaced_steps: tasks.shape.steps
+        .optional()
+        .describe(
+          "The steps in the author's local copy. The entry is rejected with steps_changed when the task has others",
+        ),
+    }),
     createEntrySchema('tasks', 'delete', emptyPayloadSchema),
     createEntrySchema('consumers', 'create', consumers),
     createEntrySchema('consumers', 'update', consumers.partial()),

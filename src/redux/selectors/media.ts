@@ -16,7 +16,9 @@ export interface PendingUpload extends MediaFile {
 const listCachedRefs = weakMapMemoize(listUploadRefs);
 
 export function listEntryRefs(entry: OutboxEntry): string[] {
-  return MEDIA_TABLES.includes(entry.table) ? listCachedRefs(entry) : [];
+  return MEDIA_TABLES.includes(entry.table)
+    ? listCachedRefs(entry.payload)
+    : [];
 }
 
 /** The upload queue: the files of unsent entries that the server does not have. */

@@ -11,6 +11,7 @@ import {
 } from '../../redux/slices/outboxSlice';
 import { describeCause } from './describeCause';
 import { describeChange } from './describeChange';
+import { RetryTaskButton } from './RetryTaskButton';
 
 export function FailedChangeCard({
   failure,
@@ -41,6 +42,7 @@ export function FailedChangeCard({
           onPress: () => dispatch(dismissFailures([entry.id])),
         }}
       />
+      <RetryTaskButton failure={failure} />
     </Card>
   );
 }

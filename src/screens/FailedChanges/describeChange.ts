@@ -9,6 +9,7 @@ import type { Fields, MoveEntry, OutboxEntry } from '../../domain/types';
 import { selectLocalDateTime } from '../../redux/selectors/day';
 import { selectRow, selectTable } from '../../redux/selectors/rows';
 import type { RootState } from '../../redux/store';
+import { describeStepChanges } from './describeStepChanges';
 import { describeTextChange } from './describeTextChange';
 
 type EntryOf<Table> = Extract<OutboxEntry, { table: Table }>;
@@ -121,10 +122,12 @@ function describeTaskChange(state: RootState, entry: EntryOf<'tasks'>): string {
     spoken_text,
     steps = [],
   } = entry.payload;
+  const replacedSteps =
+    entry.operation === 'update' ? entry.replaced_steps : [];
   return [
     `Save ${title}`,
     spoken_text,
-    ...steps.map((step, index) => `${index + 1}. ${step.text}`),
+    ...describeStepChanges(steps, replacedSteps),
   ]
     .filter(Boolean)
     .join('\n');

@@ -13,6 +13,7 @@ import type { Step } from '../../domain/types';
 import { useAddToLists } from '../../hooks/useAddToLists';
 import type { ScreenProps } from '../../navigation/stack';
 import { useAppSelector, useAppStore } from '../../redux/hooks';
+import { selectFailedEntries } from '../../redux/selectors/outbox';
 import { selectRow } from '../../redux/selectors/rows';
 import { selectCanEdit } from '../../redux/selectors/session';
 import { deleteDraft } from '../../redux/slices/draftsSlice';
@@ -50,6 +51,7 @@ export function TaskEditorScreen({
     if (!navigation.isFocused()) {
       return;
     }
+    const failureCount = selectFailedEntries(store.getState()).length;
     const taskId = store.dispatch(saveTask(draft, params.itemId));
     const consumer = selectRow(
       store.getState(),
@@ -58,6 +60,14 @@ export function TaskEditorScreen({
     );
     if (consumer && !original) {
       addToLists([{ entryKey: taskId }], [consumer]);
+    } else if (selectFailedEntries(store.getState()).length > failureCount) {
+      showToast(
+        "Someone else changed the same steps. Some of your changes didn't save.",
+        {
+          label: 'Review',
+          onPress: () => navigation.navigate('FailedChanges'),
+        },
+      );
     } else {
       showToast(`${draft.task.title.trim()} saved`);
     }

@@ -37,6 +37,8 @@ export const ERROR_MESSAGES: Record<RequestErrorCode, string> = {
   consumer_absent: 'That person has the day off, so the item was not moved.',
   day_ended: 'That day was over before the move could be sent.',
   item_completed: 'That item was already done, so it was not moved.',
+  steps_changed:
+    'Someone else changed the steps at the same time, so theirs were kept.',
   too_many_teams: 'You can be in up to 50 teams. Leave one first.',
   too_many_consumers: 'A team can have up to 1,000 people. Remove one first.',
   too_many_tasks: 'A team can have up to 10,000 tasks. Delete one first.',

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '../../http/errors.js';
 import { assertMediaUsable } from '../../media/access.js';
 import { listTaskReferences } from '../../media/references.js';
@@ -22,6 +23,19 @@ function assertTaskEditable({ caller }: OutboxWrite, task: Row<'tasks'>): void {
     throw new ApiError(
       'forbidden',
       `task ${task.id} was not created by device ${caller.deviceId}`,
+    );
+  }
+}
+
+/** The steps are one column, so an update would otherwise discard the edits that its author had not received. */
+function assertStepsUnchanged(
+  { replaced_steps }: EntryOf<'tasks', 'update'>,
+  task: Row<'tasks'>,
+): void {
+  if (replaced_steps && !isDeepStrictEqual(replaced_steps, task.steps)) {
+    throw new ApiError(
+      'steps_changed',
+      `replaced_steps differs from the steps of task ${task.id}`,
     );
   }
 }
@@ -82,6 +96,9 @@ export async function writeTask(
   }
   if (existingRow) {
     assertTaskEditable(write, existingRow);
+  }
+  if (entry.operation === 'update' && existingRow?.deleted_at === null) {
+    assertStepsUnchanged(entry, existingRow);
   }
   await assertMediaUsable(write, listTaskReferences(entry.payload));
 
