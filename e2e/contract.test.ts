@@ -2,6 +2,7 @@ import { fetchLatestMessage, getLinkToken } from '../dev/demo/inboxClient';
 import { buildCreate, buildUpdates } from '../src/domain/changes';
 import { generateId } from '../src/domain/ids';
 import { createApiClient } from '../src/services/api/apiClient';
+import { fetchSyncPage } from '../src/services/sync/syncPages';
 import {
   buildCompletion,
   buildConsumer,
@@ -124,7 +125,7 @@ for (const [serverName, connectServer] of Object.entries(SERVERS)) {
         body: { profile_id },
       });
 
-      const { rows } = await api.sendRequest('get', '/sync', {});
+      const { rows } = await fetchSyncPage(api);
       expect(rows.memberships.map(({ role }) => role).sort()).toEqual([
         'caregiver',
         'owner',
@@ -145,10 +146,9 @@ for (const [serverName, connectServer] of Object.entries(SERVERS)) {
         body: { code, installation_id: generateId(), device_name: 'Phone' },
       });
 
-      const { rows } = await createApiClient(
-        config,
-        async () => token,
-      ).sendRequest('get', '/sync', {});
+      const { rows } = await fetchSyncPage(
+        createApiClient(config, async () => token),
+      );
 
       expect(rows.consumers).toMatchObject([{ id: consumer.id }]);
     });
@@ -213,10 +213,8 @@ for (const [serverName, connectServer] of Object.entries(SERVERS)) {
 
     test('a long poll returns a later change', async () => {
       const { api, item } = await createTeamWithItem(connectServer());
-      const { cursor } = await api.sendRequest('get', '/sync', {});
-      const response = api.sendRequest('get', '/sync', {
-        query: { since: cursor, timeout_seconds: 10 },
-      });
+      const { cursor } = await fetchSyncPage(api);
+      const response = fetchSyncPage(api, cursor, { timeoutSeconds: 10 });
 
       await sendEntries(api, [
         buildEntry(

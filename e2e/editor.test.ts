@@ -1,4 +1,5 @@
 import { CATALOG_TASKS } from '../src/catalog/catalogTasks';
+import { fetchSyncPage } from '../src/services/sync/syncPages';
 import {
   expectAudio,
   getButton,
@@ -41,7 +42,7 @@ test('a task with a photo and a recording takes at most 6 taps from the Library'
   await pressButton(page, 'Save');
 
   await expect
-    .poll(() => team.owner.sendRequest('get', '/sync', { query: {} }))
+    .poll(() => fetchSyncPage(team.owner))
     .toMatchObject({
       rows: {
         tasks: [

@@ -5,6 +5,7 @@ import {
   type ApiClient,
   createApiClient,
 } from '../../src/services/api/apiClient';
+import { fetchSyncPage } from '../../src/services/sync/syncPages';
 import {
   fetchLatestMessage,
   getLinkToken,
@@ -137,7 +138,7 @@ export async function reportDeviceStatus(
   device: ApiCaller,
   status: Partial<ApiSchemas['DeviceStatus']> = {},
 ): Promise<void> {
-  const { rows } = await device.sendRequest('get', '/sync', {});
+  const { rows } = await fetchSyncPage(device);
   await device.sendRequest('put', '/device-status', {
     body: {
       installation_id: device.installationId,

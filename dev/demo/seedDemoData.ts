@@ -1,4 +1,5 @@
 import { DAY_MS } from '../../src/domain/time';
+import { fetchSyncPage } from '../../src/services/sync/syncPages';
 import {
   type ApiCaller,
   type BackendUrls,
@@ -92,7 +93,7 @@ export async function seedDemoData(
 ): Promise<void> {
   for (const team of [DEMO_FAMILY, DEMO_CREW]) {
     const owner = await signInCaller(urls, team.owner.email);
-    const { rows } = await owner.sendRequest('get', '/sync', {});
+    const { rows } = await fetchSyncPage(owner);
     if (!rows.teams) {
       await seedTeam(urls, owner, team, timezone);
     }

@@ -1,3 +1,4 @@
+import { fetchSyncPage } from '../../src/services/sync/syncPages';
 import { getButton, pressButton } from '../support/actions';
 import {
   fillTitle,
@@ -10,7 +11,7 @@ import { chooseFixture } from '../support/media';
 import { createTestPerson, createTestTeam } from '../support/teams';
 
 async function fetchTasks(team, source) {
-  const { rows } = await team.owner.sendRequest('get', '/sync', { query: {} });
+  const { rows } = await fetchSyncPage(team.owner);
   return rows.tasks.filter(task => task.source === source);
 }
 

@@ -3,6 +3,7 @@ import { isLiveRow, TABLE_NAMES } from '../../src/domain/localCopy';
 import { selectRows } from '../../src/redux/selectors/rows';
 import { dismissFailures } from '../../src/redux/slices/outboxSlice';
 import { deleteConsumer } from '../../src/redux/thunks/consumers';
+import { fetchSyncPage } from '../../src/services/sync/syncPages';
 import { environment } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import {
@@ -42,7 +43,7 @@ async function reconnectPhones(phones) {
 }
 
 async function assertMatchesServer(phone) {
-  const { rows } = await phone.services.api.sendRequest('get', '/sync', {});
+  const { rows } = await fetchSyncPage(phone.services.api);
   const state = phone.getState();
   expect(phone.errors).toEqual([]);
   expect(state.outbox.queue).toEqual({});

@@ -32,13 +32,13 @@ export function createApp(services: Services): Express {
   );
   app.use(createRequestLimiter(services.config));
   app.use(helmet());
-  // On a large sync page, these levels take half the time of the defaults for 15% more bytes.
+  // On a large sync page, these levels take under half the time of the defaults for a few more bytes.
   app.use(
     compression({
       // A response with a few changed rows is sent sooner without compression.
       threshold: '4kb',
       level: 3,
-      brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 2 } },
+      brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
     }),
   );
   for (const route of ROUTES) {

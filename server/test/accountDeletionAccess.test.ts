@@ -97,7 +97,7 @@ test('the address signs up afresh at once, and the job leaves the new account', 
 
   expect(profile.id).not.toBe(owner.profile.id);
   expect(
-    (await createApiClient(token).get('/sync').expect(200)).body.rows,
+    (await createApiClient(token).get('/sync').expect(200)).body.tables,
   ).toEqual({});
 });
 

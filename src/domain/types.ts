@@ -2,30 +2,39 @@ import type { components } from '../services/api/schema.generated';
 
 export type ApiSchemas = components['schemas'];
 
-export type Absence = ApiSchemas['Absence'];
+export type Absence = Row<'absences'>;
 export type AssignableRole = ApiSchemas['AssignableRole'];
 export type Attachment = ApiSchemas['Attachment'];
-export type Completion = ApiSchemas['Completion'];
-export type Consumer = ApiSchemas['Consumer'];
-export type Device = ApiSchemas['Device'];
+export type Completion = Row<'completions'>;
+export type Consumer = Row<'consumers'>;
+export type Device = Row<'devices'>;
 export type Invitation = ApiSchemas['Invitation'];
-export type ListItem = ApiSchemas['ListItem'];
+export type ListItem = Row<'list_items'>;
 export type MediaKind = ApiSchemas['MediaKind'];
-export type Membership = ApiSchemas['Membership'];
-export type Message = ApiSchemas['Message'];
+export type Membership = Row<'memberships'>;
+export type Message = Row<'messages'>;
 export type Profile = ApiSchemas['Profile'];
-export type Resource = ApiSchemas['Resource'];
+export type Resource = Row<'resources'>;
 export type Role = ApiSchemas['Role'];
-export type ScheduleException = ApiSchemas['ScheduleException'];
+export type ScheduleException = Row<'schedule_exceptions'>;
 export type Step = ApiSchemas['Step'];
-export type Task = ApiSchemas['Task'];
-export type Team = ApiSchemas['Team'];
+export type Task = Row<'tasks'>;
+export type Team = Row<'teams'>;
 
-export type SyncPage = ApiSchemas['SyncPage'];
-export type TableName = keyof SyncPage['rows'];
-export type Row<Table extends TableName = TableName> = NonNullable<
-  SyncPage['rows'][Table]
->[number];
+type ColumnsByTable = Required<ApiSchemas['SyncPage']['tables']>;
+type RowOfColumns<Columns> = {
+  [Name in keyof Columns]: Columns[Name] extends (infer Value)[]
+    ? Value
+    : never;
+};
+type RowByTable = { [Table in TableName]: RowOfColumns<ColumnsByTable[Table]> };
+
+export type TableName = keyof ColumnsByTable;
+export type Row<Table extends TableName = TableName> = RowByTable[Table];
+/** A response of `GET /sync`, with its columns converted to rows. */
+export type SyncPage = Omit<ApiSchemas['SyncPage'], 'tables'> & {
+  rows: { [Table in TableName]?: Row<Table>[] };
+};
 export type RowsById<Table extends TableName = TableName> = Record<
   string,
   Row<Table>

@@ -91,6 +91,13 @@ function getTeamVersions(server, caller) {
   );
 }
 
+function convertToColumns(rows) {
+  const names = [...new Set(rows.flatMap(Object.keys))];
+  return Object.fromEntries(
+    names.map(name => [name, rows.map(row => row[name])]),
+  );
+}
+
 export const SYNC_ROUTES = {
   // Any change is answered with a snapshot.
   async 'get /sync'(server, { caller, query, signal }) {
@@ -109,8 +116,11 @@ export const SYNC_ROUTES = {
       is_snapshot: isSnapshot,
       team_versions: getTeamVersions(server, caller),
       revoked_team_ids: [],
-      rows: Object.fromEntries(
-        tables.map(table => [table, listVisibleRows(server, caller, table)]),
+      tables: Object.fromEntries(
+        tables.map(table => [
+          table,
+          convertToColumns(listVisibleRows(server, caller, table)),
+        ]),
       ),
     };
   },

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { fetchSyncPage } from '../../../src/services/sync/syncPages';
 import {
   requestPairingCode,
   requestSignInMessage,
@@ -20,7 +21,7 @@ async function pairPhone(
   personName: string,
 ): Promise<void> {
   const owner = await signInCaller(BACKEND_URLS, ownerEmail);
-  const { rows } = await owner.sendRequest('get', '/sync', {});
+  const { rows } = await fetchSyncPage(owner);
   const consumer = rows.consumers?.find(
     ({ display_name }) => display_name === personName,
   );

@@ -24,10 +24,25 @@ export function revokeTeamAccess({
   ]);
 }
 
-/** Foreign keys cascade to the team's other rows. The media cleanup deletes its files. */
+/** Foreign keys cascade to the teams' other rows. The media cleanup deletes their files. */
+function buildTeamDeletionStatements(teamCondition: string): string[] {
+  const selectTeamIds = `SELECT id FROM teams WHERE ${teamCondition}`;
+  return [
+    // Waits for a running write, whose rows the next statements must see.
+    `${selectTeamIds} ORDER BY id FOR UPDATE`,
+    `DELETE FROM completions WHERE team_id IN (${selectTeamIds})`,
+    `DELETE FROM outbox_receipts WHERE team_id IN (${selectTeamIds})`,
+    `DELETE FROM teams WHERE ${teamCondition}`,
+  ];
+}
+
 export async function deleteTeam(write: TeamWrite): Promise<void> {
   await revokeTeamAccess(write);
-  await write.database.query('DELETE FROM teams WHERE id = $1', [write.teamId]);
+  await runStatements(
+    write.database,
+    write.teamId,
+    buildTeamDeletionStatements('id = $1'),
+  );
 }
 
 export function revokeCredentials(
@@ -76,13 +91,13 @@ export async function claimProfile(
   return rowCount === 1;
 }
 
-/** Foreign keys cascade to every other row of the teams and the profile. */
+/** Foreign keys cascade to every other row of the profile. */
 export function deleteProfileAndTeams(
   database: Database,
   profileId: string,
 ): Promise<void> {
   return runStatements(database, profileId, [
-    'DELETE FROM teams WHERE owner_id = $1',
+    ...buildTeamDeletionStatements('owner_id = $1'),
     'DELETE FROM profiles WHERE id = $1',
   ]);
 }

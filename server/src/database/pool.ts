@@ -19,6 +19,8 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Concurrent queries of one transaction are sent together, and run in the order of their calls.
+    pipeline: true,
   });
   // An `error` event without a listener would end the process when PostgreSQL restarts.
   const logConnectionError = (error: Error): void =>

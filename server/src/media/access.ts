@@ -3,7 +3,7 @@ import type { Database } from '../database/pool.js';
 import { ApiError } from '../http/errors.js';
 import type { OutboxWrite } from '../outbox/outboxWrite.js';
 import type { Services } from '../services.js';
-import { selectDeviceTasks } from '../sync/queries.js';
+import { selectDeviceTasks } from '../sync/deviceQueries.js';
 import { listTeamIds } from '../teams/queries.js';
 import { findMedia, type MediaRow, reserveMedia } from './queries.js';
 import { listTaskReferences, type MediaReference } from './references.js';

@@ -1,38 +1,12 @@
 import type { AccountCaller } from '../auth/callers.js';
 import type { Database } from '../database/pool.js';
 import { encodeCursor } from '../http/cursors.js';
-import { selectAccountHead, type TeamHead } from './heads.js';
-import { findPageEndVersion, selectTeamChanges } from './queries.js';
-import type { RowsByTable } from './rows.js';
-import type { SyncCursor, SyncPage } from './schemas.js';
-
-/** A page ends with the version in which it reaches this many rows. */
-const PAGE_ROW_COUNT = 5000;
-
-async function readTeamPage(
-  database: Database,
-  team: TeamHead,
-  fromVersion: number,
-  now: Date,
-): Promise<{ rows: RowsByTable; toVersion: number }> {
-  const range = { teamId: team.id, fromVersion, toVersion: team.sync_version };
-  if (range.toVersion > fromVersion + 1) {
-    range.toVersion = await findPageEndVersion(
-      database,
-      range,
-      PAGE_ROW_COUNT,
-      now,
-    );
-  }
-  const rows = await selectTeamChanges(database, range, now);
-  if (team.role === 'viewer' && rows.consumers) {
-    rows.consumers = rows.consumers.map(consumer => ({
-      ...consumer,
-      pin_hash: null,
-    }));
-  }
-  return { rows, toVersion: range.toVersion };
-}
+import {
+  selectAccountHead,
+  selectTeamPage,
+  type TeamHead,
+} from './accountQueries.js';
+import type { ColumnsByTable, SyncCursor, SyncPage } from './schemas.js';
 
 /** Returns the next changes of the first team that has any. Memberships decide access, not the cursor. */
 export async function readAccountPage(
@@ -49,16 +23,19 @@ export async function readAccountPage(
   const hasChanges = (team: TeamHead): boolean =>
     team.sync_version > (versions[team.id] ?? 0);
 
-  let rows: RowsByTable = {};
+  let tables: ColumnsByTable = {};
   const changedTeam = teams.find(hasChanges);
   if (changedTeam) {
-    const teamPage = await readTeamPage(
+    const teamPage = await selectTeamPage(
       database,
       changedTeam,
       versions[changedTeam.id] ?? 0,
       now,
     );
-    rows = teamPage.rows;
+    tables = teamPage.tables;
+    if (changedTeam.role === 'viewer') {
+      tables.consumers?.pin_hash.fill(null);
+    }
     versions[changedTeam.id] = teamPage.toVersion;
   }
 
@@ -70,6 +47,6 @@ export async function readAccountPage(
     revoked_team_ids: Object.keys(cursorVersions ?? {}).filter(
       teamId => !(teamId in versions),
     ),
-    rows,
+    tables,
   };
 }

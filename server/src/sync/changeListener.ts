@@ -12,7 +12,7 @@ export function getMembersKey(teamId: string): string {
   return `members:${teamId}`;
 }
 
-/** Signals a change to the profile `key` when the transaction commits. */
+/** Signals a change to the profile or team `key` when the transaction commits. */
 export async function notifyChange(
   database: Database,
   key: string,

@@ -1,8 +1,12 @@
 import { ROW_SCHEMAS, type TableName } from './rows.js';
 
+export function listColumnNames(table: TableName): string[] {
+  return Object.keys(ROW_SCHEMAS[table].shape);
+}
+
 /** Returns the synced columns of `table` as a SQL select list, with timestamps in the API format. */
 export function listColumns(table: TableName): string {
-  return Object.keys(ROW_SCHEMAS[table].shape).map(formatColumn).join(', ');
+  return listColumnNames(table).map(formatColumn).join(', ');
 }
 
 function formatColumn(column: string): string {

@@ -1,52 +1,36 @@
-import { hash } from 'node:crypto';
 import type { DeviceCaller } from '../auth/callers.js';
 import type { Database } from '../database/pool.js';
 import { encodeCursor } from '../http/cursors.js';
-import { selectDeviceHead } from './heads.js';
-import { selectDeviceSnapshot } from './queries.js';
-import type { RowsByTable } from './rows.js';
+import { selectDeviceHead, selectDeviceRows } from './deviceQueries.js';
 import type { SyncCursor, SyncPage } from './schemas.js';
 
-function buildPage(cursor: SyncCursor, snapshot?: RowsByTable): SyncPage {
-  return {
-    cursor: encodeCursor(cursor),
-    has_more: false,
-    is_snapshot: snapshot !== undefined,
-    team_versions: cursor.versions,
-    revoked_team_ids: [],
-    rows: snapshot ?? {},
-  };
-}
-
-/** Returns everything that a paired device may see, or an empty page when it has that already. */
+/**
+ * Returns the changes to the rows that a paired device may see. When that set of rows differs from
+ * the cursor's, it returns a snapshot, because a row can enter or leave the set without changing.
+ */
 export async function readDevicePage(
   database: Database,
   caller: DeviceCaller,
   cursor: SyncCursor | undefined,
   now: Date,
 ): Promise<SyncPage> {
-  const { epoch, sync_version, snapshot_version } = await selectDeviceHead(
+  const { epoch, sync_version, scope_hash } = await selectDeviceHead(
     database,
     caller,
+    now,
   );
+  const hasSameScope = cursor?.epoch === epoch && cursor.hash === scope_hash;
+  const fromVersion = hasSameScope ? (cursor.versions[caller.teamId] ?? 0) : 0;
   const versions = { [caller.teamId]: sync_version };
-  const cursorVersion = cursor?.versions[caller.teamId] ?? 0;
-  if (
-    cursor?.epoch === epoch &&
-    cursorVersion >= snapshot_version &&
-    cursorVersion <= sync_version
-  ) {
-    return buildPage({ ...cursor, versions });
-  }
-
-  const snapshot = await selectDeviceSnapshot(database, caller, now);
-  const nextCursor = {
-    epoch,
-    versions,
-    hash: hash('sha256', epoch + JSON.stringify(snapshot), 'base64url'),
+  return {
+    cursor: encodeCursor({ epoch, versions, hash: scope_hash }),
+    has_more: false,
+    is_snapshot: fromVersion === 0,
+    team_versions: versions,
+    revoked_team_ids: [],
+    tables:
+      fromVersion === sync_version
+        ? {}
+        : await selectDeviceRows(database, caller, fromVersion, now),
   };
-  return buildPage(
-    nextCursor,
-    nextCursor.hash === cursor?.hash ? undefined : snapshot,
-  );
 }

@@ -16,7 +16,7 @@ function hasChanges(page: SyncPage): boolean {
   return (
     page.is_snapshot ||
     page.revoked_team_ids.length > 0 ||
-    Object.keys(page.rows).length > 0
+    Object.keys(page.tables).length > 0
   );
 }
 

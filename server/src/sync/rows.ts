@@ -196,4 +196,3 @@ export const ROW_SCHEMAS = {
 
 export type TableName = keyof typeof ROW_SCHEMAS;
 export type Row<Table extends TableName> = z.infer<(typeof ROW_SCHEMAS)[Table]>;
-export type RowsByTable = { [Table in TableName]?: Row<Table>[] };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../http/fields.js';
-import { ROW_SCHEMAS } from './rows.js';
+import { type Row, ROW_SCHEMAS, type TableName } from './rows.js';
 
 const MAX_TIMEOUT_SECONDS = 25;
 
@@ -19,25 +19,37 @@ export const teamVersionsSchema = z.record(idSchema, z.int().min(0));
 export const syncCursorSchema = z.object({
   epoch: idSchema,
   versions: teamVersionsSchema,
-  // Only the cursor of a paired device has a snapshot hash.
+  // Only the cursor of a paired device has the hash of its scope.
   hash: z.string().optional(),
 });
 
-const rowsSchema = z
-  .object({
-    teams: z.array(ROW_SCHEMAS.teams),
-    memberships: z.array(ROW_SCHEMAS.memberships),
-    consumers: z.array(ROW_SCHEMAS.consumers),
-    devices: z.array(ROW_SCHEMAS.devices),
-    tasks: z.array(ROW_SCHEMAS.tasks),
-    list_items: z.array(ROW_SCHEMAS.list_items),
-    schedule_exceptions: z.array(ROW_SCHEMAS.schedule_exceptions),
-    absences: z.array(ROW_SCHEMAS.absences),
-    completions: z.array(ROW_SCHEMAS.completions),
-    messages: z.array(ROW_SCHEMAS.messages),
-    resources: z.array(ROW_SCHEMAS.resources),
-  })
-  .partial();
+export type ColumnsByTable = {
+  [Table in TableName]?: { [Column in keyof Row<Table>]: Row<Table>[Column][] };
+};
+
+// Compared with an object for each row, this compresses to half the size and parses in half the time.
+function createColumnsSchema(rowSchema: z.ZodObject): z.ZodType {
+  const columns = Object.entries(rowSchema.shape).map(([name, schema]) => [
+    name,
+    z.array(schema),
+  ]);
+  return z
+    .object(Object.fromEntries(columns))
+    .meta({ id: `${rowSchema.meta()?.id}Columns` });
+}
+
+const tablesSchema: z.ZodType<ColumnsByTable> = z
+  .object(
+    Object.fromEntries(
+      Object.entries(ROW_SCHEMAS).map(([table, rowSchema]) => [
+        table,
+        createColumnsSchema(rowSchema).optional(),
+      ]),
+    ),
+  )
+  .describe(
+    'Each table that has rows, as one array for each column. The values at one index are a row',
+  );
 
 export const syncPageSchema = z
   .object({
@@ -50,7 +62,7 @@ export const syncPageSchema = z
       'The version up to which each team has been sent',
     ),
     revoked_team_ids: z.array(idSchema),
-    rows: rowsSchema,
+    tables: tablesSchema,
   })
   .meta({ id: 'SyncPage' });
 

@@ -3,7 +3,7 @@ import { runTransaction } from '../database/transaction.js';
 import { prepareStatement } from '../database/statements.js';
 import { ApiError } from '../http/errors.js';
 import type { Services } from '../services.js';
-import { CHANNEL, getMembersKey } from './changeListener.js';
+import { CHANNEL, getMembersKey, notifyChange } from './changeListener.js';
 
 /** A transaction that holds a team's lock. Every synced row that it writes gets `syncVersion`. */
 export interface TeamWrite {
@@ -36,14 +36,9 @@ export async function lockTeam(
   return { database, teamId, syncVersion: team.sync_version, now };
 }
 
-/** Wakes every long poll of the team on commit, and makes each paired device read its snapshot. */
-export async function publishToTeam(write: TeamWrite): Promise<void> {
-  await write.database.query(
-    prepareStatement(
-      'UPDATE teams SET snapshot_version = sync_version WHERE id = $1 RETURNING pg_notify($2, id::text)',
-    ),
-    [write.teamId, CHANNEL],
-  );
+/** Wakes every long poll of the team on commit. */
+export function publishToTeam(write: TeamWrite): Promise<void> {
+  return notifyChange(write.database, write.teamId);
 }
 
 /**
@@ -55,19 +50,17 @@ export async function publishToAffectedConsumers(
 ): Promise<void> {
   await write.database.query(
     prepareStatement(`WITH affected AS (
-       UPDATE consumers SET snapshot_version = $2
-       WHERE team_id = $1 AND (sync_version = $2 OR id IN (
-         SELECT consumer_id FROM completions WHERE team_id = $1 AND sync_version = $2
-         UNION ALL
-         SELECT consumer_id FROM devices WHERE team_id = $1 AND sync_version = $2
-         UNION ALL
-         SELECT consumer_id FROM schedule_exceptions WHERE list_item_id = ANY(ARRAY(
-           SELECT id FROM list_items WHERE team_id = $1 AND sync_version = $2
-         ))
+       SELECT id FROM consumers WHERE team_id = $1 AND sync_version = $2
+       UNION
+       SELECT consumer_id FROM completions WHERE team_id = $1 AND sync_version = $2
+       UNION
+       SELECT consumer_id FROM devices WHERE team_id = $1 AND sync_version = $2
+       UNION
+       SELECT consumer_id FROM schedule_exceptions WHERE list_item_id = ANY(ARRAY(
+         SELECT id FROM list_items WHERE team_id = $1 AND sync_version = $2
        ))
-       RETURNING id::text AS key
      )
-     SELECT pg_notify($3, key) FROM (SELECT key FROM affected UNION ALL SELECT $4) AS keys`),
+     SELECT pg_notify($3, key) FROM (SELECT id::text AS key FROM affected UNION ALL SELECT $4) AS keys`),
     [write.teamId, write.syncVersion, CHANNEL, getMembersKey(write.teamId)],
   );
 }

@@ -43,7 +43,7 @@ export async function readTeamData(teamIds) {
       columns.includes('team_id') && name !== 'outbox_receipts',
   );
   const statements = [
-    "SELECT to_jsonb(teams) - 'sync_version' - 'snapshot_version' AS data FROM teams WHERE id = ANY($1)",
+    "SELECT to_jsonb(teams) - 'sync_version' AS data FROM teams WHERE id = ANY($1)",
     ...teamTables.map(
       ({ name }) =>
         `SELECT to_jsonb(${name}) FROM ${name} WHERE team_id = ANY($1)`,

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { mediaCleanupJob } from '../../src/media/cleanup.js';
 import { getIncomingDirectory, getMediaPath } from '../../src/media/paths.js';
-import { createPairedTeam } from '../support/clients.js';
+import { createPairedTeam, decodePage } from '../support/clients.js';
 import { buildCompletionEntry, buildUpdate } from '../support/entries.js';
 import {
   generateRef,
@@ -81,7 +81,7 @@ async function sendLongPoll(cursor) {
       headers: { Authorization: `Bearer ${device.token}` },
     },
   );
-  return response.json();
+  return decodePage(await response.json());
 }
 
 /** Resolves once the server is handling the long poll. */

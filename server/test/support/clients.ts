@@ -7,6 +7,23 @@ import {
 } from './entries.js';
 import { clock, createApiClient, sentMails } from './testServer.js';
 
+function convertToRows(columns) {
+  return columns.id.map((_id, index) =>
+    Object.fromEntries(
+      Object.entries(columns).map(([name, values]) => [name, values[index]]),
+    ),
+  );
+}
+
+/** Returns a `GET /sync` response with `rows` instead of its columns. */
+export function decodePage({ tables, ...page }) {
+  const rows = Object.entries(tables).map(([table, columns]) => [
+    table,
+    convertToRows(columns),
+  ]);
+  return { ...page, rows: Object.fromEntries(rows) };
+}
+
 /** Returns a caller of the API that writes to `teamId`. */
 export function createClient(token, teamId, installationId = randomUUID()) {
   const api = createApiClient(token);
@@ -38,7 +55,7 @@ export function createClient(token, teamId, installationId = randomUUID()) {
   }
 
   async function readPage(query = {}) {
-    return (await api.get('/sync').query(query).expect(200)).body;
+    return decodePage((await api.get('/sync').query(query).expect(200)).body);
   }
 
   async function readLiveRows(table) {

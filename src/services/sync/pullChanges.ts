@@ -1,20 +1,11 @@
 import { applySyncPages } from '../../domain/localCopy';
-import { SECOND_MS } from '../../domain/time';
-import type { SyncPage } from '../../domain/types';
 import { completeSync } from '../../redux/actions';
 import { markEntriesUnsent } from '../../redux/slices/outboxSlice';
 import type { AppStore, RootState } from '../../redux/store';
 import type { CoreServices } from '../coreServices';
 import { deleteRemovedTeamData } from '../session/removedTeams';
 import { updateMessageCache } from './messageCache';
-
-const TRANSFER_TIMEOUT_MS = 20_000;
-
-interface PullOptions {
-  /** How long the server waits for a change. */
-  timeoutSeconds?: number;
-  signal?: AbortSignal;
-}
+import { fetchSyncPage, type PageOptions } from './syncPages';
 
 /** A pull contains every entry accepted before it began, unless the database was restored from a backup. */
 function resendLostEntries(store: AppStore, initialState: RootState): void {
@@ -29,23 +20,15 @@ function resendLostEntries(store: AppStore, initialState: RootState): void {
 /** Reads every page of changes and applies them together, so the local copy is never half updated. */
 export async function pullChanges(
   services: CoreServices,
-  { timeoutSeconds = 0, signal }: PullOptions = {},
+  options?: PageOptions,
 ): Promise<void> {
   const { api, store, adapters } = services;
   const initialState = store.getState();
 
-  function fetchPage(cursor: string | null): Promise<SyncPage> {
-    return api.sendRequest('get', '/sync', {
-      query: { since: cursor ?? undefined, timeout_seconds: timeoutSeconds },
-      timeoutMs: timeoutSeconds * SECOND_MS + TRANSFER_TIMEOUT_MS,
-      signal,
-    });
-  }
-
-  let page = await fetchPage(initialState.sync.cursor);
+  let page = await fetchSyncPage(api, initialState.sync.cursor, options);
   let pages = [page];
   while (page.has_more) {
-    page = await fetchPage(page.cursor);
+    page = await fetchSyncPage(api, page.cursor, options);
     pages = page.is_snapshot ? [page] : [...pages, page];
   }
 
