@@ -2,9 +2,9 @@ import type { Request } from 'express';
 import { ApiError } from '../http/errors.js';
 import { getBearerToken } from '../http/tokens.js';
 import type { Services } from '../services.js';
-import { findPairedDevice, isTokenRevoked } from './queries.js';
+import { findTokenRecords, isTokenRevoked } from './queries.js';
 import { hashSecret } from './secrets.js';
-import { resumeSession } from './sessions.js';
+import { renewSession } from './sessions.js';
 
 export interface AccountCaller {
   kind: 'account';
@@ -34,8 +34,9 @@ export async function authenticateCaller(
     );
   }
   const tokenHash = hashSecret(token);
+  const now = clock.getTime();
 
-  const device = await findPairedDevice(pool, tokenHash);
+  const { device, session } = await findTokenRecords(pool, tokenHash, now);
   if (device?.deleted_at) {
     throw new ApiError('access_revoked', `device ${device.id} is revoked`);
   }
@@ -47,18 +48,17 @@ export async function authenticateCaller(
       consumerId: device.consumer_id,
     };
   }
-
-  const profileId = await resumeSession(pool, tokenHash, clock.getTime());
-  if (!profileId && (await isTokenRevoked(pool, tokenHash))) {
+  if (session) {
+    await renewSession(pool, session, now);
+    return { kind: 'account', profileId: session.profile_id, tokenHash };
+  }
+  if (await isTokenRevoked(pool, tokenHash)) {
     throw new ApiError(
       'access_revoked',
       'token belongs to a deleted account or team',
     );
   }
-  if (!profileId) {
-    throw new ApiError('unauthenticated', 'token is unknown or expired');
-  }
-  return { kind: 'account', profileId, tokenHash };
+  throw new ApiError('unauthenticated', 'token is unknown or expired');
 }
 
 export async function authenticateAccount(

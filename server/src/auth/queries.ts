@@ -122,20 +122,6 @@ export async function insertSession(
   );
 }
 
-export async function findSession(
-  database: Database,
-  tokenHash: string,
-  now: Date,
-): Promise<{ profile_id: string; expires_at: string } | undefined> {
-  const { rows } = await database.query(
-    prepareStatement(
-      'SELECT profile_id, expires_at FROM sessions WHERE token_hash = $1 AND expires_at > $2',
-    ),
-    [tokenHash, now],
-  );
-  return rows[0];
-}
-
 export async function updateSessionExpiry(
   database: Database,
   tokenHash: string,
@@ -167,23 +153,34 @@ export async function isTokenRevoked(
   return rows.length > 0;
 }
 
-export async function findPairedDevice(
+export interface Session {
+  token_hash: string;
+  profile_id: string;
+  expires_at: string;
+}
+
+/** At most one is not null. */
+interface TokenRecords {
+  session: Session | null;
+  device: {
+    id: string;
+    team_id: string;
+    consumer_id: string;
+    deleted_at: string | null;
+  } | null;
+}
+
+export async function findTokenRecords(
   database: Database,
   tokenHash: string,
-): Promise<
-  | {
-      id: string;
-      team_id: string;
-      consumer_id: string;
-      deleted_at: string | null;
-    }
-  | undefined
-> {
-  const { rows } = await database.query(
-    prepareStatement(
-      'SELECT id, team_id, consumer_id, deleted_at FROM devices WHERE token_hash = $1',
+  now: Date,
+): Promise<TokenRecords> {
+  return getSingleRow(
+    await database.query<TokenRecords>(
+      prepareStatement(`SELECT
+        (SELECT to_json(sessions) FROM sessions WHERE token_hash = $1 AND expires_at > $2) AS session,
+        (SELECT to_json(devices) FROM devices WHERE token_hash = $1) AS device`),
+      [tokenHash, now],
     ),
-    [tokenHash],
   );
-  return rows[0];
 }

@@ -1,6 +1,6 @@
 import type { Database } from '../database/pool.js';
 import { addMilliseconds, DAY_MS } from '../time.js';
-import { findSession, insertSession, updateSessionExpiry } from './queries.js';
+import { insertSession, type Session, updateSessionExpiry } from './queries.js';
 import { generateToken, hashSecret } from './secrets.js';
 
 /** A session expires after this long without a request. */
@@ -21,19 +21,14 @@ export async function createSession(
   return token;
 }
 
-/** Returns the profile id of a live session, and extends its expiry at most once a day. */
-export async function resumeSession(
+/** Extends the expiry of a live session, at most once a day. */
+export async function renewSession(
   database: Database,
-  tokenHash: string,
+  session: Session,
   now: Date,
-): Promise<string | undefined> {
-  const session = await findSession(database, tokenHash, now);
+): Promise<void> {
   const expiresAt = addMilliseconds(now, SESSION_IDLE_TIMEOUT_MS);
-  if (
-    session &&
-    expiresAt.getTime() - Date.parse(session.expires_at) > DAY_MS
-  ) {
-    await updateSessionExpiry(database, tokenHash, expiresAt);
+  if (expiresAt.getTime() - Date.parse(session.expires_at) > DAY_MS) {
+    await updateSessionExpiry(database, session.token_hash, expiresAt);
   }
-  return session?.profile_id;
 }

@@ -6,14 +6,17 @@ const MAX_ATTEMPTS = 3;
 
 type TransactionCallback<Result> = (database: Database) => Promise<Result>;
 
-async function runInTransaction<Result>(
+/**
+ * For a callback that sends mail or changes files, which a rollback cannot undo. It must run its
+ * queries first, so that only COMMIT can fail after the side effect.
+ */
+export async function runTransactionOnce<Result>(
   pool: Pool,
-  beginStatement: string,
   callback: TransactionCallback<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
   try {
-    await client.query(beginStatement);
+    await client.query('BEGIN');
     const result = await callback(client);
     await client.query('COMMIT');
     return result;
@@ -23,17 +26,6 @@ async function runInTransaction<Result>(
   } finally {
     client.release();
   }
-}
-
-/**
- * For a callback that sends mail or changes files, which a rollback cannot undo. It must run its
- * queries first, so that only COMMIT can fail after the side effect.
- */
-export function runTransactionOnce<Result>(
-  pool: Pool,
-  callback: TransactionCallback<Result>,
-): Promise<Result> {
-  return runInTransaction(pool, 'BEGIN', callback);
 }
 
 /**
@@ -58,14 +50,20 @@ export async function runTransaction<Result>(
   }
 }
 
-/** Every query of `callback` reads the same database snapshot. */
-export function runReadTransaction<Result>(
+/** Every query of `callback` reads the same database snapshot. Neither BEGIN nor ROLLBACK delays the result. */
+export async function runReadTransaction<Result>(
   pool: Pool,
   callback: TransactionCallback<Result>,
 ): Promise<Result> {
-  return runInTransaction(
-    pool,
-    'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY',
-    callback,
-  );
+  const client = await pool.connect();
+  try {
+    const [, result] = await Promise.all([
+      client.query('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY'),
+      callback(client),
+    ]);
+    return result;
+  } finally {
+    // An error makes the pool discard the connection.
+    client.query('ROLLBACK', error => client.release(error));
+  }
 }

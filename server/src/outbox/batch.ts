@@ -41,15 +41,14 @@ async function applyTeamEntries(
     write,
     entries.filter(entry => !replayedIds.has(entry.id)),
   );
-  await insertReceipts(write, results);
-  if (write.changedConsumerIds.size > 0) {
-    await updateListVersions(write, [...write.changedConsumerIds]);
-  }
-  if (entries.every(isConsumerScoped)) {
-    await publishToAffectedConsumers(write);
-  } else {
-    await publishToTeam(write);
-  }
+  const publishWrite = entries.every(isConsumerScoped)
+    ? publishToAffectedConsumers
+    : publishToTeam;
+  await Promise.all([
+    insertReceipts(write, results),
+    updateListVersions(write, [...write.changedConsumerIds]),
+    publishWrite(write),
+  ]);
   return [...replayResults, ...results];
 }
 

@@ -62,10 +62,10 @@ export async function createCompletions(
   }
   const { caller } = write;
   const inputRows = entries.filter(hasDerivedId).map(entry => ({
-    ...entry.payload,
     entry_id: entry.id,
     id: entry.row_id,
     updated_at: entry.updated_at,
+    ...entry.payload,
   }));
   const { rows } = await write.database.query<EntryResult>(INSERT_COMPLETIONS, [
     JSON.stringify(inputRows),

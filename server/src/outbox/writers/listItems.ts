@@ -97,12 +97,11 @@ export async function endAssignment(
   updatedAt: string,
 ): Promise<void> {
   const consumer = await getLiveRow(write, 'consumers', item.consumer_id);
-  await closeRevision(
-    write,
-    item.id,
-    await getEffectiveDate(write, consumer, updatedAt),
-  );
-  await markListsChanged(write, item);
+  const endDate = await getEffectiveDate(write, consumer, updatedAt);
+  await Promise.all([
+    closeRevision(write, item.id, endDate),
+    markListsChanged(write, item),
+  ]);
 }
 
 /** Only a move changes an item's consumer, so an item that was moved and removed is restored to its last list. */
