@@ -1,5 +1,5 @@
 import { retainRecentMessages } from './messages';
-import { addDays, getLocalDateTime } from './time';
+import { addDays } from './time';
 import type { Row, RowsById, SyncPage, TableName, Tables } from './types';
 
 // 7 days of dated rows, and one more to cover every time zone.
@@ -50,6 +50,13 @@ function shouldRetainRow(
   return 'local_date' in row ? row.local_date >= firstDate : isLiveRow(row);
 }
 
+function reuseEqualRow(storedRow: Row | undefined, row: Row): Row {
+  return storedRow &&
+    (storedRow === row || JSON.stringify(storedRow) === JSON.stringify(row))
+    ? storedRow
+    : row;
+}
+
 /** Unchanged rows and tables keep their identity, so they are neither rendered nor stored again. */
 function mergeTable(
   storedRows: RowsById,
@@ -67,23 +74,20 @@ function mergeTable(
     return storedRows;
   }
 
-  const rows: RowsById = isSnapshot ? {} : { ...storedRows };
-  for (const row of receivedRows) {
-    const storedRow = storedRows[row.id];
-    rows[row.id] =
-      storedRow && JSON.stringify(storedRow) === JSON.stringify(row)
-        ? storedRow
-        : row;
-  }
-  for (const row of Object.values(rows)) {
-    if (!shouldRetainRow(row, retention)) {
+  const candidateRows = isSnapshot
+    ? receivedRows
+    : Object.values(storedRows).concat(receivedRows);
+  const rows: RowsById = {};
+  for (const row of candidateRows) {
+    if (shouldRetainRow(row, retention)) {
+      rows[row.id] = reuseEqualRow(storedRows[row.id], row);
+    } else {
       delete rows[row.id];
     }
   }
-  const ids = Object.keys(rows);
   const isUnchanged =
-    ids.length === Object.keys(storedRows).length &&
-    ids.every(id => storedRows[id] === rows[id]);
+    Object.keys(storedRows).every(id => storedRows[id] === rows[id]) &&
+    receivedRows.every(({ id }) => storedRows[id] === rows[id]);
   return isUnchanged ? storedRows : rows;
 }
 
@@ -101,7 +105,7 @@ export function applySyncPages(
       ...pages.flatMap(page => page.revoked_team_ids),
       ...deletedConsumers.map(consumer => consumer.id),
     ]),
-    firstDate: addDays(getLocalDateTime(now, 'UTC').date, -RETENTION_DAYS),
+    firstDate: addDays(new Date(now).toISOString(), -RETENTION_DAYS),
   };
   const mergedTables = Object.fromEntries(
     TABLE_NAMES.map(table => [

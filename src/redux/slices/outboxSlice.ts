@@ -119,23 +119,33 @@ export const outboxSlice = createSlice({
         syncedVersions: Record<string, number>;
       }>,
     ) {
-      const queue = current(state.queue);
-      for (const { entry_id, status, error_code } of payload.response.results) {
-        const queued = queue[entry_id];
-        if (queued && (status === 'applied' || status === 'duplicate')) {
+      const { results, team_versions } = payload.response;
+      const resultsById = new Map(
+        results.map(result => [result.entry_id, result]),
+      );
+      const queuedEntries = listQueuedEntries(state);
+      // Filling a new object is several times faster than changing a long queue through its draft.
+      state.queue = {};
+      for (const queued of queuedEntries) {
+        const { entry } = queued;
+        const result = resultsById.get(entry.id);
+        if (!result) {
+          state.queue[entry.id] = queued;
+        } else if (
+          result.status === 'applied' ||
+          result.status === 'duplicate'
+        ) {
           const accepted = {
             ...queued,
-            acceptedVersion:
-              payload.response.team_versions[queued.entry.team_id] ?? 0,
+            acceptedVersion: team_versions[entry.team_id] ?? 0,
           };
-          state.queue[entry_id] = accepted;
+          state.queue[entry.id] = accepted;
           removeIfSynced(state, accepted, payload.syncedVersions);
-        } else if (queued) {
-          state.failures[entry_id] = {
-            entry: queued.entry,
-            cause: error_code ?? 'stale',
+        } else {
+          state.failures[entry.id] = {
+            entry,
+            cause: result.error_code ?? 'stale',
           };
-          delete state.queue[entry_id];
         }
       }
     },

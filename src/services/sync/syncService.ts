@@ -34,14 +34,14 @@ export function createSyncService(services: CoreServices): SyncService {
   );
 
   // The first request returns at once, so that the sync status is current.
-  const pullLoop = new RetryLoop(
-    (signal, followsSuccess) =>
-      pullChanges(services, {
-        signal,
-        timeoutSeconds: followsSuccess ? LONG_POLL_SECONDS : 0,
-      }),
-    handleError,
-  );
+  const pullLoop = new RetryLoop(async (signal, followsSuccess) => {
+    await pullChanges(services, {
+      signal,
+      timeoutSeconds: followsSuccess ? LONG_POLL_SECONDS : 0,
+    });
+    // Changes that commit during the write then arrive together.
+    await services.persistence.saveState();
+  }, handleError);
 
   function stopLoops(): void {
     pushLoop.stop();
