@@ -44,7 +44,7 @@ test('completions older than a week are left out', async () => {
 
 test('a page ends at the end of a version', async () => {
   const { owner, item } = await createPairedTeam();
-  for (let batchIndex = 0; batchIndex < 7; batchIndex += 1) {
+  for (let batchIndex = 0; batchIndex < 13; batchIndex += 1) {
     const dates = Array.from(
       { length: 900 },
       (_, index) => new Date(Date.UTC(2028, 0, batchIndex * 900 + index)),
@@ -62,7 +62,7 @@ test('a page ends at the end of a version', async () => {
   const secondPage = await owner.readPage({ since: firstPage.cursor });
 
   expect([firstPage.rows.completions.length, firstPage.has_more]).toEqual([
-    5400,
+    10_800,
     true,
   ]);
   expect([secondPage.rows.completions.length, secondPage.has_more]).toEqual([

@@ -12,8 +12,8 @@ import {
 } from './rowQueries.js';
 import type { ColumnsByTable } from './schemas.js';
 
-/** A page ends with the version in which it reaches this many rows. */
-const PAGE_ROW_COUNT = 5000;
+/** A page ends with the version in which it reaches this many rows, about 500 kB compressed. */
+const PAGE_ROW_COUNT = 10_000;
 
 export interface TeamHead {
   id: string;

@@ -78,7 +78,7 @@ async function validateItem(
 /** Marks the list of the item's owner, and of everyone who has the item for a day. */
 export async function markListsChanged(
   write: OutboxWrite,
-  item: Row<'list_items'>,
+  item: Pick<Row<'list_items'>, 'id' | 'consumer_id'>,
 ): Promise<void> {
   const exceptions = await selectZonedRows(
     write,
@@ -101,6 +101,19 @@ export async function endAssignment(
   await Promise.all([
     closeRevision(write, item.id, endDate),
     markListsChanged(write, item),
+  ]);
+}
+
+async function reviseAssignment(
+  write: OutboxWrite,
+  { row_id, updated_at }: EntryOf<'list_items'>,
+  consumer: Row<'consumers'>,
+): Promise<void> {
+  const effectiveDate = await getEffectiveDate(write, consumer, updated_at);
+  await Promise.all([
+    closeRevision(write, row_id, effectiveDate),
+    openRevision(write, row_id, effectiveDate),
+    markListsChanged(write, { id: row_id, consumer_id: consumer.id }),
   ]);
 }
 
@@ -133,16 +146,10 @@ export async function writeListItem(
       : await validateItem(write, entry, liveItem);
 
   const status = await saveRow(write, entry, existingRow);
-  if (status === 'applied' && liveItem) {
-    await endAssignment(write, liveItem, entry.updated_at);
-  }
   if (status === 'applied' && consumer) {
-    await openRevision(
-      write,
-      entry.row_id,
-      await getEffectiveDate(write, consumer, entry.updated_at),
-    );
-    write.changedConsumerIds.add(consumer.id);
+    await reviseAssignment(write, entry, consumer);
+  } else if (status === 'applied' && liveItem) {
+    await endAssignment(write, liveItem, entry.updated_at);
   }
   return status;
 }
