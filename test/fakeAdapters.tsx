@@ -93,3 +93,9 @@ export function createFakeAdapters(server) {
     KeepAwake: jest.fn(() => null),
   };
 }
+
+export function listPlayedFiles(adapters) {
+  return adapters.audio.playAudio.mock.calls.map(([source]) =>
+    source.testUri.split('/').pop(),
+  );
+}

@@ -12,8 +12,8 @@ import type { Completion, Consumer, Task } from './types';
 // Android documents a limit of 50 scheduled notifications, and iOS has one of 64.
 const MAX_NOTIFICATIONS = 50;
 const MAX_PLANNED_DAYS = 366;
-const FOLLOW_UP_DELAY_MS = 10 * MINUTE_MS;
 
+export const FOLLOW_UP_DELAY_MS = 10 * MINUTE_MS;
 export const ALERT_ID_PREFIX = 'alert-';
 
 export interface PlannedNotification {
@@ -52,6 +52,10 @@ interface Alert {
 }
 
 type AlertGroup = [Alert, ...Alert[]];
+
+export function getAlertId(timestamp: number): string {
+  return `${ALERT_ID_PREFIX}${timestamp}`;
+}
 
 function listAlertsForDate(
   person: PersonRows,
@@ -149,7 +153,7 @@ function buildNotification(
   const { timestamp, dueTime, isFollowUp } =
     group.find(alert => !alert.isFollowUp) ?? group[0];
   return {
-    id: `${ALERT_ID_PREFIX}${timestamp}`,
+    id: getAlertId(timestamp),
     timestamp,
     title: formatList(titles),
     body: isFollowUp

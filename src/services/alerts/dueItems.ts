@@ -1,46 +1,54 @@
-import { MINUTE_MS } from '../../domain/time';
+import {
+  FOLLOW_UP_DELAY_MS,
+  getAlertId,
+} from '../../domain/notificationSchedule';
 import type { Unsubscribe } from '../../platform/adapters';
-import { selectDueItems } from '../../redux/selectors/dueItems';
+import { type DueItem, selectDueItems } from '../../redux/selectors/dueItems';
 import { queueAnnouncements } from '../../redux/slices/runtimeSlice';
-import type { RootState } from '../../redux/store';
 import { watchState } from '../../redux/watchState';
 import type { AudioPlayer } from '../audio/audioPlayer';
 import type { CoreServices } from '../coreServices';
 
-function listItemIdsDueSince(state: RootState, since: number): string[] {
-  return selectDueItems(state)
-    .filter(({ dueTimestamp }) => dueTimestamp > since)
-    .map(({ item }) => item.id);
+function hasAlertAt({ dueTimestamp }: DueItem, minute: number): boolean {
+  return (
+    minute === dueTimestamp || minute === dueTimestamp + FOLLOW_UP_DELAY_MS
+  );
 }
 
-/** Queues the items that become due for Talking Pictures, and makes sure that the alert sounds once. */
+/** Queues an item for Talking Pictures at its alert and its follow-up, and makes sure that each sounds once. */
 export function watchDueItems(
-  { store, adapters }: CoreServices,
+  { store, adapters: { appState, crashReporter, notifications } }: CoreServices,
   audioPlayer: AudioPlayer,
 ): Unsubscribe {
+  function replaceUnreliableNotification(minute: number): void {
+    const { alertPermissions } = store.getState().runtime;
+    const isNotificationReliable =
+      alertPermissions?.notificationsEnabled &&
+      alertPermissions.exactAlarmsEnabled;
+    if (!isNotificationReliable && appState.isForeground()) {
+      void audioPlayer.playSound('alert');
+      // An inexact alarm is still pending, and would sound a second time.
+      notifications
+        .cancelNotification(getAlertId(minute))
+        .catch(crashReporter.reportError);
+    }
+  }
+
   return watchState(
     store,
     state => state.runtime.minute,
     (minute, previousMinute) => {
-      const state = store.getState();
-      const itemIds = listItemIdsDueSince(state, previousMinute);
-      if (itemIds.length === 0) {
+      const dueItems = selectDueItems(store.getState()).filter(
+        dueItem =>
+          dueItem.dueTimestamp > previousMinute || hasAlertAt(dueItem, minute),
+      );
+      if (dueItems.length === 0) {
         return;
       }
-      const { alertPermissions } = state.runtime;
-      const hasTimelyNotification =
-        alertPermissions?.notificationsEnabled &&
-        alertPermissions.exactAlarmsEnabled;
-      const isDueNow =
-        listItemIdsDueSince(state, minute - MINUTE_MS).length > 0;
-      if (
-        isDueNow &&
-        !hasTimelyNotification &&
-        adapters.appState.isForeground()
-      ) {
-        void audioPlayer.playSound('alert');
+      if (dueItems.some(dueItem => hasAlertAt(dueItem, minute))) {
+        replaceUnreliableNotification(minute);
       }
-      store.dispatch(queueAnnouncements(itemIds));
+      store.dispatch(queueAnnouncements(dueItems.map(({ item }) => item.id)));
     },
   );
 }
