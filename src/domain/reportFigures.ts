@@ -53,7 +53,8 @@ const ON_TIME: FigureFormat = {
   name: 'on_time_percent',
   label: 'On time',
   columnLabel: 'On time',
-  explanation: 'How many items with a time were done before they were overdue.',
+  explanation:
+    'How many items with a time were done by that time. Even a few minutes after the alert counts as late.',
 };
 
 /** "On time" is left out when nothing had a time. */

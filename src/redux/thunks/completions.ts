@@ -1,6 +1,10 @@
 import { buildCreate } from '../../domain/changes';
 import { deriveOccurrenceId, type Occurrence } from '../../domain/ids';
-import { getTimestamp, type LocalDateTime } from '../../domain/time';
+import {
+  getTimestamp,
+  truncateToMinute,
+  type LocalDateTime,
+} from '../../domain/time';
 import type { Completion, Consumer, ListItem } from '../../domain/types';
 import { selectRow } from '../selectors/rows';
 import { getProgressKey } from '../slices/progressSlice';
@@ -39,7 +43,7 @@ export function completeOccurrence(
         step_prompts: progress?.stepPrompts ?? {},
         overdue:
           item.daily_time !== null &&
-          time >
+          truncateToMinute(time) >
             getTimestamp(
               { date: occurrence.local_date, time: item.daily_time },
               consumer.timezone,

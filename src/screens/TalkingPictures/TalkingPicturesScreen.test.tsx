@@ -4,7 +4,7 @@ import {
   buildConsumer,
   buildListItem,
 } from '../../../test/factories';
-import { CLIP_DURATION_MS } from '../../../test/fakeAdapters';
+import { CLIP_DURATION_MS, listPlayedFiles } from '../../../test/fakeAdapters';
 import {
   advanceTime,
   pressButton,
@@ -20,12 +20,6 @@ const medicineItem = buildListItem({
   taskKey: 'take-medicine',
   daily_time: '09:01',
 });
-
-function listPlayedFiles(adapters) {
-  return adapters.audio.playAudio.mock.calls.map(([source]) =>
-    source.testUri.split('/').pop(),
-  );
-}
 
 describe('Done', () => {
   test('moves the card to Finished with its time', async () => {
@@ -180,6 +174,23 @@ describe('an item that becomes due', () => {
 
     expect(listPlayedFiles(adapters)).toEqual(['alert.m4a']);
   });
+
+  test.each([
+    { delayMs: MINUTE_MS / 2, overdue: false },
+    { delayMs: MINUTE_MS, overdue: true },
+  ])(
+    'is recorded with overdue $overdue when done $delayMs ms after its alert',
+    async ({ delayMs, overdue }) => {
+      const { server } = await renderConsumerApp({
+        list_items: [medicineItem],
+      });
+      await advanceTime(MINUTE_MS + delayMs);
+
+      await tapButton('Done');
+
+      expect(server.listLiveRows('completions')).toMatchObject([{ overdue }]);
+    },
+  );
 
   test('comes first in the one-at-a-time view', async () => {
     await renderConsumerApp({
