@@ -9,6 +9,7 @@ import { selectEntryTask } from '../redux/selectors/tasks';
 import {
   addListItem,
   type ItemSchedule,
+  positionItemsByTime,
   removeListItem,
   skipPassedOccurrence,
 } from '../redux/thunks/listItems';
@@ -30,7 +31,7 @@ interface AddedItem {
 export type AddedItems = [AddedItem, ...AddedItem[]];
 
 /**
- * Returns a function that appends each item to each person's list and offers Undo.
+ * Returns a function that adds each item to each person's list and offers Undo.
  * With `onSetTime`, it also offers "Set time".
  */
 export function useAddToLists(
@@ -54,15 +55,24 @@ export function useAddToLists(
         showToast(ERROR_MESSAGES.too_many_items);
         return;
       }
-      const addedItems = consumers.flatMap(consumer =>
-        items.map(({ task, schedule, skipsPassedTime }) => {
-          const id = store.dispatch(addListItem(consumer.id, task, schedule));
-          if (skipsPassedTime) {
-            store.dispatch(skipPassedOccurrence(id, consumer, schedule));
-          }
-          return { id, team_id: task.team_id, task, consumer };
-        }),
-      );
+      const addedItems = consumers.flatMap(consumer => {
+        const consumerItems = items.map(
+          ({ task, schedule, skipsPassedTime }) => {
+            const id = store.dispatch(addListItem(consumer.id, task, schedule));
+            if (skipsPassedTime) {
+              store.dispatch(skipPassedOccurrence(id, consumer, schedule));
+            }
+            return { id, team_id: task.team_id, task, consumer };
+          },
+        );
+        store.dispatch(
+          positionItemsByTime(
+            consumer.id,
+            consumerItems.map(({ id }) => id),
+          ),
+        );
+        return consumerItems;
+      });
       const subject =
         items.length === 1 ? items[0]?.task.title : `${items.length} tasks`;
       const destination =

@@ -4,7 +4,7 @@ import {
   buildUpdates,
   type UpdateFields,
 } from '../../domain/changes';
-import { hasTimePassed } from '../../domain/dayList';
+import { compareItemPositions, hasTimePassed } from '../../domain/dayList';
 import {
   deriveOccurrenceId,
   generateId,
@@ -20,6 +20,7 @@ import type {
 } from '../../domain/types';
 import { selectLocalDateTime } from '../selectors/day';
 import {
+  selectCurrentItems,
   selectNextPosition,
   selectOrderedItemIds,
 } from '../selectors/listItems';
@@ -100,23 +101,56 @@ export function restoreListItem(item: ListItem): AppThunk {
   return enqueueChanges([buildCreate('list_items', { id, team_id }, fields)]);
 }
 
+function reorderList(
+  { team_id, consumer_id }: Pick<ListItem, 'team_id' | 'consumer_id'>,
+  orderedIds: string[],
+): AppThunk {
+  return enqueueChanges([
+    {
+      table: 'list_items',
+      operation: 'reorder',
+      team_id,
+      row_id: consumer_id,
+      payload: { ordered_ids: orderedIds },
+    },
+  ]);
+}
+
 /** Moves an item by `offset` positions within its list. A negative offset moves it up. */
 export function moveListItem(item: ListItem, offset: number): AppThunk {
   return (dispatch, getState) => {
     const currentIds = selectOrderedItemIds(getState(), item.consumer_id);
     const orderedIds = currentIds.filter(id => id !== item.id);
     orderedIds.splice(currentIds.indexOf(item.id) + offset, 0, item.id);
-    dispatch(
-      enqueueChanges([
-        {
-          table: 'list_items',
-          operation: 'reorder',
-          team_id: item.team_id,
-          row_id: item.consumer_id,
-          payload: { ordered_ids: orderedIds },
-        },
-      ]),
+    dispatch(reorderList(item, orderedIds));
+  };
+}
+
+/** Moves items that were just appended, as one block, before the first item with a later time. */
+export function positionItemsByTime(
+  consumerId: string,
+  newItemIds: string[],
+): AppThunk {
+  return (dispatch, getState) => {
+    const items = [...selectCurrentItems(getState(), consumerId)].sort(
+      compareItemPositions,
     );
+    const timedItem = items.find(
+      item => item.daily_time && newItemIds.includes(item.id),
+    );
+    const startTime = timedItem?.daily_time;
+    if (!startTime) {
+      return;
+    }
+    const otherItems = items.filter(item => !newItemIds.includes(item.id));
+    const index = otherItems.findIndex(
+      item => item.daily_time && item.daily_time > startTime,
+    );
+    if (index >= 0) {
+      const orderedIds = otherItems.map(item => item.id);
+      orderedIds.splice(index, 0, ...newItemIds);
+      dispatch(reorderList(timedItem, orderedIds));
+    }
   };
 }
 

@@ -44,6 +44,26 @@ test('suggested times are not used by default', async () => {
   expect(getItemValues(server, 'daily_time')).toEqual(Array(5).fill(null));
 });
 
+test('a routine with times goes before a later item as one block', async () => {
+  const server = await openRoutine(/^Bedtime/, {
+    list_items: [
+      buildListItem({ taskKey: 'take-medicine', daily_time: '21:00' }),
+    ],
+  });
+  await pressControl('switch', /^Use suggested times/);
+
+  await pressButton('Add 5 tasks');
+
+  expect(getItemValues(server, 'daily_time')).toEqual([
+    '19:30',
+    null,
+    '20:00',
+    null,
+    null,
+    '21:00',
+  ]);
+});
+
 test('Use suggested times sets the alert times', async () => {
   const server = await openRoutine(/^Bedtime/);
   await pressControl('switch', /^Use suggested times/);

@@ -16,6 +16,7 @@ import { selectRow } from '../../redux/selectors/rows';
 import {
   DEFAULT_SCHEDULE,
   type ItemSchedule,
+  positionItemsByTime,
   skipPassedOccurrence,
   updateListItem,
 } from '../../redux/thunks/listItems';
@@ -48,6 +49,7 @@ export function ScheduleSheet({
           store.dispatch(skipPassedOccurrence(id, consumer, schedule));
         }
         store.dispatch(updateListItem(item, schedule));
+        store.dispatch(positionItemsByTime(consumer.id, [id]));
       }
     }
     onClose();

@@ -71,6 +71,10 @@ function getStatusPill(
         : `${isSelf ? 'You' : consumer.display_name} can choose`,
     };
   }
+  return null;
+}
+
+function getTimePill({ item, isOverdue }: EditorItem): PillProps | null {
   if (!item.daily_time) {
     return null;
   }
@@ -101,15 +105,20 @@ export const ItemRow = memo(function ItemRow({
     selectAssigneeName(state, editorItem),
   );
   const ownerName = useAppSelector(state => selectOwnerName(state, editorItem));
-  const pill = getStatusPill(editorItem, {
+  const statusPill = getStatusPill(editorItem, {
     consumer,
     isSelf,
     isPairedDevice,
     assigneeName,
   });
+  const pill = statusPill ?? getTimePill(editorItem);
   const recurrence = isOwn
     ? formatRecurrence(item, occurrence.local_date)
     : `Just today, from ${ownerName}'s list`;
+  const scheduleText =
+    statusPill && item.daily_time
+      ? `${formatTime(item.daily_time)} · ${recurrence}`
+      : recurrence;
 
   return (
     <ReorderableRow
@@ -120,7 +129,7 @@ export const ItemRow = memo(function ItemRow({
     >
       {pill && <Pill {...pill} />}
       <AppText variant="caption" color="mutedText">
-        {pill ? recurrence : `Any time · ${recurrence}`}
+        {pill ? scheduleText : `Any time · ${recurrence}`}
       </AppText>
     </ReorderableRow>
   );

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { AMIR, buildDayMoveExceptions, MAYA } from '../../../test/crewRows';
-import { buildListItem, TODAY } from '../../../test/factories';
+import { buildException, buildListItem, TODAY } from '../../../test/factories';
 import {
   advanceTime,
   pressButton,
@@ -9,6 +9,7 @@ import {
   renderConsumerApp,
   typeText,
 } from '../../../test/renderApp';
+import { compareItemPositions } from '../../domain/dayList';
 import { enterCaregiverMode } from '../../redux/slices/modeSlice';
 import { CAREGIVER_IDLE_TIMEOUT_MS } from '../../redux/thunks/mode';
 
@@ -60,6 +61,38 @@ test('a time is set without leaving the Library', async () => {
   expect(server.listLiveRows('list_items')).toMatchObject([
     { daily_time: '20:00' },
   ]);
+});
+
+test('a task that is given a time in the Library goes before later items', async () => {
+  const server = await renderList([
+    buildListItem({ daily_time: '08:00' }),
+    buildListItem({ daily_time: '20:00' }),
+  ]);
+  await pressButton('Add');
+  await typeText('Search tasks', 'Take medicine');
+  await pressButton('Add Take medicine');
+
+  await pressButton('Set time');
+  await pressButton('Save');
+
+  expect(
+    server
+      .listLiveRows('list_items')
+      .sort(compareItemPositions)
+      .map(item => item.daily_time),
+  ).toEqual(['08:00', '10:00', '20:00']);
+});
+
+test('a skipped item still shows its time', async () => {
+  const item = buildListItem({ daily_time: '07:00' });
+  await renderCaregiverApp({
+    list_items: [item],
+    schedule_exceptions: [buildException(item, { kind: 'exclude' })],
+  });
+
+  await pressButton(/Maya/);
+
+  expect(screen.getByText('7:00 AM · Every day')).toBeOnTheScreen();
 });
 
 describe('an item whose date has passed', () => {
