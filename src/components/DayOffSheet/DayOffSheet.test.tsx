@@ -7,7 +7,12 @@ import {
   ROSA,
   TOM,
 } from '../../../test/crewRows';
-import { buildAbsence, buildListItem, TODAY } from '../../../test/factories';
+import {
+  buildAbsence,
+  buildListItem,
+  buildTeam,
+  TODAY,
+} from '../../../test/factories';
 import {
   pressButton,
   pressControl,
@@ -21,7 +26,11 @@ const mopItem = buildListItem({ taskKey: 'mop-the-floor', weekdays: [2] });
 
 async function openDayOffSheet(rows) {
   const app = await renderCaregiverApp(
-    buildCrewRows({ list_items: [sweepItem, mopItem], ...rows }),
+    buildCrewRows({
+      teams: [buildTeam({ kind: 'work' })],
+      list_items: [sweepItem, mopItem],
+      ...rows,
+    }),
   );
   await pressButton(/Maya/);
   await pressButton('Day off');
@@ -70,6 +79,15 @@ test("a later day off hands over that date's items", async () => {
   expect(listInclusions(server)).toMatchObject([
     { list_item_id: sweepItem.id, local_date: FRIDAY },
   ]);
+});
+
+test("a family's items are not offered to another person unasked", async () => {
+  await openDayOffSheet({ teams: [buildTeam({ kind: 'family' })] });
+
+  await pressButton('Give the day off');
+
+  expect(screen.queryByText(/^Move 2 items/)).toBeNull();
+  expect(screen.getByText('Maya is off today')).toBeOnTheScreen();
 });
 
 test('no hand-over is offered in a team of one', async () => {

@@ -1,5 +1,6 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { type ReactNode, useState } from 'react';
+import { useTeam } from '../../context/TeamContext';
 import { formatDatePhrase } from '../../domain/formatting';
 import { addDays } from '../../domain/time';
 import type { Consumer } from '../../domain/types';
@@ -42,6 +43,7 @@ export function DayOffSheet({
   onClose,
 }: DayOffSheetProps): ReactNode {
   const dispatch = useAppDispatch();
+  const team = useTeam();
   const cancelDayOff = useDayOffCancellation(consumer);
   const today = useAppSelector(state => selectToday(state, consumer));
   const absenceDates = useAppSelector(state =>
@@ -64,7 +66,8 @@ export function DayOffSheet({
   function saveDayOff(): void {
     dispatch(addAbsence(consumer, date));
     onChange([consumer.id]);
-    if (hasItems && hasOtherPeople) {
+    // Outside a work crew, most items are personal, such as medicine.
+    if (team.kind === 'work' && hasItems && hasOtherPeople) {
       setHandOverDate(date);
       return;
     }
