@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   buildCompletion,
   buildConsumer,
@@ -9,8 +9,15 @@ import {
   advanceTime,
   pressButton,
   renderCaregiverApp,
+  renderConsumerApp,
   typeText,
 } from '../../../test/renderApp';
+import { enterCaregiverMode } from '../../redux/slices/modeSlice';
+
+const DENIED_PERMISSIONS = {
+  notificationsEnabled: false,
+  exactAlarmsEnabled: true,
+};
 
 test("a caregiver two zones away sees the person's day", async () => {
   jest.setSystemTime(new Date('2027-01-13T00:30:00-06:00'));
@@ -30,6 +37,35 @@ test("a caregiver two zones away sees the person's day", async () => {
   expect(
     screen.getByText('Take medicine was due at 10:00 PM (Los Angeles)'),
   ).toBeOnTheScreen();
+});
+
+test('the next item is named with its time', async () => {
+  await renderCaregiverApp({
+    list_items: [
+      buildListItem({ taskKey: 'take-medicine', daily_time: '20:00' }),
+    ],
+  });
+
+  expect(screen.getByText('Next: Take medicine at 8:00 PM')).toBeOnTheScreen();
+});
+
+test("denied notifications on the person's own phone lead to the notification check", async () => {
+  const { adapters, store } = await renderConsumerApp();
+  adapters.notifications.getPermissions.mockResolvedValue(DENIED_PERMISSIONS);
+  await act(async () => store.dispatch(enterCaregiverMode(Date.now())));
+
+  await pressButton('Fix it');
+
+  expect(screen.getByText('Notification check')).toBeOnTheScreen();
+});
+
+test("denied notifications on a caregiver's own phone show no banner", async () => {
+  const { adapters } = await renderCaregiverApp();
+  adapters.notifications.getPermissions.mockResolvedValue(DENIED_PERMISSIONS);
+
+  await advanceTime(1000);
+
+  expect(screen.queryByText('Fix it')).toBeNull();
 });
 
 test('an overdue item on a phone that has not synced may be done already', async () => {

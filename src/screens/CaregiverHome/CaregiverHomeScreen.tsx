@@ -23,6 +23,7 @@ import {
   selectCanManagePeople,
   selectTeamConsumers,
 } from '../../redux/selectors/session';
+import { AlertPermissionBanner } from './AlertPermissionBanner';
 import { PersonCard } from './PersonCard';
 import { SummaryCard } from './SummaryCard';
 import { useSignInLink } from './useSignInLink';
@@ -77,6 +78,7 @@ export function CaregiverHomeScreen(): ReactNode {
           <>
             <TaskDraftBanners />
             <SyncBanner />
+            <AlertPermissionBanner />
             <ReceivedInvitations />
             {consumers.length > 0 && (
               <>

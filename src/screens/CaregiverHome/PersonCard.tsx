@@ -27,14 +27,20 @@ import { useStyles } from './PersonCard.styles';
 
 const MAX_OVERDUE_PILLS = 2;
 
-function describeDay(dayItems: DayItem[]): string {
+function describeDay(dayItems: DayItem[], zoneSuffix: string): string {
   if (dayItems.length === 0) {
     return 'Nothing on the list today';
   }
   const unfinishedItems = dayItems.filter(dayItem => !dayItem.completion);
   const nextItem =
     unfinishedItems.find(dayItem => !dayItem.isOverdue) ?? unfinishedItems[0];
-  return nextItem ? `Next: ${nextItem.task.title}` : 'All done';
+  if (!nextItem) {
+    return 'All done';
+  }
+  const { item, task, isOverdue } = nextItem;
+  return item.daily_time && !isOverdue
+    ? `Next: ${task.title} at ${formatTime(item.daily_time)}${zoneSuffix}`
+    : `Next: ${task.title}`;
 }
 
 export const PersonCard = memo(function PersonCard({
@@ -73,7 +79,9 @@ export const PersonCard = memo(function PersonCard({
           <View style={styles.texts}>
             <AppText variant="largeLabel">{consumer.display_name}</AppText>
             <AppText variant="caption" color="mutedText">
-              {absenceDates.includes(today) ? 'Day off' : describeDay(dayItems)}
+              {absenceDates.includes(today)
+                ? 'Day off'
+                : describeDay(dayItems, zoneSuffix)}
             </AppText>
           </View>
           {dayItems.length > 0 && (

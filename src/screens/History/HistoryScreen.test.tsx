@@ -117,6 +117,16 @@ test("a caregiver removes a completion that the person's phone recorded", async 
   expect(server.listLiveRows('completions')).toEqual([]);
 });
 
+test('the removal question names the time of the completion', async () => {
+  await openHistory({ completions: [buildCompletion(ITEM)] });
+
+  await pressButton(/^Remove /);
+
+  expect(
+    screen.getByText('Was “Brush teeth” marked at 9:00 AM by mistake?'),
+  ).toBeOnTheScreen();
+});
+
 test('a removed completion that is older than the local copy stays gone', async () => {
   await openHistoryWithOldCompletion();
 

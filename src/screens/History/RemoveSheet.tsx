@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ConfirmSheet } from '../../components/ConfirmSheet/ConfirmSheet';
 import { showToast } from '../../components/ToastHost/showToast';
+import { formatTimestamp } from '../../domain/formatting';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectToday } from '../../redux/selectors/day';
 import { selectRow } from '../../redux/selectors/rows';
@@ -33,7 +34,7 @@ export function RemoveSheet({
 
   return (
     <ConfirmSheet
-      title={`Was “${entry.title}” marked by mistake?`}
+      title={`Was “${entry.title}” marked at ${formatTimestamp(entry.completed_at, consumer.timezone)} by mistake?`}
       message={
         entry.local_date === today
           ? `Removing it puts it back on today's list, so ${consumer.display_name} may do it again.`
