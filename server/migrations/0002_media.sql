@@ -2,7 +2,7 @@
 
 CREATE TABLE media (
   ref text PRIMARY KEY,
-  -- NULL after the team is deleted, until the cleanup job has removed the file.
+  -- NULL until the file is stored, and after the team is deleted. The cleanup job removes such files.
   team_id uuid REFERENCES teams ON DELETE SET NULL,
   -- A profile, or the consumer of a paired device, which keeps its Outbox when it pairs again.
   uploader_id uuid NOT NULL,

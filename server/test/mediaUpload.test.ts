@@ -1,18 +1,18 @@
 import { hash } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
-import http from 'node:http';
+import { once } from 'node:events';
 import sharp from 'sharp';
 import { beforeEach, expect, test } from 'vitest';
-import { getIncomingDirectory } from '../src/media/paths.js';
 import { createTeamOwner } from './support/clients.js';
 import {
   generateRef,
+  listMediaFileNames,
   readFixture,
   requestDownload,
   sendUpload,
+  startPartialUpload,
   uploadFixture,
 } from './support/media.js';
-import { serverUrl, services } from './support/testServer.js';
+import { serverUrl } from './support/testServer.js';
 
 let owner;
 beforeEach(async () => {
@@ -26,10 +26,6 @@ function uploadBytes(name, kind, bytes = readFixture(name)) {
 async function uploadAndDownload(name, kind) {
   const ref = await uploadFixture(owner, name, kind);
   return (await requestDownload(owner, ref).expect(200)).body;
-}
-
-function listIncomingFiles() {
-  return readdir(getIncomingDirectory(services.config));
 }
 
 test.each([
@@ -156,29 +152,52 @@ test.each([
   expect(body.error?.code).toBe('media_invalid');
 });
 
+test('a text document that starts like an MP3 tag is stored unchanged', async () => {
+  const text = 'ID301,Maya\nID302,Daniel\n';
+
+  const { body } = await uploadBytes(
+    'a.csv',
+    'document',
+    Buffer.from(text),
+  ).expect(200);
+
+  expect(String((await requestDownload(owner, body.ref)).body)).toBe(text);
+});
+
 test('a refused upload leaves no file', async () => {
+  const previousNames = await listMediaFileNames();
+
   await uploadBytes('five_minutes.mp4', 'video').expect(422);
 
-  expect(await listIncomingFiles()).toEqual([]);
+  expect(await listMediaFileNames()).toEqual(previousNames);
 });
 
 test('an interrupted upload leaves no file', async () => {
-  const query = new URLSearchParams({
-    ref: generateRef('a.pdf'),
-    kind: 'document',
-    team_id: owner.teamId,
-  });
-  const request = http.request(`${serverUrl}/media?${query}`, {
-    method: 'POST',
-    headers: { Authorization: `Bearer ${owner.token}` },
-  });
-  request.on('error', () => {}).write('first chunk');
-  await expect.poll(listIncomingFiles, { timeout: 10_000 }).toHaveLength(1);
+  const previousNames = await listMediaFileNames();
+  const request = await startPartialUpload(
+    serverUrl,
+    owner,
+    generateRef('a.mp4'),
+  );
 
-  request.destroy();
+  await once(request.destroy(), 'error');
 
-  await expect.poll(listIncomingFiles, { timeout: 10_000 }).toEqual([]);
-  await requestDownload(owner, query.get('ref')).expect(404);
+  expect(await listMediaFileNames()).toEqual(previousNames);
+});
+
+test('parallel uploads of one ref store one complete file', async () => {
+  const upload = { ref: generateRef('a.bin'), kind: 'document' };
+
+  const responses = await Promise.all(
+    ['first', 'second', 'third'].map(text =>
+      sendUpload(owner, { ...upload, bytes: Buffer.alloc(3_000_000, text) }),
+    ),
+  );
+
+  const { body: file } = await requestDownload(owner, upload.ref);
+  expect(responses.map(response => response.body.sha256)).toEqual(
+    Array(3).fill(hash('sha256', file)),
+  );
 });
 
 test('a repeated upload succeeds and keeps the first file', async () => {

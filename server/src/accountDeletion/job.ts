@@ -38,6 +38,7 @@ export const accountDeletionJob: Job = {
         ),
       );
     }
+    // Also deletes the files of deleted teams and interrupted uploads, sooner than the hourly cleanup.
     await deleteExpiredFiles(services);
   },
 };

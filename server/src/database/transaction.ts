@@ -6,10 +6,7 @@ const MAX_ATTEMPTS = 3;
 
 type TransactionCallback<Result> = (database: Database) => Promise<Result>;
 
-/**
- * For a callback that sends mail or changes files, which a rollback cannot undo. It must run its
- * queries first, so that only COMMIT can fail after the side effect.
- */
+/** For a callback that sends mail or changes files, which a rollback cannot undo. */
 export async function runTransactionOnce<Result>(
   pool: Pool,
   callback: TransactionCallback<Result>,

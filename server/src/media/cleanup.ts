@@ -1,16 +1,13 @@
-import { mkdir, readdir, rm, stat } from 'node:fs/promises';
-import path from 'node:path';
+import { rm } from 'node:fs/promises';
 import { runTransactionOnce } from '../database/transaction.js';
 import type { Job } from '../jobs/scheduler.js';
 import type { Services } from '../services.js';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../time.js';
-import { getIncomingDirectory, getMediaPath } from './paths.js';
+import { getMediaPath } from './paths.js';
 import { deleteExpiredMedia, markUnreferencedMedia } from './queries.js';
 
 // A phone that was offline for longer learns of it from POST /media/reservations, and uploads again.
 const GRACE_PERIOD_MS = 30 * DAY_MS;
-// Longer than the server's inactivity timeout, so no running upload has a file this old.
-const ABANDONED_UPLOAD_AGE_MS = 15 * MINUTE_MS;
 const BATCH_ROW_COUNT = 100;
 
 /** The rows commit after their files are gone, so the next run resumes after a crash. */
@@ -40,27 +37,11 @@ export async function deleteExpiredFiles(services: Services): Promise<void> {
   } while (deletedCount > 0);
 }
 
-/** Removes the partial uploads of a process that was killed. */
-async function deleteStaleUploads({ config, clock }: Services): Promise<void> {
-  const directory = getIncomingDirectory(config);
-  const cutoffTime = addMilliseconds(clock.getTime(), -ABANDONED_UPLOAD_AGE_MS);
-  await mkdir(directory, { recursive: true });
-  for (const name of await readdir(directory)) {
-    const filePath = path.join(directory, name);
-    // An upload can finish between readdir and stat.
-    const stats = await stat(filePath).catch(() => undefined);
-    if (stats && stats.mtime < cutoffTime) {
-      await rm(filePath, { force: true });
-    }
-  }
-}
-
 export const mediaCleanupJob: Job = {
   name: 'delete unreferenced media',
   intervalMs: 60 * MINUTE_MS,
   async run(services) {
     await markUnreferencedMedia(services.pool, services.clock.getTime());
     await deleteExpiredFiles(services);
-    await deleteStaleUploads(services);
   },
 };

@@ -1,13 +1,15 @@
+import type { FileHandle } from 'node:fs/promises';
 import path from 'node:path';
-import { fileTypeFromFile } from 'file-type';
-import { parseFile } from 'music-metadata';
+import { fileTypeFromTokenizer } from 'file-type';
+import { parseFromTokenizer } from 'music-metadata';
 import { ApiError } from '../http/errors.js';
 import { MAX_MEDIA_SECONDS } from '../limits.js';
 import { sanitizeMp3, sanitizeWav } from './formats/audio.js';
 import { editFile } from './formats/binaryFile.js';
 import { sanitizeMp4 } from './formats/mp4.js';
 import { sanitizePicture } from './formats/picture.js';
-import type { MediaKind } from './schemas.js';
+import { createTokenizer } from './formats/tokenizer.js';
+import type { UploadQuery } from './schemas.js';
 
 const ENCODER_PADDING_SECONDS = 0.5;
 
@@ -20,12 +22,12 @@ const EXTENSIONS = {
 const MP4_EXTENSIONS = ['mp4', 'mov', 'm4a', 'm4b', 'm4v', '3gp', '3g2'];
 
 /** Each removes metadata in place, and throws when the file is truncated. */
-const SANITIZERS: Record<string, (filePath: string) => Promise<void>> = {
+const SANITIZERS: Record<string, (handle: FileHandle) => Promise<void>> = {
   jpg: sanitizePicture,
   png: sanitizePicture,
-  mp3: filePath => editFile(filePath, sanitizeMp3),
-  mp4: filePath => editFile(filePath, sanitizeMp4),
-  wav: filePath => editFile(filePath, sanitizeWav),
+  mp3: handle => editFile(handle, sanitizeMp3),
+  mp4: handle => editFile(handle, sanitizeMp4),
+  wav: handle => editFile(handle, sanitizeWav),
 };
 
 function getContainer(extension: string): string {
@@ -48,10 +50,14 @@ function assertFormat(
 }
 
 async function readDuration(
-  filePath: string,
+  handle: FileHandle,
+  ref: string,
   kind: 'audio' | 'video',
 ): Promise<number> {
-  const { format } = await parseFile(filePath, { duration: true });
+  const { format } = await parseFromTokenizer(
+    await createTokenizer(handle, ref),
+    { duration: true },
+  );
   if (Boolean(format.hasVideo) !== (kind === 'video')) {
     throw new Error(`${kind} has ${format.hasVideo ? 'a' : 'no'} video track`);
   }
@@ -71,19 +77,27 @@ async function readDuration(
 
 /** Checks the bytes of an upload against its extension and kind, and removes its metadata. */
 export async function processFile(
-  filePath: string,
-  kind: MediaKind,
+  handle: FileHandle,
+  { ref, kind }: UploadQuery,
 ): Promise<{ durationSeconds: number | null }> {
   try {
-    const fileType = await fileTypeFromFile(filePath);
+    const fileType = await fileTypeFromTokenizer(
+      await createTokenizer(handle, ref),
+    );
     const container = getContainer(fileType?.ext ?? 'unknown');
+    const extension = path.extname(ref).slice(1);
     if (kind !== 'document') {
-      assertFormat(path.extname(filePath).slice(1), container, kind);
+      assertFormat(extension, container, kind);
     }
-    await SANITIZERS[container]?.(filePath);
+    // file-type reports any file that starts with "ID3" as MP3, which a text document can.
+    if (container !== 'mp3' || extension === 'mp3') {
+      await SANITIZERS[container]?.(handle);
+    }
     const hasDuration = kind === 'audio' || kind === 'video';
     return {
-      durationSeconds: hasDuration ? await readDuration(filePath, kind) : null,
+      durationSeconds: hasDuration
+        ? await readDuration(handle, ref, kind)
+        : null,
     };
   } catch (error) {
     // A failed system call is the server's fault, and the phone retries it. Any other error is the file's.

@@ -14,15 +14,19 @@ const IS_REFERENCED = `EXISTS (
   WHERE reference.team_id = media.team_id AND reference.ref = media.ref
 )`;
 
-/** Returns false when the ref exists already. */
-export async function insertMedia(
+/** Replaces a row without a team. Returns false when a team has the ref already. */
+export async function upsertMedia(
   database: Database,
-  row: MediaRow,
+  row: Omit<MediaRow, 'team_id'> & { team_id: string | null },
 ): Promise<boolean> {
   const { rowCount } = await database
     .query(
       `INSERT INTO media SELECT * FROM json_populate_record(NULL::media, $1)
-     ON CONFLICT (ref) DO NOTHING`,
+       ON CONFLICT (ref) DO UPDATE SET
+         team_id = excluded.team_id, uploader_id = excluded.uploader_id, kind = excluded.kind,
+         byte_count = excluded.byte_count, sha256 = excluded.sha256,
+         duration_seconds = excluded.duration_seconds, unreferenced_since = NULL
+       WHERE media.team_id IS NULL`,
       [row],
     )
     .catch(
@@ -88,7 +92,7 @@ export async function releaseUploaderMedia(
   );
 }
 
-/** Deletes rows of deleted teams and rows unreferenced since before `cutoffTime`. Returns their refs. */
+/** Deletes rows without a team and rows unreferenced since before `cutoffTime`. Returns their refs. */
 export async function deleteExpiredMedia(
   database: Database,
   cutoffTime: Date,

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema } from '../http/fields.js';
-import { MAX_RESERVED_REFS } from '../limits.js';
-import { MAX_FILE_NAME_LENGTH } from '../limits.js';
+import { MAX_FILE_NAME_LENGTH, MAX_RESERVED_REFS } from '../limits.js';
 
 const uploadRefSchema = z
   .string()

@@ -1,23 +1,15 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-import { mkdir, rename, rm, stat, writeFile } from 'node:fs/promises';
-import path from 'node:path';
+import { writeFile } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import type { Caller } from '../auth/callers.js';
-import { runTransactionOnce } from '../database/transaction.js';
 import { ApiError } from '../http/errors.js';
 import { MAX_MEDIA_BYTES, MAX_MEDIA_BYTES_PER_TEAM } from '../limits.js';
 import type { Services } from '../services.js';
 import { getUploaderId } from './access.js';
-import { getIncomingDirectory, getMediaPath } from './paths.js';
 import { processFile } from './processing.js';
-import {
-  insertMedia,
-  type MediaRow,
-  reserveMedia,
-  sumTeamMediaBytes,
-} from './queries.js';
+import { type MediaRow, sumTeamMediaBytes } from './queries.js';
 import type { MediaKind, UploadQuery } from './schemas.js';
+import { storeMedia } from './storage.js';
+import { runWithTemporaryFile } from './temporaryFile.js';
 
 /** A chunked request has no Content-Length, so the bytes are counted as they arrive. */
 async function* readLimitedBody(
@@ -52,38 +44,6 @@ async function* readLimitedBody(
   }
 }
 
-async function calculateSha256(filePath: string): Promise<string> {
-  const hash = createHash('sha256');
-  for await (const chunk of createReadStream(filePath)) {
-    hash.update(chunk);
-  }
-  return hash.digest('hex');
-}
-
-/** The first upload of a ref wins. Its uploader may repeat it, which changes nothing. */
-function commitUpload(
-  { pool, config }: Services,
-  row: MediaRow,
-  incomingPath: string,
-): Promise<MediaRow> {
-  return runTransactionOnce(pool, async database => {
-    if (await insertMedia(database, row)) {
-      const mediaPath = getMediaPath(config, row.ref);
-      await mkdir(path.dirname(mediaPath), { recursive: true });
-      await rename(incomingPath, mediaPath);
-      return row;
-    }
-    const [storedRow] = await reserveMedia(database, [row.team_id], [row.ref]);
-    if (storedRow?.uploader_id !== row.uploader_id) {
-      throw new ApiError(
-        'forbidden',
-        `ref ${row.ref} belongs to another upload`,
-      );
-    }
-    return storedRow;
-  });
-}
-
 async function assertMediaQuota(
   { pool }: Services,
   { team_id, ref }: UploadQuery,
@@ -105,23 +65,15 @@ export async function receiveUpload(
   body: Readable,
 ): Promise<MediaRow> {
   await assertMediaQuota(services, query);
-  const directory = getIncomingDirectory(services.config);
-  const filePath = path.join(directory, randomUUID() + path.extname(query.ref));
-  await mkdir(directory, { recursive: true });
-  try {
-    await writeFile(filePath, readLimitedBody(body, query.kind), {
-      flush: true,
-    });
-    const { durationSeconds } = await processFile(filePath, query.kind);
-    const row = {
+  return runWithTemporaryFile(services.config, async handle => {
+    await writeFile(handle, readLimitedBody(body, query.kind));
+    const { durationSeconds } = await processFile(handle, query);
+    const upload = {
       ...query,
       uploader_id: getUploaderId(caller),
-      byte_count: (await stat(filePath)).size,
-      sha256: await calculateSha256(filePath),
+      byte_count: (await handle.stat()).size,
       duration_seconds: durationSeconds,
     };
-    return await commitUpload(services, row, filePath);
-  } finally {
-    await rm(filePath, { force: true });
-  }
+    return storeMedia(services, upload, handle);
+  });
 }

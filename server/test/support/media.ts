@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { readdir } from 'node:fs/promises';
+import http from 'node:http';
 import path from 'node:path';
-
 import { buildUpdate } from './entries.js';
+import { services } from './testServer.js';
 
 export function readFixture(name) {
   return readFileSync(
@@ -52,4 +54,24 @@ export async function uploadItemPicture(client, item) {
 
 export function requestDownload(client, ref) {
   return client.api.get(`/media/${ref}`).responseType('blob');
+}
+
+export async function listMediaFileNames() {
+  const entries = await readdir(services.config.MEDIA_DIRECTORY, {
+    recursive: true,
+    withFileTypes: true,
+  });
+  return entries.filter(entry => entry.isFile()).map(entry => entry.name);
+}
+
+/** Returns an unfinished upload request, once the server has written part of its body. */
+export async function startPartialUpload(url, { token, teamId }, ref) {
+  const request = http.request(
+    `${url}/media?ref=${ref}&kind=video&team_id=${teamId}`,
+    { method: 'POST', headers: { Authorization: `Bearer ${token}` } },
+  );
+  // More than the socket buffers hold, so the write completes only after the server has read from it.
+  const bytes = Buffer.alloc(48 * 1024 * 1024);
+  await new Promise(resolve => request.write(bytes, resolve));
+  return request;
 }

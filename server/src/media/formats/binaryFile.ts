@@ -1,4 +1,4 @@
-import { open } from 'node:fs/promises';
+import type { FileHandle } from 'node:fs/promises';
 
 const ZERO_BLOCK = Buffer.alloc(64 * 1024);
 
@@ -12,38 +12,32 @@ export interface BinaryFile {
 }
 
 export async function editFile(
-  filePath: string,
+  handle: FileHandle,
   edit: (file: BinaryFile) => Promise<void>,
 ): Promise<void> {
-  const handle = await open(filePath, 'r+');
-  try {
-    const { size: byteCount } = await handle.stat();
-    await edit({
-      byteCount,
-      async readBytes(offset, length) {
-        const buffer = Buffer.alloc(length);
-        const { bytesRead } = await handle.read(buffer, 0, length, offset);
-        return buffer.subarray(0, bytesRead);
-      },
-      async writeText(offset, text) {
-        await handle.write(text, offset);
-      },
-      async writeZeros(startOffset, endOffset) {
-        assertWithin('metadata', endOffset, byteCount);
-        for (
-          let offset = startOffset;
-          offset < endOffset;
-          offset += ZERO_BLOCK.length
-        ) {
-          const length = Math.min(ZERO_BLOCK.length, endOffset - offset);
-          await handle.write(ZERO_BLOCK, 0, length, offset);
-        }
-      },
-    });
-    await handle.sync();
-  } finally {
-    await handle.close();
-  }
+  const { size: byteCount } = await handle.stat();
+  await edit({
+    byteCount,
+    async readBytes(offset, length) {
+      const buffer = Buffer.alloc(length);
+      const { bytesRead } = await handle.read(buffer, 0, length, offset);
+      return buffer.subarray(0, bytesRead);
+    },
+    async writeText(offset, text) {
+      await handle.write(text, offset);
+    },
+    async writeZeros(startOffset, endOffset) {
+      assertWithin('metadata', endOffset, byteCount);
+      for (
+        let offset = startOffset;
+        offset < endOffset;
+        offset += ZERO_BLOCK.length
+      ) {
+        const length = Math.min(ZERO_BLOCK.length, endOffset - offset);
+        await handle.write(ZERO_BLOCK, 0, length, offset);
+      }
+    },
+  });
 }
 
 export function assertWithin(
