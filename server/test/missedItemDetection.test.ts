@@ -7,6 +7,7 @@ import {
 import {
   buildAbsenceEntry,
   buildCompletionEntry,
+  buildCreate,
   buildDelete,
   buildExceptionEntry,
   buildTaskEntry,
@@ -130,6 +131,36 @@ describe('after the due time', () => {
     await subscribeToConsumer(owner, consumer).expect(204);
 
     expect(await runJobAt(DEADLINE)).toEqual([]);
+  });
+
+  test('an item whose other weekdays change is still missed', async () => {
+    const { owner, item } = await createSubscribedTeam({ weekdays: [2] });
+    clock.setTime(AFTER_DUE_TIME);
+    await owner.applyEntry(
+      buildUpdate('list_items', item.id, { weekdays: [2, 6] }),
+    );
+
+    expect(await runJobAt(DEADLINE)).toHaveLength(1);
+  });
+
+  test("an item that gets today's weekday is not missed", async () => {
+    const { owner, item } = await createSubscribedTeam({ weekdays: [6] });
+    clock.setTime(AFTER_DUE_TIME);
+    await owner.applyEntry(
+      buildUpdate('list_items', item.id, { weekdays: [2, 6] }),
+    );
+
+    expect(await runJobAt(DEADLINE)).toEqual([]);
+  });
+
+  test('an item whose removal is undone is still missed', async () => {
+    const { owner, item } = await createSubscribedTeam();
+    const { id, ...fields } = item;
+    clock.setTime(AFTER_DUE_TIME);
+    await owner.applyEntry(buildDelete('list_items', id));
+    await owner.applyEntry(buildCreate('list_items', fields, id));
+
+    expect(await runJobAt(DEADLINE)).toHaveLength(1);
   });
 
   test('an item that only changes its task is still missed', async () => {

@@ -1,5 +1,8 @@
 import type { Database } from '../database/pool.js';
-import { LISTED_ITEMS } from '../reports/occurrences.js';
+import {
+  buildScheduleCondition,
+  LISTED_ITEMS,
+} from '../reports/occurrences.js';
 
 /** A timed occurrence without a completion, about which the subscriber has not been e-mailed. */
 export interface Candidate {
@@ -9,7 +12,7 @@ export interface Candidate {
   daily_time: string;
   timezone: string;
   title: string;
-  /** When the subscription, the item's current schedule and any exception that includes it all existed. */
+  /** When the subscription, the occurrence's time and any exception that includes it all existed. */
   monitored_since: string;
 }
 
@@ -20,15 +23,13 @@ interface WallTimeRange {
   end_time: string;
 }
 
-// The arrival of the first revision since which the item's person and schedule have not changed.
+// The arrival of the first revision that gave the occurrence its person and time. A later edit that
+// is undone, or that concerns other days, does not move it.
 const SCHEDULE_START = `(
-  SELECT min(created_at) FROM list_item_revisions
-  WHERE list_item_id = item.id AND id > ALL (
-    SELECT id FROM list_item_revisions
-    WHERE list_item_id = item.id
-      AND (consumer_id, daily_time, weekdays, on_date, choosable) IS DISTINCT FROM
-        (item.consumer_id, item.daily_time, item.weekdays, item.on_date, item.choosable)
-  )
+  SELECT min(created_at) FROM list_item_revisions AS revision
+  WHERE list_item_id = item.id AND (valid_to IS NULL OR valid_to >= local_date)
+    AND (consumer_id, daily_time, choosable, ${buildScheduleCondition('revision')})
+      = (item.consumer_id, item.daily_time, item.choosable, ${buildScheduleCondition('item')})
 )`;
 
 const INCLUSION_START = `(

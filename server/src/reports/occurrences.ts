@@ -9,6 +9,14 @@ export const PERIOD = `json_to_record($1) AS period (
 export const IS_LIVE_IN_PERIOD = `consumer_id = period.consumer_id AND deleted_at IS NULL
   AND local_date BETWEEN first_date AND last_date`;
 
+/** Returns the condition that the schedule in the row `alias` includes `local_date`. */
+export function buildScheduleCondition(alias: string): string {
+  return `CASE
+    WHEN ${alias}.on_date IS NOT NULL THEN ${alias}.on_date = local_date
+    ELSE ${alias}.weekdays IS NULL OR extract(isodow FROM local_date)::smallint = ANY(${alias}.weekdays)
+  END`;
+}
+
 const SCHEDULED_ITEMS = `
   SELECT local_date, list_item_id, task_id, daily_time
   FROM (
@@ -20,10 +28,7 @@ const SCHEDULED_ITEMS = `
     FROM list_item_revisions
     WHERE consumer_id = period.consumer_id AND NOT choosable
   ) AS revision_dates
-  WHERE CASE
-      WHEN on_date IS NOT NULL THEN on_date = local_date
-      ELSE weekdays IS NULL OR extract(isodow FROM local_date)::smallint = ANY(weekdays)
-    END
+  WHERE ${buildScheduleCondition('revision_dates')}
     AND (local_date, list_item_id) NOT IN (
       SELECT local_date, list_item_id FROM schedule_exceptions WHERE ${IS_LIVE_IN_PERIOD}
     )`;
