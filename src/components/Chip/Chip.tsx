@@ -1,12 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { createContext, type ReactNode, useContext } from 'react';
+import type { ReactNode } from 'react';
 import { AppText } from '../AppText/AppText';
 import { Icon } from '../Icon/Icon';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './Chip.styles';
-
-/** Truncates long labels inside a parent that has no width of its own. */
-export const ChipMaxWidthContext = createContext<number | null>(null);
+import { useChipBar } from './useChipBar';
 
 interface ChipProps {
   label: string;
@@ -23,17 +21,18 @@ export function Chip({
   onPress,
 }: ChipProps): ReactNode {
   const styles = useStyles();
-  const maxWidth = useContext(ChipMaxWidthContext);
+  const { maxWidth, onLayout } = useChipBar(isSelected);
   const color = isSelected ? 'onAction' : 'text';
   return (
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
+      onLayout={onLayout}
       style={[
         styles.chip,
         isSelected && styles.selected,
-        maxWidth !== null && { maxWidth },
+        maxWidth !== undefined && { maxWidth },
       ]}
     >
       <AppText
