@@ -1,0 +1,64 @@
+const CONTROL_ROLES = ['button', 'checkbox', 'link', 'radio', 'switch', 'tab'];
+const CONTROL_SELECTOR = [
+  'a[href], button, input, textarea',
+  ...CONTROL_ROLES.map(role => `[role="${role}"]`),
+].join(', ');
+
+export async function findSmallTargets(root, minSize) {
+  const targets = await root
+    .locator(CONTROL_SELECTOR)
+    .filter({ visible: true })
+    .evaluateAll(elements =>
+      elements
+        // WCAG exempts a link inside a sentence.
+        .filter(
+          element =>
+            !(
+              element.role === 'link' &&
+              getComputedStyle(element).display === 'inline'
+            ),
+        )
+        .map(element => ({
+          name: element.ariaLabel ?? element.textContent,
+          width: element.offsetWidth,
+          height: element.offsetHeight,
+        })),
+    );
+  return targets
+    .filter(({ width, height }) => Math.min(width, height) < minSize)
+    .map(
+      ({ name, width, height }) =>
+        `touch target "${name}" is ${width} × ${height}, under ${minSize}`,
+    );
+}
+
+/** Finds text and controls that cross a side of the window. A bar that scrolls sideways must show only its selected radio. */
+export async function findHorizontalOverflow(root) {
+  const names = await root
+    .locator(CONTROL_SELECTOR)
+    .or(root.getByText(/\S/))
+    .filter({ visible: true })
+    .evaluateAll(elements => {
+      function isInScrollingBar(element) {
+        if (!element) {
+          return false;
+        }
+        return (
+          getComputedStyle(element).overflow === 'auto hidden' ||
+          isInScrollingBar(element.parentElement)
+        );
+      }
+      return elements
+        .filter(element => {
+          const { left, right } = element.getBoundingClientRect();
+          return left < -1 || right > window.innerWidth + 1;
+        })
+        .filter(
+          element =>
+            element.matches('[role="radio"][aria-checked="true"]') ||
+            !isInScrollingBar(element),
+        )
+        .map(element => element.ariaLabel ?? element.textContent);
+    });
+  return names.map(name => `"${name}" overflows the window horizontally`);
+}
