@@ -4,7 +4,7 @@ import { useTheme } from '../context/ThemeContext';
 
 const MIN_REGULAR_WIDTH = 300;
 
-interface ContentLayout {
+export interface ContentLayout {
   /** The width between the page margins. */
   width: number;
   /** The padding that keeps content clear of the margins, the safe area and the tab bar. */

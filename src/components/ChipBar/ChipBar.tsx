@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useRef } from 'react';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { type LayoutRectangle, ScrollView } from 'react-native';
 import { SPACING } from '../../constants/tokens';
 import { useMotion } from '../../context/MotionContext';
@@ -12,7 +12,7 @@ const MAX_CHIP_WIDTH_RATIO = 0.7;
 /** One line of chips that scrolls sideways into the page margins. It centers a chip when that is selected. */
 export function ChipBar({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
-  const { width } = useContentLayout();
+  const [width, setWidth] = useState(useContentLayout().width);
   const { isReduced } = useMotion();
   const scrollViewRef = useRef<ScrollView>(null);
 
@@ -36,6 +36,9 @@ export function ChipBar({ children }: { children: ReactNode }): ReactNode {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      onLayout={event =>
+        setWidth(event.nativeEvent.layout.width - 2 * SPACING.page)
+      }
       style={styles.bar}
       contentContainerStyle={styles.content}
     >

@@ -11,6 +11,7 @@ export const useStyles = createStylesHook(({ colors, isDark }) => ({
     paddingHorizontal: 14,
     pointerEvents: 'box-none',
   },
+  narrowContainer: { paddingHorizontal: 6 },
   // Hides the content that scrolls below the bar. The shadow fades its top edge.
   backdrop: {
     position: 'absolute',
@@ -33,7 +34,9 @@ export const useStyles = createStylesHook(({ colors, isDark }) => ({
     backgroundColor: colors.card,
     boxShadow: `0 8px 20px ${colors.strongShadow}`,
   },
+  landscapeBar: { maxWidth: 580, height: 52 },
   tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  landscapeTab: { flexDirection: 'row', gap: SPACING.tiny },
   icon: {
     width: 50,
     height: 30,
@@ -41,11 +44,12 @@ export const useStyles = createStylesHook(({ colors, isDark }) => ({
     justifyContent: 'center',
     borderRadius: 15,
   },
+  landscapeIcon: { width: 40 },
   focusedIcon: { backgroundColor: colors.tint },
   badge: {
     position: 'absolute',
     top: -3,
-    left: 29,
+    left: '58%',
     minWidth: 18,
     height: 18,
     alignItems: 'center',

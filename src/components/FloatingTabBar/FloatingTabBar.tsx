@@ -6,6 +6,7 @@ import { type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 import { SPACING } from '../../constants/tokens';
 import { useTheme } from '../../context/ThemeContext';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import { AppText } from '../AppText/AppText';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './FloatingTabBar.styles';
@@ -18,17 +19,22 @@ export function FloatingTabBar({
 }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { isNarrow, isLandscapePhone } = useScreenShape();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
       style={[
         styles.container,
+        isNarrow && styles.narrowContainer,
         { paddingBottom: Math.max(insets.bottom, SPACING.gap) },
       ]}
     >
       <View style={styles.backdrop} />
-      <View role="tablist" style={styles.bar}>
+      <View
+        role="tablist"
+        style={[styles.bar, isLandscapePhone && styles.landscapeBar]}
+      >
         {state.routes.map((route, index) => {
           const {
             title = route.name,
@@ -43,11 +49,15 @@ export function FloatingTabBar({
               aria-selected={isFocused}
               aria-label={tabBarBadge ? `${title}, ${tabBarBadge} new` : title}
               onPress={() => navigation.navigate(route.name)}
-              style={styles.tab}
+              style={[styles.tab, isLandscapePhone && styles.landscapeTab]}
             >
               <View
                 aria-hidden
-                style={[styles.icon, isFocused && styles.focusedIcon]}
+                style={[
+                  styles.icon,
+                  isLandscapePhone && styles.landscapeIcon,
+                  isFocused && styles.focusedIcon,
+                ]}
               >
                 {tabBarIcon?.({
                   focused: isFocused,

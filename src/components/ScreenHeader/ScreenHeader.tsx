@@ -2,18 +2,17 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useIsCompact } from '../../hooks/useContentLayout';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import { AppText } from '../AppText/AppText';
 import { Icon } from '../Icon/Icon';
 import { IconButton } from '../IconButton/IconButton';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './ScreenHeader.styles';
 
-const MAX_NARROW_WIDTH = 350;
 const TITLE_VARIANTS = {
   regular: { root: 'title', nested: 'section' },
-  narrow: { root: 'section', nested: 'largeLabel' },
+  small: { root: 'section', nested: 'largeLabel' },
 } as const;
 
 interface ScreenHeaderProps {
@@ -23,6 +22,8 @@ interface ScreenHeaderProps {
   onBack?(): void;
   /** Makes the titles a button that opens a menu. */
   menu?: { label: string; onOpen(): void };
+  /** Chips or a search field: below the title, or beside it on a phone in landscape. */
+  toolbar?: ReactNode;
   /** Buttons at the end of the row. */
   children?: ReactNode;
 }
@@ -32,14 +33,15 @@ export function ScreenHeader({
   overline,
   onBack,
   menu,
+  toolbar,
   children,
 }: ScreenHeaderProps): ReactNode {
   const styles = useStyles();
   const isCompact = useIsCompact();
+  const { isNarrow, isShort, isWide } = useScreenShape();
+  const isSingleRow = isShort && isWide;
   const titleVariants =
-    TITLE_VARIANTS[
-      useSafeAreaFrame().width <= MAX_NARROW_WIDTH ? 'narrow' : 'regular'
-    ];
+    TITLE_VARIANTS[isNarrow || isSingleRow ? 'small' : 'regular'];
   const titles = (
     <>
       {overline && (
@@ -67,20 +69,31 @@ export function ScreenHeader({
     </>
   );
   return (
-    <View style={[styles.header, isCompact && styles.compactHeader]}>
-      {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
-      {menu ? (
-        <Touchable
-          aria-label={menu.label}
-          onPress={menu.onOpen}
-          style={styles.titles}
-        >
-          {titles}
-        </Touchable>
-      ) : (
-        <View style={styles.titles}>{titles}</View>
-      )}
-      {children}
+    <View style={[styles.container, isSingleRow && styles.singleRow]}>
+      <View
+        style={[
+          styles.header,
+          isCompact && styles.compactHeader,
+          isSingleRow && styles.rowCell,
+        ]}
+      >
+        {onBack && (
+          <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />
+        )}
+        {menu ? (
+          <Touchable
+            aria-label={menu.label}
+            onPress={menu.onOpen}
+            style={styles.titles}
+          >
+            {titles}
+          </Touchable>
+        ) : (
+          <View style={styles.titles}>{titles}</View>
+        )}
+        {children}{' '}
+      </View>
+      {toolbar && <View style={isSingleRow && styles.rowCell}>{toolbar}</View>}
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { TeamSwitcherSheet } from './TeamSwitcherSheet';
 interface TeamHeaderProps {
   title: string;
   overline: string;
+  toolbar?: ReactNode;
   children?: ReactNode;
 }
 

@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen/Screen';
 import { ScreenList } from '../../components/ScreenList/ScreenList';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { SettingsButton } from '../../components/SettingsButton/SettingsButton';
+import { SummaryCard } from '../../components/SummaryCard/SummaryCard';
 import { SyncBanner } from '../../components/SyncBanner/SyncBanner';
 import { TaskDraftBanners } from '../../components/TaskDraftBanners/TaskDraftBanners';
 import { TeamHeader } from '../../components/TeamHeader/TeamHeader';
@@ -25,7 +26,6 @@ import {
 } from '../../redux/selectors/session';
 import { AlertPermissionBanner } from './AlertPermissionBanner';
 import { PersonCard } from './PersonCard';
-import { SummaryCard } from './SummaryCard';
 import { useSignInLink } from './useSignInLink';
 import { useStyles } from './CaregiverHomeScreen.styles';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import mailIllustration from '../../../assets/illustrations/mail.png';
 import { EmailProofForm } from '../../components/EmailProofForm/EmailProofForm';
-import { Illustration } from '../../components/Illustration/Illustration';
+import { FormIllustration } from '../../components/Illustration/FormIllustration';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { useServices } from '../../context/ServicesContext';
@@ -19,7 +19,7 @@ export function CheckEmailScreen({
         <ScreenHeader title="Check your e-mail" onBack={navigation.goBack} />
       }
     >
-      <Illustration source={mailIllustration} size={150} />
+      <FormIllustration source={mailIllustration} />
       <EmailProofForm
         email={route.params.email}
         submitLabel="Sign in"

@@ -2,6 +2,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactNode, useState } from 'react';
 import { AppText } from '../../components/AppText/AppText';
 import { Card } from '../../components/Card/Card';
+import { Column, Columns } from '../../components/Columns/Columns';
 import { EmailForm } from '../../components/EmailForm/EmailForm';
 import { EmailProofForm } from '../../components/EmailProofForm/EmailProofForm';
 import { ListRow } from '../../components/ListRow/ListRow';
@@ -30,41 +31,47 @@ export function ForgotPinScreen({
   return (
     <CaregiverScope>
       <Screen
+        width={isSelf ? 'narrow' : 'wide'}
         header={
           <ScreenHeader title="Forgot the PIN?" onBack={navigation.goBack} />
         }
       >
-        {!isSelf && (
-          <>
-            <Card>
-              <ListRow
-                icon={Smartphone}
-                title="On a caregiver's own phone"
-                description={`Open ${consumer.display_name}'s settings and tap “Change PIN”. The new PIN works here once this phone is online.`}
+        <Columns>
+          {!isSelf && (
+            <Column>
+              {' '}
+              <Card>
+                <ListRow
+                  icon={Smartphone}
+                  title="On a caregiver's own phone"
+                  description={`Open ${consumer.display_name}'s settings and tap “Change PIN”. The new PIN works here once this phone is online.`}
+                />
+              </Card>
+            </Column>
+          )}
+          <Column>
+            {!isSelf && <SectionHeader title="Or reset it here" />}
+            {email ? (
+              <EmailProofForm
+                email={email}
+                submitLabel="Continue"
+                verifyProof={proof =>
+                  api.sendRequest('post', '/auth/verify-caregiver', {
+                    body: { consumer_id: consumer.id, proof },
+                  })
+                }
+                onVerified={() => setIsVerified(true)}
               />
-            </Card>
-            <SectionHeader title="Or reset it here" />
-          </>
-        )}
-        {email ? (
-          <EmailProofForm
-            email={email}
-            submitLabel="Continue"
-            verifyProof={proof =>
-              api.sendRequest('post', '/auth/verify-caregiver', {
-                body: { consumer_id: consumer.id, proof },
-              })
-            }
-            onVerified={() => setIsVerified(true)}
-          />
-        ) : (
-          <>
-            <AppText color="mutedText">
-              Use the address that you sign in with.
-            </AppText>
-            <EmailForm onSent={setEmail} />
-          </>
-        )}
+            ) : (
+              <>
+                <AppText color="mutedText">
+                  Use the address that you sign in with.
+                </AppText>
+                <EmailForm onSent={setEmail} />
+              </>
+            )}
+          </Column>
+        </Columns>
         {isVerified && (
           <NewPinSheet
             consumer={consumer}

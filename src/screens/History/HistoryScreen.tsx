@@ -1,17 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import historyIllustration from '../../../assets/illustrations/history.png';
-import { AppText } from '../../components/AppText/AppText';
-import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner/ErrorBanner';
 import { ErrorState } from '../../components/ErrorState/ErrorState';
+import { FooterButton } from '../../components/FooterButton/FooterButton';
 import { LoadingState } from '../../components/LoadingState/LoadingState';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
-import { ScreenList } from '../../components/ScreenList/ScreenList';
 import { useTeam } from '../../context/TeamContext';
-import { formatDate } from '../../domain/formatting';
 import type { ScreenProps } from '../../navigation/stack';
 import { useAppSelector } from '../../redux/hooks';
 import { selectLocalDateTime } from '../../redux/selectors/day';
@@ -23,18 +20,16 @@ import {
 import { ALL_DATES } from './DateRangeSheet';
 import type { HistoryEntry, HistoryFilter } from './historyEntries';
 import { HistoryFilterBar } from './HistoryFilterBar';
-import { HistoryRow } from './HistoryRow';
+import { HistoryList } from './HistoryList';
 import { MarkDoneSheet } from './MarkDoneSheet';
 import { RemoveSheet } from './RemoveSheet';
 import { ShareButton } from './ShareButton';
 import { useHistory } from './useHistory';
-import { useStyles } from './HistoryScreen.styles';
 
 export function HistoryScreen({
   navigation,
   route,
 }: ScreenProps<'History'>): ReactNode {
-  const styles = useStyles();
   const team = useTeam();
   const pairedConsumerId = useAppSelector(({ session: { identity } }) =>
     identity?.kind === 'device' ? identity.consumerId : undefined,
@@ -59,7 +54,7 @@ export function HistoryScreen({
       ).date,
   );
 
-  function renderEmptyState(): ReactNode {
+  function renderEmptyState(): ReactElement {
     if (isLoading) {
       return <LoadingState label="Loading history…" />;
     }
@@ -96,16 +91,22 @@ export function HistoryScreen({
   return (
     <Screen
       scrolling="custom"
+      width="wide"
       header={
         <>
-          <ScreenHeader title="History" onBack={navigation.goBack}>
+          <ScreenHeader
+            title="History"
+            onBack={navigation.goBack}
+            toolbar={
+              <HistoryFilterBar
+                filter={filter}
+                today={today}
+                onChange={setFilter}
+              />
+            }
+          >
             <ShareButton filter={filter} today={today} />
           </ScreenHeader>
-          <HistoryFilterBar
-            filter={filter}
-            today={today}
-            onChange={setFilter}
-          />
           {entries.length > 0 && (
             <ErrorBanner error={error} onRetry={retryLoading} />
           )}
@@ -113,7 +114,7 @@ export function HistoryScreen({
       }
       footer={
         canEdit && (
-          <Button
+          <FooterButton
             variant="secondary"
             icon={Check}
             label="Mark something done"
@@ -122,32 +123,13 @@ export function HistoryScreen({
         )
       }
     >
-      <ScreenList
-        // A keyboard must be able to scroll a read-only list.
-        tabIndex={0}
-        data={entries}
-        keyExtractor={entry => entry.id}
+      <HistoryList
+        entries={entries}
+        today={today}
+        isLoading={isLoading}
+        emptyState={renderEmptyState()}
         onEndReached={loadNextPage}
-        windowSize={7}
-        renderItem={({ item, index }) => (
-          <>
-            {item.local_date !== entries[index - 1]?.local_date && (
-              <AppText role="heading" variant="largeLabel" style={styles.date}>
-                {formatDate(item.local_date, today)}
-              </AppText>
-            )}
-            <HistoryRow
-              entry={item}
-              onRemove={canEdit ? setEntryToRemove : undefined}
-            />
-          </>
-        )}
-        ListEmptyComponent={renderEmptyState}
-        ListFooterComponent={
-          isLoading && entries.length > 0 ? (
-            <LoadingState label="Loading more…" />
-          ) : null
-        }
+        onRemove={canEdit ? setEntryToRemove : undefined}
       />
       {isMarkingDone && (
         <MarkDoneSheet

@@ -9,7 +9,7 @@ import { AppText } from '../../components/AppText/AppText';
 import { Card } from '../../components/Card/Card';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { ErrorState } from '../../components/ErrorState/ErrorState';
-import { Illustration } from '../../components/Illustration/Illustration';
+import { FormIllustration } from '../../components/Illustration/FormIllustration';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { LoadingState } from '../../components/LoadingState/LoadingState';
 import { Screen } from '../../components/Screen/Screen';
@@ -72,7 +72,7 @@ function InvitationDetails({
   const { inviter_name, role, team_name } = data.invitation;
   return (
     <>
-      <Illustration source={supportIllustration} size={110} />
+      <FormIllustration source={supportIllustration} />
       <AppText role="heading" variant="section" isCentered>
         {inviter_name} invited you to {team_name}
       </AppText>

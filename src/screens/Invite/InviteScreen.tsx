@@ -35,6 +35,19 @@ export function InviteScreen({ navigation }: ScreenProps<'Invite'>): ReactNode {
           onBack={navigation.goBack}
         />
       }
+      footer={
+        <>
+          {!isEmailError && <ErrorBanner error={sending.error} />}
+          <Button
+            icon={Send}
+            label="Send invitation"
+            isLoading={sending.isPending}
+            onPress={() =>
+              sending.mutate({ email, role }, { onSuccess: navigation.goBack })
+            }
+          />
+        </>
+      }
     >
       <TextField
         label="Their e-mail address"
@@ -52,15 +65,6 @@ export function InviteScreen({ navigation }: ScreenProps<'Invite'>): ReactNode {
           <RolePicker value={role} onChange={setRole} />
         </Card>
       </Field>
-      {!isEmailError && <ErrorBanner error={sending.error} />}
-      <Button
-        icon={Send}
-        label="Send invitation"
-        isLoading={sending.isPending}
-        onPress={() =>
-          sending.mutate({ email, role }, { onSuccess: navigation.goBack })
-        }
-      />
       <AppText variant="caption" color="mutedText" isCentered>
         The people you support don't need an invitation. Add them under People,
         then pair their phone.

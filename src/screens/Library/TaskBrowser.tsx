@@ -91,21 +91,25 @@ export function TaskBrowser({
       width="wide"
       footer={footer}
       header={
-        <>
-          <ScreenHeader overline={overline} title="Library" onBack={onBack}>
-            {canEdit && (
-              <Button icon={Plus} label="New" onPress={() => createTask()} />
-            )}
-          </ScreenHeader>
-          {/* Focus builds the index, so that the first keystroke does not wait for it. */}
-          <View onFocus={() => getTaskSearch(entries)}>
-            <SearchField
-              label="Search tasks"
-              value={query}
-              onChangeText={setQuery}
-            />
-          </View>
-        </>
+        <ScreenHeader
+          overline={overline}
+          title="Library"
+          onBack={onBack}
+          toolbar={
+            // Focus builds the index, so that the first keystroke does not wait for it.
+            <View onFocus={() => getTaskSearch(entries)}>
+              <SearchField
+                label="Search tasks"
+                value={query}
+                onChangeText={setQuery}
+              />
+            </View>
+          }
+        >
+          {canEdit && (
+            <Button icon={Plus} label="New" onPress={() => createTask()} />
+          )}
+        </ScreenHeader>
       }
     >
       <TaskGrid

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import ReorderableList from 'react-native-reorderable-list';
 import listIllustration from '../../../assets/illustrations/list.png';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
@@ -12,7 +12,6 @@ import {
   matchesListFilter,
 } from './editorItems';
 import { ItemRow } from './ItemRow';
-import { ListStatus } from './ListStatus';
 import { useStyles } from './ItemList.styles';
 
 const EMPTY_TEXTS: Record<ListFilter, { title: string; message: string }> = {
@@ -39,15 +38,14 @@ interface ItemListProps {
   filter: ListFilter;
   /** Absent for a viewer. */
   onOpenItem?(itemId: string): void;
-  /** Absent for a viewer and on a paired device. */
-  onOpenDayOff?(): void;
+  header?: ReactElement;
 }
 
 export const ItemList = memo(function ItemList({
   editorItems,
   filter,
   onOpenItem,
-  onOpenDayOff,
+  header,
 }: ItemListProps): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -81,8 +79,12 @@ export const ItemList = memo(function ItemList({
       )}
       panGesture={panGesture}
       onReorder={handleReorder}
-      contentContainerStyle={[styles.content, padding]}
-      ListHeaderComponent={<ListStatus onOpenDayOff={onOpenDayOff} />}
+      contentContainerStyle={[
+        styles.content,
+        !header && styles.withoutHeader,
+        padding,
+      ]}
+      ListHeaderComponent={header}
       ListEmptyComponent={
         <EmptyState
           illustration={listIllustration}

@@ -1,7 +1,7 @@
 import History from 'lucide-react-native/icons/history';
 import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import { ChipBar } from '../../components/ChipBar/ChipBar';
@@ -12,10 +12,12 @@ import { useChangedConsumers } from '../../components/DeliveryBanner/useChangedC
 import { IconButton } from '../../components/IconButton/IconButton';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { SummaryCard } from '../../components/SummaryCard/SummaryCard';
 import { TalkingPicturesButton } from '../../components/TalkingPicturesButton/TalkingPicturesButton';
 import type { Option } from '../../constants/options';
 import { useConsumer } from '../../context/ConsumerContext';
 import { useIsSelf } from '../../hooks/useIsSelf';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import type { ScreenProps } from '../../navigation/stack';
 import { useAppSelector } from '../../redux/hooks';
 import {
@@ -29,6 +31,7 @@ import {
 } from './editorItems';
 import { ItemList } from './ItemList';
 import { ItemSheet } from './ItemSheet';
+import { ListStatus } from './ListStatus';
 
 const FILTER_OPTIONS: Option<ListFilter>[] = [
   { value: 'all', label: 'All items' },
@@ -57,15 +60,51 @@ export function ListEditorScreen({
   const showsPastFilter =
     filter === 'past' ||
     editorItems.some(editorItem => matchesListFilter(editorItem, 'past'));
-  const openDayOff = useCallback(() => setIsDayOffOpen(true), []);
+  const { isShort, isWide } = useScreenShape();
+  const canChangeDayOff = canEdit && !isPairedDevice;
+  // A stable element lets the memoized list skip renders.
+  const status = useMemo(
+    () => (
+      <ListStatus
+        onOpenDayOff={canChangeDayOff ? () => setIsDayOffOpen(true) : undefined}
+      />
+    ),
+    [canChangeDayOff],
+  );
   const openItem = editorItems.find(({ item }) => item.id === openItemId);
 
   return (
     <Screen
       scrolling="custom"
+      width="wide"
+      sidePane={
+        isWide && (
+          <>
+            {!isShort && <SummaryCard consumers={[consumer]} />}
+            {status}
+          </>
+        )
+      }
       header={
         <>
-          <ScreenHeader title={`${possessive} list`} onBack={navigation.goBack}>
+          <ScreenHeader
+            title={`${possessive} list`}
+            onBack={navigation.goBack}
+            toolbar={
+              editorItems.length > 0 && (
+                <ChipBar>
+                  <ChipGroup
+                    label="Show"
+                    options={FILTER_OPTIONS.filter(
+                      ({ value }) => value !== 'past' || showsPastFilter,
+                    )}
+                    value={filter}
+                    onChange={setFilter}
+                  />
+                </ChipBar>
+              )
+            }
+          >
             <IconButton
               icon={History}
               label="History"
@@ -79,18 +118,6 @@ export function ListEditorScreen({
               />
             )}
           </ScreenHeader>
-          {editorItems.length > 0 && (
-            <ChipBar>
-              <ChipGroup
-                label="Show"
-                options={FILTER_OPTIONS.filter(
-                  ({ value }) => value !== 'past' || showsPastFilter,
-                )}
-                value={filter}
-                onChange={setFilter}
-              />
-            </ChipBar>
-          )}
           <DeliveryBanner changedConsumers={changedConsumers} />
         </>
       }
@@ -111,7 +138,7 @@ export function ListEditorScreen({
         editorItems={editorItems}
         filter={filter}
         onOpenItem={canEdit ? setOpenItemId : undefined}
-        onOpenDayOff={canEdit && !isPairedDevice ? openDayOff : undefined}
+        header={isWide ? undefined : status}
       />
       {openItem && (
         <ItemSheet

@@ -3,6 +3,10 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { GiftedChat } from 'react-native-gifted-chat';
+import {
+  SafeAreaFrameContext,
+  useSafeAreaFrame,
+} from 'react-native-safe-area-context';
 import { Button } from '../../components/Button/Button';
 import { ErrorBanner } from '../../components/ErrorBanner/ErrorBanner';
 import { Icon } from '../../components/Icon/Icon';
@@ -42,9 +46,17 @@ export function ChatView({
   const styles = useStyles();
   const tabBarHeight = useBottomTabBarHeight();
   const { paddingLeft, paddingRight } = useContentLayout().padding;
+  const frame = useSafeAreaFrame();
   const margins = { paddingLeft, paddingRight };
   const { error, hasEarlierMessages, isLoading, loadEarlierMessages } = pages;
   const isEmpty = chatProps.messages.length === 0 && !hasEarlierMessages;
+  // GiftedChat's own SafeAreaProvider reports the thread's frame, but layouts depend on the window's.
+  function provideFrame(children: ReactNode): ReactElement {
+    return (
+      <SafeAreaFrameContext value={frame}>{children}</SafeAreaFrameContext>
+    );
+  }
+
   return (
     <View style={[styles.thread, { paddingBottom: tabBarHeight }]}>
       <GiftedChat<ThreadMessage>
@@ -58,12 +70,14 @@ export function ChatView({
         renderDay={({ createdAt }) => (
           <DayDivider timestamp={Number(createdAt)} />
         )}
-        renderInputToolbar={() => <View style={margins}>{toolbar}</View>}
+        renderInputToolbar={() => (
+          <View style={margins}>{provideFrame(toolbar)}</View>
+        )}
         renderTypingIndicator={() => null}
         listProps={{
           // An inverted list would show its empty state upside down.
           inverted: !isEmpty,
-          ListEmptyComponent: isEmpty ? emptyState : null,
+          ListEmptyComponent: isEmpty ? provideFrame(emptyState) : null,
           contentContainerStyle: [styles.list, margins],
           keyboardDismissMode: 'on-drag',
           maintainVisibleContentPosition: SCROLL_ANCHORING,

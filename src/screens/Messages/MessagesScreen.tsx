@@ -5,13 +5,16 @@ import { Screen } from '../../components/Screen/Screen';
 import { SyncBanner } from '../../components/SyncBanner/SyncBanner';
 import { TeamHeader } from '../../components/TeamHeader/TeamHeader';
 import { useTeam } from '../../context/TeamContext';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import { useAppSelector } from '../../redux/hooks';
 import { selectIsPairedDevice } from '../../redux/selectors/session';
+import { MemberPane } from './MemberPane';
 import { MessageThread } from './MessageThread';
 
 export function MessagesScreen(): ReactNode {
   const team = useTeam();
   const isPairedDevice = useAppSelector(selectIsPairedDevice);
+  const { isWide } = useScreenShape();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
 
   if (isPairedDevice) {
@@ -25,10 +28,19 @@ export function MessagesScreen(): ReactNode {
   return (
     <Screen
       scrolling="custom"
+      width="wide"
+      sidePane={
+        isWide && (
+          <>
+            <SyncBanner />
+            <MemberPane />
+          </>
+        )
+      }
       header={
         <>
           <TeamHeader overline={team.name} title="Messages" />
-          {!isKeyboardVisible && <SyncBanner />}
+          {!isWide && !isKeyboardVisible && <SyncBanner />}
         </>
       }
     >

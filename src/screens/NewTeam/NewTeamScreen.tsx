@@ -6,7 +6,7 @@ import { Button } from '../../components/Button/Button';
 import { ChipField } from '../../components/ChipField/ChipField';
 import { ErrorBanner } from '../../components/ErrorBanner/ErrorBanner';
 import { FormTextField } from '../../components/FormTextField/FormTextField';
-import { Illustration } from '../../components/Illustration/Illustration';
+import { FormIllustration } from '../../components/Illustration/FormIllustration';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
@@ -40,8 +40,18 @@ export function NewTeamScreen({
   return (
     <Screen
       header={<ScreenHeader title="New team" onBack={navigation.goBack} />}
+      footer={
+        <>
+          <ErrorBanner error={creation.error} />
+          <Button
+            label="Create team"
+            isLoading={creation.isPending || creation.isSuccess}
+            onPress={submitForm}
+          />
+        </>
+      }
     >
-      <Illustration source={supportIllustration} size={130} />
+      <FormIllustration source={supportIllustration} />
       <AppText color="mutedText">
         A team is the people you support, and everyone who helps them.
       </AppText>
@@ -74,12 +84,6 @@ export function NewTeamScreen({
           onSubmitEditing={() => submitForm()}
         />
       )}
-      <ErrorBanner error={creation.error} />
-      <Button
-        label="Create team"
-        isLoading={creation.isPending || creation.isSuccess}
-        onPress={submitForm}
-      />
     </Screen>
   );
 }

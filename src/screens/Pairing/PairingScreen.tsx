@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText/AppText';
 import { Button } from '../../components/Button/Button';
 import { DigitField } from '../../components/DigitField/DigitField';
 import { ErrorBanner } from '../../components/ErrorBanner/ErrorBanner';
-import { Illustration } from '../../components/Illustration/Illustration';
+import { FormIllustration } from '../../components/Illustration/FormIllustration';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { PAIRING_CODE_DIGITS } from '../../constants/limits';
@@ -38,7 +38,7 @@ export function PairingScreen({
         <ScreenHeader title="Pair this phone" onBack={navigation.goBack} />
       }
     >
-      <Illustration source={phoneIllustration} size={130} />
+      <FormIllustration source={phoneIllustration} />
       <AppText color="mutedText" isCentered>
         On the caregiver's phone, open the person and tap “Pair a phone”. Then
         type the 6 digits here.

@@ -56,6 +56,7 @@ export function PairingCodeScreen({
   );
   return (
     <Screen
+      width="wide"
       header={<ScreenHeader title="Pair a phone" onBack={navigation.goBack} />}
     >
       {isPaired ? (

@@ -2,6 +2,8 @@ import { createStylesHook } from '../../hooks/createStylesHook';
 
 export const useStyles = createStylesHook(({ colors }) => ({
   codeCard: {
+    flexGrow: 1,
+    justifyContent: 'center',
     alignItems: 'center',
     paddingVertical: 32,
     backgroundColor: colors.tint,

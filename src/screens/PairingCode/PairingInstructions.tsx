@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import phoneIllustration from '../../../assets/illustrations/phone.png';
 import { AppText } from '../../components/AppText/AppText';
 import { Card } from '../../components/Card/Card';
+import { Column, Columns } from '../../components/Columns/Columns';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { Icon } from '../../components/Icon/Icon';
 import { ListRow } from '../../components/ListRow/ListRow';
@@ -46,46 +47,50 @@ export function PairingInstructions({
     );
   }
   return (
-    <>
-      <Card style={styles.codeCard}>
-        <AppText color="onTint" isCentered>
-          Pairing code for {consumer.display_name}
-        </AppText>
-        <AppText
-          variant="clock"
-          color="onTint"
-          maxScale={1.3}
-          selectable
-          style={styles.code}
-        >{`${code.slice(0, 3)} ${code.slice(3)}`}</AppText>
-        <View style={styles.countdown}>
-          <Icon icon={Timer} color="onTint" size={16} />
-          <AppText
-            variant="caption"
-            color="onTint"
-            style={styles.countdownText}
-          >
-            Works once · {formatDuration(remainingSeconds)} left
+    <Columns>
+      <Column>
+        <Card style={styles.codeCard}>
+          <AppText color="onTint" isCentered>
+            Pairing code for {consumer.display_name}
           </AppText>
-        </View>
-      </Card>
-      <Card>
-        <ListRow
-          icon={Smartphone}
-          title="1. Open Steplark"
-          description={`On ${consumer.display_name}'s phone or tablet`}
-        />
-        <ListRow
-          icon={Pointer}
-          title="2. Tap “I have a pairing code”"
-          description="No account or e-mail is needed"
-        />
-        <ListRow
-          icon={Hash}
-          title="3. Type the code"
-          description="This screen tells you when it worked"
-        />
-      </Card>
-    </>
+          <AppText
+            variant="clock"
+            color="onTint"
+            maxScale={1.3}
+            selectable
+            style={styles.code}
+          >{`${code.slice(0, 3)} ${code.slice(3)}`}</AppText>
+          <View style={styles.countdown}>
+            <Icon icon={Timer} color="onTint" size={16} />
+            <AppText
+              variant="caption"
+              color="onTint"
+              style={styles.countdownText}
+            >
+              Works once · {formatDuration(remainingSeconds)} left
+            </AppText>
+          </View>
+        </Card>
+      </Column>
+      <Column>
+        <Card>
+          <ListRow
+            icon={Smartphone}
+            title="1. Open Steplark"
+            description={`On ${consumer.display_name}'s phone or tablet`}
+          />
+          <ListRow
+            icon={Pointer}
+            title="2. Tap “I have a pairing code”"
+            description="No account or e-mail is needed"
+          />
+          <ListRow
+            icon={Hash}
+            title="3. Type the code"
+            description="This screen tells you when it worked"
+          />
+        </Card>
+      </Column>
+    </Columns>
   );
 }

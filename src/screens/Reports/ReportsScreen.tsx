@@ -47,27 +47,30 @@ export function ReportsScreen(): ReactNode {
       width="wide"
       scrolling="custom"
       header={
-        <>
-          <ScreenHeader overline={`Last ${weekCount} weeks`} title="Reports">
-            <IconButton
-              icon={CalendarRange}
-              label="Choose the weeks"
-              onPress={() => setOpenSheet('range')}
-            />
-            <IconButton
-              icon={Share}
-              label="Share the report"
-              onPress={() => setOpenSheet('share')}
-            />
-          </ScreenHeader>
-          {consumers.length > 1 && (
-            <PersonChips
-              consumers={consumers}
-              selectedId={consumer?.id}
-              onSelect={setSelectedId}
-            />
-          )}
-        </>
+        <ScreenHeader
+          overline={`Last ${weekCount} weeks`}
+          title="Reports"
+          toolbar={
+            consumers.length > 1 && (
+              <PersonChips
+                consumers={consumers}
+                selectedId={consumer?.id}
+                onSelect={setSelectedId}
+              />
+            )
+          }
+        >
+          <IconButton
+            icon={CalendarRange}
+            label="Choose the weeks"
+            onPress={() => setOpenSheet('range')}
+          />
+          <IconButton
+            icon={Share}
+            label="Share the report"
+            onPress={() => setOpenSheet('share')}
+          />
+        </ScreenHeader>
       }
     >
       <ReportScrollView key={consumer?.id}>

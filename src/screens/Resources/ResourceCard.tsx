@@ -27,7 +27,7 @@ export function ResourceCard({
   const [isExpanded, setIsExpanded] = useState(false);
   const isCollapsible = note.length > MAX_UNCOLLAPSED_LENGTH;
   return (
-    <Card role="group" aria-label={title}>
+    <Card role="group" aria-label={title} style={styles.card}>
       <ListRow
         icon={file ? Paperclip : ContactRound}
         title={title}

@@ -1,7 +1,7 @@
 import { SPACING } from '../../constants/tokens';
 import { createStylesHook } from '../../hooks/createStylesHook';
 
-export const useStyles = createStylesHook(({ colors }) => ({
+export const useStyles = createStylesHook(({ colors, textScale }) => ({
   container: { flexGrow: 1 },
   card: {
     flexGrow: 1,
@@ -11,7 +11,8 @@ export const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.card,
   },
   addedCard: { borderColor: colors.action },
-  picture: { aspectRatio: 1 },
+  // Cards widen with the text scale, and the picture keeps its height.
+  picture: { aspectRatio: textScale },
   title: { paddingTop: SPACING.card, paddingBottom: SPACING.small },
   // The badge straddles the picture's lower edge, where no face is.
   badge: {

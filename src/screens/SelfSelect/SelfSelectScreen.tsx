@@ -1,8 +1,8 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import restIllustration from '../../../assets/illustrations/rest.png';
-import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { FooterButton } from '../../components/FooterButton/FooterButton';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { ScreenList } from '../../components/ScreenList/ScreenList';
@@ -14,17 +14,22 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectDayChoices } from '../../redux/selectors/day';
 import { ChoiceCard } from './ChoiceCard';
 
-const MIN_CARD_WIDTH = 160;
-const MIN_COMPACT_CARD_WIDTH = 130;
+const MIN_CARD_WIDTHS = { short: 130, regular: 160, tablet: 220 };
+
+function useMinCardWidth(): number {
+  const { isShort, isWide } = useScreenShape();
+  if (isShort) {
+    return MIN_CARD_WIDTHS.short;
+  }
+  return isWide ? MIN_CARD_WIDTHS.tablet : MIN_CARD_WIDTHS.regular;
+}
 
 export function SelfSelectScreen({
   navigation,
 }: ScreenProps<'SelfSelect'>): ReactNode {
   const consumer = useConsumer();
   const { textScale } = useTheme();
-  const minCardWidth = useScreenShape().isShort
-    ? MIN_COMPACT_CARD_WIDTH
-    : MIN_CARD_WIDTH;
+  const minCardWidth = useMinCardWidth();
   const choices = useAppSelector(state => selectDayChoices(state, consumer));
   return (
     <Screen
@@ -37,7 +42,11 @@ export function SelfSelectScreen({
         />
       }
       footer={
-        <Button icon={ArrowLeft} label="My list" onPress={navigation.goBack} />
+        <FooterButton
+          icon={ArrowLeft}
+          label="My list"
+          onPress={navigation.goBack}
+        />
       }
     >
       <ScreenList

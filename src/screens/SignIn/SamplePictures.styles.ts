@@ -8,6 +8,7 @@ export const useStyles = createStylesHook(() => ({
     justifyContent: 'center',
     paddingVertical: SPACING.page,
   },
+  compactRow: { paddingVertical: 0 },
   frame: { padding: 7, borderRadius: 22 },
   left: { transform: [{ rotate: '-8deg' }] },
   center: { zIndex: 1, marginHorizontal: -18 },

@@ -4,8 +4,12 @@ import { findCatalogTask } from '../../catalog/catalogTasks';
 import { Card } from '../../components/Card/Card';
 import { TaskPicture } from '../../components/TaskPicture/TaskPicture';
 import { getCatalogRef } from '../../domain/tasks';
-import { useContentLayout } from '../../hooks/useContentLayout';
+import { useContentLayout, useIsCompact } from '../../hooks/useContentLayout';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import { useStyles } from './SamplePictures.styles';
+
+const COMPACT_WIDTH = 190;
+const PANE_WIDTH_RATIO = 0.4;
 
 function SamplePicture({
   taskKey,
@@ -35,9 +39,13 @@ function SamplePicture({
 
 export function SamplePictures(): ReactNode {
   const styles = useStyles();
-  const { width } = useContentLayout();
+  const { isWide } = useScreenShape();
+  const isCompact = useIsCompact();
+  const availableWidth =
+    useContentLayout().width * (isWide ? PANE_WIDTH_RATIO : 1);
+  const width = isCompact ? COMPACT_WIDTH : availableWidth;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isCompact && styles.compactRow]}>
       <SamplePicture
         taskKey="make-cereal"
         size={width * 0.28}

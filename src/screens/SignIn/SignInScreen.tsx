@@ -25,7 +25,7 @@ import { useStyles } from './SignInScreen.styles';
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const styles = useStyles();
   const services = useServices();
-  const { isLandscapePhone } = useScreenShape();
+  const { isLandscapePhone, isNarrow, isWide } = useScreenShape();
   const isSigningInAgain = useAppSelector(
     state => state.session.identity !== null,
   );
@@ -47,7 +47,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   }
 
   return (
-    <Screen>
+    <Screen width={isWide ? 'wide' : 'narrow'}>
+      {' '}
       <View style={styles.brand}>
         {isSigningInAgain && (
           <IconButton
@@ -63,27 +64,37 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
       </View>
       <ErrorBanner error={linkSignIn.error} />
       <RevocationBanner />
-      {!isLandscapePhone && <SamplePictures />}
-      <AppText role="heading" variant="step">
-        See it. Hear it. Do it.
-      </AppText>
-      <AppText color="mutedText" style={styles.tagline}>
-        Pictures and a friendly voice for every task of the day.
-      </AppText>
-      <EmailForm
-        onSent={email => navigation.navigate('CheckEmail', { email })}
-      />
-      <View style={styles.spacer} />
-      {!isSigningInAgain && (
-        <Card>
-          <ListRow
-            icon={Smartphone}
-            title="I have a pairing code"
-            description="Set up someone's phone"
-            onPress={() => navigation.navigate('Pairing')}
+      <View style={isWide ? styles.panes : styles.stack}>
+        <View style={isWide ? styles.pane : styles.introduction}>
+          {(isWide || !isLandscapePhone) && <SamplePictures />}
+          <AppText
+            role="heading"
+            variant={isNarrow ? 'cardTitle' : 'step'}
+            isCentered={isWide}
+          >
+            See it. Hear it. Do it.
+          </AppText>
+          <AppText color="mutedText" isCentered={isWide}>
+            Pictures and a friendly voice for every task of the day.
+          </AppText>
+        </View>
+        <View style={isWide ? styles.pane : styles.stack}>
+          <EmailForm
+            onSent={email => navigation.navigate('CheckEmail', { email })}
           />
-        </Card>
-      )}
+          {!isNarrow && <View style={styles.spacer} />}
+          {!isSigningInAgain && (
+            <Card>
+              <ListRow
+                icon={Smartphone}
+                title="I have a pairing code"
+                description="Set up someone's phone"
+                onPress={() => navigation.navigate('Pairing')}
+              />
+            </Card>
+          )}
+        </View>
+      </View>
     </Screen>
   );
 }

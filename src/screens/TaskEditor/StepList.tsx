@@ -1,11 +1,15 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode, Ref } from 'react';
 import { useWatch } from 'react-hook-form';
-import { type FlatList, Platform, View } from 'react-native';
+import { Platform, type ScrollView } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import ReorderableList from 'react-native-reorderable-list';
+import {
+  NestedReorderableList,
+  ScrollViewContainer,
+} from 'react-native-reorderable-list';
 import { AppText } from '../../components/AppText/AppText';
 import { Button } from '../../components/Button/Button';
+import { Column, Columns } from '../../components/Columns/Columns';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { MAX_STEPS_PER_TASK } from '../../constants/limits';
 import type { Step, Task } from '../../domain/types';
@@ -18,14 +22,14 @@ import type { TaskForm } from './useTaskForm';
 import { useStyles } from './TaskEditorScreen.styles';
 
 interface StepListProps {
-  ref: Ref<FlatList<Step>>;
+  ref: Ref<ScrollView>;
   form: TaskForm;
   stepEditor: StepEditor;
   header: ReactNode;
   footer: ReactNode;
 }
 
-/** The editor's scrolling body: the steps, between the fields in `header` and `footer`. */
+/** The editor's scrolling body: the steps, between the fields in `header` and `footer`. On a wide screen, `header` has its own column. */
 export function StepList({
   ref,
   form: { control },
@@ -54,27 +58,15 @@ export function StepList({
       automaticOffset
       style={styles.body}
     >
-      <ReorderableList
+      <ScrollViewContainer
         ref={ref}
-        data={steps}
-        keyExtractor={step => step.id}
-        renderItem={({ item: step, index }) => (
-          <StepRow
-            step={step}
-            index={index}
-            picture={getPicture(step)}
-            canReorder={steps.length > 1}
-            onOpen={() => stepEditor.selectStep(step.id)}
-          />
-        )}
-        panGesture={panGesture}
-        onReorder={({ from, to }) => stepEditor.moveStep(from, to)}
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={padding}
-        ListHeaderComponent={
-          <View style={styles.section}>
-            {header}
+        contentContainerStyle={[styles.content, padding]}
+      >
+        <Columns>
+          <Column>{header}</Column>
+          <Column>
             <SectionHeader title="Steps">
               <Button
                 variant="text"
@@ -95,10 +87,33 @@ export function StepList({
                 A task can have up to {MAX_STEPS_PER_TASK} steps.
               </AppText>
             )}
-          </View>
-        }
-        ListFooterComponent={<View style={styles.section}>{footer}</View>}
-      />
+
+            {steps.length > 0 && (
+              <NestedReorderableList
+                data={steps}
+                keyExtractor={step => step.id}
+                renderItem={({ item: step, index }) => (
+                  <StepRow
+                    step={step}
+                    index={index}
+                    picture={getPicture(step)}
+                    canReorder={steps.length > 1}
+                    onOpen={() => stepEditor.selectStep(step.id)}
+                  />
+                )}
+                panGesture={panGesture}
+                onReorder={({ from, to }) => stepEditor.moveStep(from, to)}
+                scrollEnabled={false}
+                initialNumToRender={MAX_STEPS_PER_TASK}
+                keyboardShouldPersistTaps="handled"
+                style={styles.stepList}
+                contentContainerStyle={styles.stepListContent}
+              />
+            )}
+            {footer}
+          </Column>
+        </Columns>
+      </ScrollViewContainer>
       {selectedStep && (
         <StepSheet
           step={selectedStep}

@@ -3,7 +3,10 @@ import { createStylesHook } from '../../hooks/createStylesHook';
 
 export const useStyles = createStylesHook(() => ({
   body: { flex: 1 },
-  section: { gap: SPACING.gap, paddingVertical: SPACING.small },
+  content: { paddingTop: SPACING.small },
+  // The list clips its content, so it extends past the cards' shadows.
+  stepList: { margin: -SPACING.gap, marginTop: -SPACING.tiny, flexGrow: 0 },
+  stepListContent: { paddingHorizontal: SPACING.gap, paddingTop: SPACING.tiny },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
   deleteButton: { marginTop: SPACING.gap },
   pictureRow: {

@@ -1,15 +1,15 @@
 import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, useRef, useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
-import type { FlatList } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { DiscardGuard } from '../../components/DiscardGuard/DiscardGuard';
+import { FooterButton } from '../../components/FooterButton/FooterButton';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { showToast } from '../../components/ToastHost/showToast';
 import { useMotion } from '../../context/MotionContext';
 import { normalizeDraftTask, type TaskDraft } from '../../domain/taskDraft';
-import type { Step } from '../../domain/types';
 import { useAddToLists } from '../../hooks/useAddToLists';
 import type { ScreenProps } from '../../navigation/stack';
 import { useAppSelector, useAppStore } from '../../redux/hooks';
@@ -37,7 +37,7 @@ export function TaskEditorScreen({
   const { form, draftKey } = useTaskForm(params);
   const stepEditor = useStepEditor(form);
   const motion = useMotion();
-  const listRef = useRef<FlatList<Step>>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
   const [isChoosingPicture, setIsChoosingPicture] = useState(false);
   const original = form.getValues('original');
 
@@ -80,10 +80,7 @@ export function TaskEditorScreen({
 
   function showFirstError({ task: errors }: FieldErrors<TaskDraft>): void {
     if (errors?.image_ref || errors?.title || errors?.spoken_text) {
-      listRef.current?.scrollToOffset({
-        offset: 0,
-        animated: !motion.isReduced,
-      });
+      scrollViewRef.current?.scrollTo({ y: 0, animated: !motion.isReduced });
     } else {
       stepEditor.selectInvalidStep();
     }
@@ -96,6 +93,7 @@ export function TaskEditorScreen({
   return (
     <Screen
       scrolling="custom"
+      width="wide"
       header={
         <ScreenHeader
           title={original ? 'Edit task' : 'New task'}
@@ -107,7 +105,7 @@ export function TaskEditorScreen({
         </ScreenHeader>
       }
       footer={
-        <Button
+        <FooterButton
           variant="outline"
           icon={Play}
           label="Try it"
@@ -116,7 +114,7 @@ export function TaskEditorScreen({
       }
     >
       <StepList
-        ref={listRef}
+        ref={scrollViewRef}
         form={form}
         stepEditor={stepEditor}
         header={

@@ -53,6 +53,24 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
       title={name}
       leading={<Avatar name={name} />}
       onClose={onClose}
+      footer={
+        <>
+          <ErrorBanner error={roleChange.error} />
+          <ButtonRow>
+            <Button
+              variant="danger"
+              label={`Remove from ${getTeamNoun(team)}`}
+              onPress={() => setConfirmation('removal')}
+            />
+            <Button
+              variant="secondary"
+              icon={Crown}
+              label="Make owner"
+              onPress={() => setConfirmation('transfer')}
+            />
+          </ButtonRow>
+        </>
+      }
     >
       <AppText variant="caption" color="mutedText">
         {member.email}
@@ -63,20 +81,6 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
         disabled={roleChange.isPending}
         onChange={role => roleChange.mutate(role)}
       />
-      <ErrorBanner error={roleChange.error} />
-      <ButtonRow>
-        <Button
-          variant="danger"
-          label={`Remove from ${getTeamNoun(team)}`}
-          onPress={() => setConfirmation('removal')}
-        />
-        <Button
-          variant="secondary"
-          icon={Crown}
-          label="Make owner"
-          onPress={() => setConfirmation('transfer')}
-        />
-      </ButtonRow>
       {confirmation === 'transfer' && (
         <ConfirmRequestSheet
           title={`Make ${name} the owner?`}

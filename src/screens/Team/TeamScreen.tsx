@@ -46,21 +46,24 @@ export function TeamScreen({
   return (
     <section.Component
       header={
-        <>
-          <TeamHeader overline={team.name} title={title}>
-            <InviteButton />
-          </TeamHeader>
-          <ChipBar>
-            {SECTIONS.map(({ name }) => (
-              <Chip
-                key={name}
-                label={name}
-                isSelected={name === section.name}
-                onPress={() => navigation.setParams({ section: name })}
-              />
-            ))}
-          </ChipBar>
-        </>
+        <TeamHeader
+          overline={team.name}
+          title={title}
+          toolbar={
+            <ChipBar>
+              {SECTIONS.map(({ name }) => (
+                <Chip
+                  key={name}
+                  label={name}
+                  isSelected={name === section.name}
+                  onPress={() => navigation.setParams({ section: name })}
+                />
+              ))}
+            </ChipBar>
+          }
+        >
+          <InviteButton />
+        </TeamHeader>
       }
     />
   );

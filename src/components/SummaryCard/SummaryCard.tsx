@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { AppText } from '../../components/AppText/AppText';
-import { ProgressRing } from '../../components/ProgressRing/ProgressRing';
+import { useScreenShape } from '../../hooks/useScreenShape';
+import { AppText } from '../AppText/AppText';
+import { ProgressRing } from '../ProgressRing/ProgressRing';
 import { formatCount } from '../../domain/formatting';
 import type { Consumer } from '../../domain/types';
 import { useAppSelector } from '../../redux/hooks';
@@ -49,12 +50,13 @@ export function SummaryCard({
   consumers: Consumer[];
 }): ReactNode {
   const styles = useStyles();
+  const { isShort } = useScreenShape();
   const summary = useAppSelector(
     state => selectSummary(state, consumers),
     shallowEqual,
   );
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, isShort && styles.shortCard]}>
       <View style={styles.texts}>
         <AppText role="heading" variant="section" color="onTint">
           Today so far
@@ -65,7 +67,7 @@ export function SummaryCard({
         <ProgressRing
           doneCount={summary.doneCount}
           totalCount={summary.totalCount}
-          size={76}
+          size={isShort ? 64 : 76}
         />
       )}
     </View>
