@@ -8,7 +8,11 @@ async function saveScreenshots(page, name) {
     Object.keys(VARIANTS)) {
     await applyVariant(page, variantName);
     await page.waitForTimeout(SETTLE_DELAY_MS);
-    await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
+    await page.screenshot({
+      path: `screenshots/${variantName}/${name}.png`,
+      // Scenes press Escape, after which the browser draws a focus ring that a phone does not.
+      style: ':focus-visible { outline: none !important }',
+    });
   }
   await applyVariant(page, 'phone-light');
 }

@@ -36,7 +36,11 @@ test('managing a list', async ({ openSignedInPhone }) => {
   await captureScreen(page, 'caregiver-task-preview');
   await pressButton(page, 'Add to list');
   await page.getByRole('checkbox', { name: 'Walter' }).click();
+  await captureScreen(page, 'library-people');
   await pressButton(page, 'Add to list');
+  await pressButton(page, 'Set time');
+  await captureScreen(page, 'library-set-time');
+  await page.keyboard.press('Escape');
   await openTab(page, 'Home');
   await captureScreen(page, 'caregiver-home-offline');
 });

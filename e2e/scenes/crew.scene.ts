@@ -94,4 +94,6 @@ test('a crew of 50 with 20 items each', async ({ openSignedInPhone }) => {
   const page = await openSignedInPhone(team.email);
   await openTab(page, /Team|Crew/);
   await captureScreen(page, 'crew-large');
+  await page.getByLabel('Find a person').fill('Zelda');
+  await captureScreen(page, 'crew-no-match');
 });

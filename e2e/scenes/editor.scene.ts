@@ -3,6 +3,7 @@ import {
   openTab,
   pressButton,
   setSwitches,
+  tapControl,
 } from '../support/actions';
 import {
   addVideoStep,
@@ -15,12 +16,15 @@ import {
 import { test } from '../support/fixtures';
 import { chooseFixture } from '../support/media';
 import { createTestPerson, createTestTeam } from '../support/teams';
-import { captureScreen } from './captureScreen';
+import { captureConsumerScreen, captureScreen } from './captureScreen';
 
 test('a built-in task', async ({ openSignedInPhone }) => {
   const page = await openSignedInPhone((await createTestTeam()).email);
   await openLibraryTask(page, 'Wash hands');
   await captureScreen(page, 'editor-builtin');
+  await pressButton(page, 'Try it');
+  await captureConsumerScreen(page, 'editor-trial');
+  await tapControl(getButton(page, 'Close').first());
   await pressButton(page, 'Add video');
   await chooseFixture(page, 'five_minutes.mp4', () =>
     pressButton(page, 'Files'),
@@ -39,6 +43,9 @@ test('a new task', async ({ openSignedInPhone }) => {
   await captureScreen(page, 'editor-picture-sources');
   await pressButton(page, 'Steplark pictures');
   await captureScreen(page, 'editor-pictures');
+  await page.getByLabel('Search pictures').fill('xylophone');
+  await captureScreen(page, 'editor-pictures-no-match');
+  await page.getByLabel('Search pictures').clear();
   await getButton(page, /cat|pet/i)
     .first()
     .click();

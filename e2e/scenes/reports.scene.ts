@@ -78,6 +78,12 @@ test('correcting the history', async ({ openSignedInPhone }) => {
   const page = await openSignedInPhone(DEMO_LOGINS.familyOwner.email);
   await pressButton(page, 'History');
   await captureScreen(page, 'history');
+  await pressButton(page, 'Share the history');
+  await captureScreen(page, 'history-share');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Everyone');
+  await captureScreen(page, 'history-people');
+  await pressButton(page, 'Close');
   await pressButton(page, 'All dates');
   await captureScreen(page, 'history-dates');
   await pressButton(page, 'Close');

@@ -23,8 +23,7 @@ async function captureTarget(page, buttonName, screenshotName) {
 
 test('settings of an account', async ({ openSignedInPhone }) => {
   const page = await openSignedInPhone(DEMO_LOGINS.familyOwner.email);
-  await getButton(page, 'Settings').waitFor();
-  await captureScreen(page, 'settings-entry');
+
   await captureTarget(page, 'Settings', 'main');
   await captureTarget(page, /^Change PIN/, 'pin');
   await pressButton(page, 'Close');
@@ -34,6 +33,10 @@ test('settings of an account', async ({ openSignedInPhone }) => {
   await page.getByRole('switch', { name: 'Walter' }).click();
   await captureScreen(page, 'settings-missed-items');
   await pressButton(page, 'Back');
+  await captureTarget(page, /^Changes that didn't save/, 'no-failed-changes');
+  await pressButton(page, 'Back');
+  await captureTarget(page, 'Sign out', 'sign-out');
+  await pressButton(page, 'Cancel');
   await captureTarget(page, /^Your data/, 'privacy');
   await pressButton(page, 'Back');
   await captureTarget(page, 'Credits', 'credits');
@@ -61,7 +64,6 @@ test('notification check of an account without a team', async ({
     `alexandria.montgomery.${generateEmail()}`,
   );
   await getButton(page, 'Settings').waitFor();
-  await captureScreen(page, 'settings-entry-no-team');
   await setSwitches(page, { deniesExactAlarms: true, restrictsPower: true });
   await captureTarget(page, 'Settings', 'main-no-team');
   await captureTarget(page, /^Notification check/, 'notifications-off');
@@ -77,6 +79,8 @@ test('settings of a paired phone', async ({ openPairedPhone }) => {
   );
   await openPinSheet(page);
   await enterPin(page);
+  await getButton(page, 'Settings').waitFor();
+  await captureScreen(page, 'caregiver-home-paired');
   await captureTarget(page, 'Settings', 'paired');
   await setSwitches(page, { isOffline: true });
   await pressButton(page, 'Disconnect this phone');

@@ -29,6 +29,8 @@ test('a viewer', async ({ openSignedInPhone }) => {
   await openTab(page, 'Team');
   await getCard(page, 'Maya').waitFor();
   await captureScreen(page, 'viewer-board');
+  await page.getByRole('radio', { name: 'Resources' }).click();
+  await captureScreen(page, 'viewer-resources');
 });
 
 test('a new team', async ({ openSignedInPhone }) => {
@@ -36,6 +38,8 @@ test('a new team', async ({ openSignedInPhone }) => {
   const page = await openSignedInPhone(team.email);
   await getButton(page, 'Add person').waitFor();
   await captureScreen(page, 'empty-home');
+  await openTab(page, 'Reports');
+  await captureScreen(page, 'empty-reports');
   await openTab(page, 'Library');
   await pressButton(page, 'Categories');
   await pressButton(page, /^Your own/);
@@ -47,6 +51,10 @@ test('a new team', async ({ openSignedInPhone }) => {
   await pressButton(page, 'History');
   await getVisibleText(page, 'Nothing finished yet').waitFor();
   await captureScreen(page, 'empty-history');
+  await pressButton(page, 'All dates');
+  await pressButton(page, 'Show');
+  await getButton(page, 'Show all dates').waitFor();
+  await captureScreen(page, 'empty-history-dates');
   await pressButton(page, 'Back');
   await pressButton(page, "Maya's settings");
   await pressButton(page, /there now$/);
@@ -93,6 +101,11 @@ test('a slow connection that fails', async ({ openSignedInPhone }) => {
   await pressButton(page, 'History');
   await getVisibleText(page, "Couldn't load the history").waitFor();
   await captureScreen(page, 'history-error');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Settings');
+  await pressButton(page, /^Missed-item e-mails/);
+  await getVisibleText(page, "Couldn't load your e-mail settings").waitFor();
+  await captureScreen(page, 'settings-missed-items-error');
 });
 
 test('recording and denied permissions', async ({ openSignedInPhone }) => {

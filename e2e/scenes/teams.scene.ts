@@ -37,6 +37,9 @@ test('members and invitations', async ({ openSignedInPhone }) => {
   await pressButton(page, 'Cancel');
   await page.keyboard.press('Escape');
   await captureScreen(page, 'team-people');
+  await pressButton(page, 'Delete team');
+  await captureScreen(page, 'team-delete');
+  await pressButton(page, 'Cancel');
   await pressButton(page, /^Rename team/);
   await setSwitches(page, { isOffline: true });
   await pressButton(page, 'Save');
@@ -59,6 +62,8 @@ test('a viewer of two teams', async ({ openSignedInPhone }) => {
   await page.getByRole('radio', { name: /^Demo family/ }).click();
   await openPeopleSection(page);
   await captureScreen(page, 'team-viewer');
+  await pressButton(page, 'Leave team');
+  await captureScreen(page, 'team-leave');
 });
 
 test('joining', async ({ openPhone, openSignedInPhone, openPairedPhone }) => {
@@ -83,6 +88,11 @@ test('joining', async ({ openPhone, openSignedInPhone, openPairedPhone }) => {
   await captureScreen(pairedPhone, 'join-paired-team-tab');
   await openMessageLink(pairedPhone, message);
   await captureScreen(pairedPhone, 'join-paired');
+  await pressButton(pairedPhone, 'Back');
+  await setSwitches(pairedPhone, { isOffline: true });
+  await openMessageLink(pairedPhone, message);
+  await pairedPhone.getByText("Couldn't open the invitation").waitFor();
+  await captureScreen(pairedPhone, 'join-offline');
 
   const signedInPhone = await openSignedInPhone(email);
   await getButton(signedInPhone, 'Join').waitFor();

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import { AppText } from '../AppText/AppText';
 import { Icon } from '../Icon/Icon';
 import { Touchable } from '../Touchable/Touchable';
@@ -24,13 +25,15 @@ export function Banner({
   const styles = useStyles();
   const { audience, colors } = useTheme();
   const isConsumer = audience === 'consumer';
+  // Beside an action, a small phone needs the width for the message.
+  const hasIcon = !useScreenShape().isNarrow || !action;
   const { background, content } = TONE_COLORS[tone];
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
-      <Icon icon={icon} color={content} />
+      {hasIcon && <Icon icon={icon} color={content} />}
       <AppText
         variant={isConsumer ? 'largeBody' : 'caption'}
         color={content}

@@ -19,6 +19,13 @@ export const useStyles = createStylesHook(({ colors }) => ({
     transform: [{ translateY: '0%' }],
   },
   closingSheet: { transform: [{ translateY: '100%' }], pointerEvents: 'none' },
+  // The touch area extends over the title, and stays clear of the close button.
+  handleArea: {
+    zIndex: 1,
+    height: 48,
+    marginBottom: -30,
+    marginHorizontal: 80,
+  },
   handle: {
     width: 44,
     height: 5,
@@ -30,13 +37,18 @@ export const useStyles = createStylesHook(({ colors }) => ({
   content: {
     gap: SPACING.gap,
     paddingHorizontal: SPACING.page,
-    paddingVertical: SPACING.tiny,
+    paddingTop: 11,
+    paddingBottom: SPACING.tiny,
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   title: { flex: 1 },
+  closeButton: { margin: -11 },
   footer: {
     gap: SPACING.small,
     paddingHorizontal: SPACING.page,
     paddingTop: SPACING.gap,
+    borderTopWidth: 1,
+    borderTopColor: 'transparent',
   },
+  dividedFooter: { borderTopColor: colors.outline },
 }));

@@ -1,4 +1,6 @@
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { useState } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -8,10 +10,13 @@ import { useMotion, useTransitionStyle } from '../../context/MotionContext';
 import { ActivityTracker } from '../ActivityTracker/ActivityTracker';
 import { AppText } from '../AppText/AppText';
 import { ButtonRowContext } from '../ButtonRow/ButtonRow';
+import { IconButton } from '../IconButton/IconButton';
 import { Touchable } from '../Touchable/Touchable';
+import { SheetHandle } from './SheetHandle';
 import { DismissalContext, useDismissal } from './useDismissal';
 import { useStyles } from './BottomSheet.styles';
 import { refocusInput } from './refocusInput';
+import { useOverflow } from './useOverflow';
 
 interface BottomSheetProps {
   title: string;
@@ -38,6 +43,11 @@ export function BottomSheet({
   const motion = useMotion();
   const transitionStyle = useTransitionStyle();
   const { isClosing, dismissSheet } = useDismissal(onClose);
+  const { isOverflowing, scrollViewProps } = useOverflow();
+  const [dragDistance, setDragDistance] = useState(0);
+  const bottomPadding = {
+    paddingBottom: Math.max(insets.bottom, SPACING.card),
+  };
   return (
     <Modal
       aria-label={title}
@@ -63,6 +73,8 @@ export function BottomSheet({
         >
           <Touchable
             aria-label="Close"
+            aria-hidden={isOverflowing}
+            tabIndex={isOverflowing ? -1 : 0}
             onPress={dismissSheet}
             style={styles.dismissArea}
           />
@@ -71,15 +83,20 @@ export function BottomSheet({
               onAccessibilityEscape={dismissSheet}
               style={[
                 styles.sheet,
-                transitionStyle,
+                dragDistance > 0
+                  ? { transform: [{ translateY: dragDistance }] }
+                  : transitionStyle,
                 isClosing && styles.closingSheet,
-                { paddingBottom: Math.max(insets.bottom, SPACING.card) },
               ]}
             >
-              <View style={styles.handle} />
+              <SheetHandle onDrag={setDragDistance} onDismiss={dismissSheet} />
               <ScrollView
                 keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
+                contentContainerStyle={[
+                  styles.content,
+                  !footer && bottomPadding,
+                ]}
+                {...scrollViewProps}
               >
                 <View style={styles.header}>
                   {leading}
@@ -89,14 +106,30 @@ export function BottomSheet({
                     isCentered={isTitleCentered}
                     style={styles.title}
                   >
-                    {title}
+                    {title}{' '}
                   </AppText>
+                  {/* A sheet of full height leaves too little backdrop to tap. */}
+                  {isOverflowing && (
+                    <IconButton
+                      variant="plain"
+                      icon={X}
+                      label="Close"
+                      onPress={dismissSheet}
+                      style={styles.closeButton}
+                    />
+                  )}
                 </View>
                 {/* A button in a row can own this sheet. */}
                 <ButtonRowContext value={false}>{children}</ButtonRowContext>
               </ScrollView>
               {footer && (
-                <View style={styles.footer}>
+                <View
+                  style={[
+                    styles.footer,
+                    isOverflowing && styles.dividedFooter,
+                    bottomPadding,
+                  ]}
+                >
                   <DismissalContext value={dismissSheet}>
                     {footer}
                   </DismissalContext>

@@ -16,6 +16,8 @@ export const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  // Less padding fits more options in a row, and growth leaves no ragged edge.
+  filling: { flexGrow: 1, paddingHorizontal: 6 },
   selected: { borderColor: colors.action, backgroundColor: colors.action },
   label: { flexShrink: 1 },
 }));

@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
+import { useIsCompact } from '../../hooks/useContentLayout';
 import { AppText } from '../AppText/AppText';
 import { Icon } from '../Icon/Icon';
 import { Touchable } from '../Touchable/Touchable';
@@ -22,6 +23,8 @@ export function Chip({
 }: ChipProps): ReactNode {
   const styles = useStyles();
   const { maxWidth, onLayout } = useChipBar(isSelected);
+  const fillsRow =
+    useIsCompact() && maxWidth === undefined && role !== 'button';
   const color = isSelected ? 'onAction' : 'text';
   return (
     <Touchable
@@ -31,6 +34,7 @@ export function Chip({
       onLayout={onLayout}
       style={[
         styles.chip,
+        fillsRow && styles.filling,
         isSelected && styles.selected,
         maxWidth !== undefined && { maxWidth },
       ]}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { WEEKDAY_NAMES } from '../../domain/formatting';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import { AppText } from '../AppText/AppText';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './WeekdayPicker.styles';
@@ -14,6 +15,7 @@ export function WeekdayPicker({
   onChange(weekdays: number[]): void;
 }): ReactNode {
   const styles = useStyles();
+  const { isNarrow } = useScreenShape();
 
   function toggleWeekday(weekday: number): void {
     const weekdays = value.includes(weekday)
@@ -25,7 +27,7 @@ export function WeekdayPicker({
   }
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, !isNarrow && styles.singleRow]}>
       {WEEKDAY_NAMES.map((name, index) => {
         const isSelected = value.includes(index + 1);
         return (
@@ -35,15 +37,17 @@ export function WeekdayPicker({
             aria-checked={isSelected}
             aria-label={name}
             onPress={() => toggleWeekday(index + 1)}
-            style={[styles.day, isSelected && styles.selectedDay]}
+            style={styles.target}
           >
-            <AppText
-              variant="label"
-              color={isSelected ? 'onAction' : 'text'}
-              maxScale={1.4}
-            >
-              {name[0]}
-            </AppText>
+            <View style={[styles.day, isSelected && styles.selectedDay]}>
+              <AppText
+                variant="label"
+                color={isSelected ? 'onAction' : 'text'}
+                maxScale={1.4}
+              >
+                {name[0]}
+              </AppText>
+            </View>
           </Touchable>
         );
       })}

@@ -5,6 +5,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   header: { gap: SPACING.gap, paddingBottom: SPACING.small },
   body: { flex: 1 },
+  panes: { flex: 1, flexDirection: 'row' },
   content: { flexGrow: 1, gap: SPACING.gap, paddingTop: SPACING.small },
   footer: {
     gap: SPACING.small,

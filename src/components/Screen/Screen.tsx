@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,

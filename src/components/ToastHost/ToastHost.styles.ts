@@ -18,8 +18,13 @@ export const useStyles = createStylesHook(({ colors, textScale }) => ({
   message: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 140 * textScale,
+    flexBasis: 110 * textScale,
     paddingVertical: SPACING.card,
+  },
+  actions: {
+    flexDirection: 'row',
+    gap: SPACING.card * textScale,
+    paddingBottom: SPACING.small * (textScale - 1),
   },
   action: {
     minWidth: 48,

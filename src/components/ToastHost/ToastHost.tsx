@@ -32,18 +32,22 @@ function ToastCard({
       <AppText variant="caption" color="page" style={styles.message}>
         {text1}
       </AppText>
-      {actions.map(action => (
-        <Touchable
-          key={action.label}
-          disabled={!isVisible}
-          onPress={() => handlePress(action)}
-          style={styles.action}
-        >
-          <AppText variant="label" color="tint">
-            {action.label}
-          </AppText>
-        </Touchable>
-      ))}
+      {actions.length > 0 && (
+        <View style={styles.actions}>
+          {actions.map(action => (
+            <Touchable
+              key={action.label}
+              disabled={!isVisible}
+              onPress={() => handlePress(action)}
+              style={styles.action}
+            >
+              <AppText variant="label" color="tint">
+                {action.label}
+              </AppText>
+            </Touchable>
+          ))}
+        </View>
+      )}
     </View>
   );
 }

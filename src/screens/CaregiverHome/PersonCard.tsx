@@ -13,6 +13,7 @@ import { Touchable } from '../../components/Touchable/Touchable';
 import { formatAbsences, formatTime } from '../../domain/formatting';
 import type { Consumer } from '../../domain/types';
 import { useIsCompact } from '../../hooks/useContentLayout';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import { useAppSelector } from '../../redux/hooks';
 import { selectAbsenceDates } from '../../redux/selectors/assignments';
 import {
@@ -24,6 +25,7 @@ import {
 } from '../../redux/selectors/day';
 import { PhoneStatus } from './PhoneStatus';
 import { useStyles } from './PersonCard.styles';
+import { RemainingPictures } from './RemainingPictures';
 
 const MAX_OVERDUE_PILLS = 2;
 
@@ -50,6 +52,7 @@ export const PersonCard = memo(function PersonCard({
 }): ReactNode {
   const styles = useStyles();
   const isCompact = useIsCompact();
+  const { isShort, isWide } = useScreenShape();
   const navigation = useNavigation();
   const dayItems = useAppSelector(
     state => selectDayItems(state, consumer),
@@ -92,6 +95,7 @@ export const PersonCard = memo(function PersonCard({
             />
           )}
         </View>
+        {isWide && !isShort && <RemainingPictures dayItems={dayItems} />}
         {overdueItems.slice(0, MAX_OVERDUE_PILLS).map(({ item, task }) => (
           <Pill
             key={item.id}

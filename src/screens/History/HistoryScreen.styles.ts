@@ -3,7 +3,13 @@ import { createStylesHook } from '../../hooks/createStylesHook';
 
 export const useStyles = createStylesHook(() => ({
   date: { paddingTop: SPACING.tiny, paddingBottom: SPACING.small },
-  card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.gap },
+  gridRow: { flexDirection: 'row', gap: SPACING.gap },
+  card: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: SPACING.gap,
+  },
   texts: { flex: 1 },
   pills: {
     flexDirection: 'row',

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { Screen } from '../../components/Screen/Screen';
 import { SignOutSheet } from '../../components/SignOutSheet/SignOutSheet';
+import { ThemeProvider } from '../../context/ThemeContext';
 
 /** No PIN is left to check, so caregiver screens require a new sign-in. */
 export function ListRemovedScreen(): ReactNode {
@@ -18,11 +19,13 @@ export function ListRemovedScreen(): ReactNode {
         />
       }
     >
-      <EmptyState
-        illustration={restIllustration}
-        title="Your list isn't on this phone any more"
-        message="Its alerts have stopped. Ask someone who helps you."
-      />
+      <ThemeProvider audience="consumer">
+        <EmptyState
+          illustration={restIllustration}
+          title="Your list isn't on this phone any more"
+          message="Its alerts have stopped. Ask someone who helps you."
+        />
+      </ThemeProvider>
       {isConfirming && (
         <SignOutSheet
           title="Sign in again?"
