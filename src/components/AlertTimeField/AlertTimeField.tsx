@@ -1,5 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
-import X from 'lucide-react-native/icons/x';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import { type ReactNode, useState } from 'react';
 import { useConsumer } from '../../context/ConsumerContext';
 import { useServices } from '../../context/ServicesContext';
@@ -59,7 +59,7 @@ export function AlertTimeField({
             {value && (
               <IconButton
                 variant="plain"
-                icon={X}
+                icon={BellOff}
                 label="Remove the alert time"
                 onPress={clearTime}
               />

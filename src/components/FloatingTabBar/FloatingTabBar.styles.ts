@@ -34,9 +34,14 @@ export const useStyles = createStylesHook(({ colors, isDark }) => ({
     backgroundColor: colors.card,
     boxShadow: `0 8px 20px ${colors.strongShadow}`,
   },
-  landscapeBar: { maxWidth: 580, height: 52 },
+  landscapeBar: {
+    maxWidth: 580,
+    height: 56,
+    paddingHorizontal: 3,
+    paddingVertical: 3,
+  },
   tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  landscapeTab: { flexDirection: 'row', gap: SPACING.tiny },
+  landscapeTab: { flexDirection: 'row', gap: 6, borderRadius: 25 },
   icon: {
     width: 50,
     height: 30,
@@ -44,8 +49,8 @@ export const useStyles = createStylesHook(({ colors, isDark }) => ({
     justifyContent: 'center',
     borderRadius: 15,
   },
-  landscapeIcon: { width: 40 },
-  focusedIcon: { backgroundColor: colors.tint },
+  landscapeIcon: { width: 28 },
+  focused: { backgroundColor: colors.tint },
   badge: {
     position: 'absolute',
     top: -3,

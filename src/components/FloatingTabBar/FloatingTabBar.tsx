@@ -49,14 +49,20 @@ export function FloatingTabBar({
               aria-selected={isFocused}
               aria-label={tabBarBadge ? `${title}, ${tabBarBadge} new` : title}
               onPress={() => navigation.navigate(route.name)}
-              style={[styles.tab, isLandscapePhone && styles.landscapeTab]}
+              style={[
+                styles.tab,
+                isLandscapePhone && [
+                  styles.landscapeTab,
+                  isFocused && styles.focused,
+                ],
+              ]}
             >
               <View
                 aria-hidden
                 style={[
                   styles.icon,
                   isLandscapePhone && styles.landscapeIcon,
-                  isFocused && styles.focusedIcon,
+                  isFocused && styles.focused,
                 ]}
               >
                 {tabBarIcon?.({

@@ -3,8 +3,16 @@ import { createStylesHook } from '../../hooks/createStylesHook';
 
 export const useStyles = createStylesHook(({ sizes }) => ({
   container: { gap: SPACING.gap },
-  singleRow: { flexDirection: 'row', alignItems: 'center', gap: 28 },
-  rowCell: { flex: 1 },
+  // Lies between the titles and the buttons without a new parent, so a rotation keeps its state.
+  inlineToolbar: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 250,
+    right: 136,
+    justifyContent: 'center',
+  },
+  titlesBesideToolbar: { maxWidth: 170, marginRight: 'auto' },
   header: {
     minHeight: 54,
     flexDirection: 'row',

@@ -42,6 +42,10 @@ export function ScreenHeader({
   const isSingleRow = isShort && isWide;
   const titleVariants =
     TITLE_VARIANTS[isNarrow || isSingleRow ? 'small' : 'regular'];
+  const titlesStyle = [
+    styles.titles,
+    isSingleRow && Boolean(toolbar) && styles.titlesBesideToolbar,
+  ];
   const titles = (
     <>
       {overline && (
@@ -69,14 +73,8 @@ export function ScreenHeader({
     </>
   );
   return (
-    <View style={[styles.container, isSingleRow && styles.singleRow]}>
-      <View
-        style={[
-          styles.header,
-          isCompact && styles.compactHeader,
-          isSingleRow && styles.rowCell,
-        ]}
-      >
+    <View style={styles.container}>
+      <View style={[styles.header, isCompact && styles.compactHeader]}>
         {onBack && (
           <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />
         )}
@@ -84,16 +82,18 @@ export function ScreenHeader({
           <Touchable
             aria-label={menu.label}
             onPress={menu.onOpen}
-            style={styles.titles}
+            style={titlesStyle}
           >
             {titles}
           </Touchable>
         ) : (
-          <View style={styles.titles}>{titles}</View>
+          <View style={titlesStyle}>{titles}</View>
         )}
         {children}{' '}
       </View>
-      {toolbar && <View style={isSingleRow && styles.rowCell}>{toolbar}</View>}
+      {toolbar && (
+        <View style={isSingleRow && styles.inlineToolbar}>{toolbar}</View>
+      )}
     </View>
   );
 }

@@ -10,6 +10,6 @@ export const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: 24,
     backgroundColor: colors.tint,
   },
-  shortCard: { paddingVertical: 10 },
+  shortCard: { paddingVertical: SPACING.gap },
   texts: { flex: 1, gap: SPACING.tiny },
 }));

@@ -107,7 +107,7 @@ export function CrewBoard({ header }: { header: ReactNode }): ReactNode {
                 onChangeText={setQuery}
               />
             )}
-            <BoardSummary />
+            {visibleConsumers.length > 0 && <BoardSummary />}
           </>
         }
         ListEmptyComponent={

@@ -12,5 +12,6 @@ export const useStyles = createStylesHook(({ textScale }) => ({
     width: textScale > 1 ? '50%' : '33.33%',
     paddingHorizontal: SPACING.tiny,
   },
+  wideCategory: { width: '25%' },
   picture: { aspectRatio: 1.25, marginBottom: 6 },
 }));

@@ -10,6 +10,7 @@ import {
   type LibraryFilters,
   matchesFilters,
 } from '../../domain/library';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import { summarizeCategories } from './categories';
 import { useStyles } from './CategorySheet.styles';
 
@@ -27,6 +28,7 @@ export function CategorySheet({
   onClose,
 }: CategorySheetProps): ReactNode {
   const styles = useStyles();
+  const { isWide } = useScreenShape();
   const categories = summarizeCategories(
     entries.filter(entry => matchesFilters(entry, filters)),
   );
@@ -43,7 +45,7 @@ export function CategorySheet({
           <Touchable
             key={key}
             onPress={() => selectCategory(key)}
-            style={styles.category}
+            style={[styles.category, isWide && styles.wideCategory]}
           >
             <TaskPicture task={picture} style={styles.picture} />
             <AppText variant="smallLabel" isCentered>

@@ -60,7 +60,7 @@ export function ListEditorScreen({
   const showsPastFilter =
     filter === 'past' ||
     editorItems.some(editorItem => matchesListFilter(editorItem, 'past'));
-  const { isShort, isWide } = useScreenShape();
+  const { isWide } = useScreenShape();
   const canChangeDayOff = canEdit && !isPairedDevice;
   // A stable element lets the memoized list skip renders.
   const status = useMemo(
@@ -80,7 +80,7 @@ export function ListEditorScreen({
       sidePane={
         isWide && (
           <>
-            {!isShort && <SummaryCard consumers={[consumer]} />}
+            <SummaryCard consumers={[consumer]} />
             {status}
           </>
         )

@@ -5,7 +5,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import phoneIllustration from '../../../assets/illustrations/phone.png';
+import historyIllustration from '../../../assets/illustrations/history.png';
 import { AppText } from '../../components/AppText/AppText';
 import { Card } from '../../components/Card/Card';
 import { Column, Columns } from '../../components/Columns/Columns';
@@ -40,7 +40,7 @@ export function PairingInstructions({
   if (remainingSeconds === 0) {
     return (
       <EmptyState
-        illustration={phoneIllustration}
+        illustration={historyIllustration}
         title="That code has expired"
         action={{ label: 'Get a new code', icon: RotateCw, onPress: onRenew }}
       />

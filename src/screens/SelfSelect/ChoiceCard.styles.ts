@@ -25,6 +25,8 @@ export const useStyles = createStylesHook(({ colors, textScale }) => ({
     paddingHorizontal: 10,
     paddingVertical: 2,
     borderRadius: 20,
+    borderWidth: 2,
+    borderColor: colors.card,
     backgroundColor: colors.action,
   },
 }));

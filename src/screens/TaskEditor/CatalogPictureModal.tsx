@@ -55,14 +55,17 @@ export function CatalogPictureModal({
           scrolling="custom"
           width="wide"
           header={
-            <>
-              <ScreenHeader title={TITLE} onBack={onClose} />
-              <SearchField
-                label="Search pictures"
-                value={query}
-                onChangeText={setQuery}
-              />
-            </>
+            <ScreenHeader
+              title={TITLE}
+              onBack={onClose}
+              toolbar={
+                <SearchField
+                  label="Search pictures"
+                  value={query}
+                  onChangeText={setQuery}
+                />
+              }
+            />
           }
         >
           <ScreenList
