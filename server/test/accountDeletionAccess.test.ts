@@ -88,14 +88,22 @@ describe.each([
   });
 });
 
-test('the address signs up afresh at once, and the job leaves the new account', async () => {
+test('the address gets a new account before the job runs', async () => {
   const { owner } = await createPairedTeam();
   await owner.api.delete('/account').expect(204);
 
-  const { token, profile } = await signInUser(owner.profile.email);
-  await accountDeletionJob.run(services);
+  const { profile } = await signInUser(owner.profile.email);
 
   expect(profile.id).not.toBe(owner.profile.id);
+});
+
+test('the job keeps a new account with the same address', async () => {
+  const { owner } = await createPairedTeam();
+  await owner.api.delete('/account').expect(204);
+  const { token } = await signInUser(owner.profile.email);
+
+  await accountDeletionJob.run(services);
+
   expect(
     (await createApiClient(token).get('/sync').expect(200)).body.tables,
   ).toEqual({});

@@ -1,4 +1,4 @@
-import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { describe, expect, test } from 'vitest';
 import { accountDeletionJob } from '../src/accountDeletion/job.js';
 import { getMediaPath } from '../src/media/paths.js';
@@ -11,7 +11,11 @@ import {
 } from './support/databaseDump.js';
 import { sendDeviceStatus } from './support/devices.js';
 import { buildCompletionEntry, buildTaskEntry } from './support/entries.js';
-import { requestDownload, uploadFixture } from './support/media.js';
+import {
+  listMediaFileNames,
+  requestDownload,
+  uploadFixture,
+} from './support/media.js';
 import { createMember, sendInvitation } from './support/members.js';
 import { subscribeToConsumer } from './support/missedItems.js';
 import { createPopulatedTeam } from './support/populatedTeam.js';
@@ -21,16 +25,9 @@ import { services } from './support/testServer.js';
 const HASH_TABLE_PATTERN = /^(rate_limits|revoked_tokens) /;
 
 async function readStoredData() {
-  const entries = await readdir(services.config.MEDIA_DIRECTORY, {
-    recursive: true,
-    withFileTypes: true,
-  });
   return {
     rows: (await dumpDatabase()).filter(line => !HASH_TABLE_PATTERN.test(line)),
-    fileNames: entries
-      .filter(entry => entry.isFile())
-      .map(entry => entry.name)
-      .sort(),
+    fileNames: (await listMediaFileNames()).sort(),
   };
 }
 

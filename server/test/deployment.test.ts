@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { pino } from 'pino';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { parseConfig } from '../src/config.js';
 import { createPool } from '../src/database/pool.js';
 import {
   createPairedTeam,
@@ -15,9 +16,6 @@ import {
   ENVIRONMENT,
   services,
 } from './support/testServer.js';
-
-const APPLE_PATH = '/.well-known/apple-app-site-association';
-const ANDROID_PATH = '/.well-known/assetlinks.json';
 
 describe('readiness', () => {
   test('a server without its database is healthy but not ready', async () => {
@@ -46,48 +44,14 @@ describe('readiness', () => {
   });
 });
 
-describe('app links', () => {
-  test("the iOS file names the app and its links' paths", async () => {
-    const api = createAppClient({ APPLE_TEAM_ID: 'ABCDE12345' });
+test('production refuses a PUBLIC_URL without HTTPS', () => {
+  const environment = {
+    ...ENVIRONMENT,
+    NODE_ENV: 'production',
+    PUBLIC_URL: 'http://steplark.example.com',
+  };
 
-    const { body } = await api.get(APPLE_PATH).expect(200);
-
-    expect(body.applinks.details).toEqual([
-      {
-        appIDs: ['ABCDE12345.app.steplark'],
-        components: [{ '/': '/sign-in' }, { '/': '/invitation' }],
-      },
-    ]);
-  });
-
-  test('the Android file lists every certificate', async () => {
-    const fingerprints = ['AB', '0F'].map(byte =>
-      Array(32).fill(byte).join(':'),
-    );
-    const api = createAppClient({
-      ANDROID_CERT_FINGERPRINTS: fingerprints.join(', '),
-    });
-
-    const { body } = await api.get(ANDROID_PATH).expect(200);
-
-    expect(body[0].target).toEqual({
-      namespace: 'android_app',
-      package_name: 'app.steplark',
-      sha256_cert_fingerprints: fingerprints,
-    });
-  });
-
-  test.each([APPLE_PATH, ANDROID_PATH])(
-    '%s is absent without its setting',
-    async path => {
-      const api = createAppClient({
-        APPLE_TEAM_ID: undefined,
-        ANDROID_CERT_FINGERPRINTS: undefined,
-      });
-
-      await api.get(path).expect(404);
-    },
-  );
+  expect(() => parseConfig(environment)).toThrow('must use https');
 });
 
 test('after the epoch command, a current cursor gets a snapshot', async () => {

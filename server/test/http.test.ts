@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { parseConfig } from '../src/config.js';
 import { createApiClient } from './support/testServer.js';
 
 const api = createApiClient();
@@ -33,17 +32,4 @@ test('an unknown route gets not_found', async () => {
   expect((await api.get('/unknown').expect(404)).body.error.code).toBe(
     'not_found',
   );
-});
-
-test('production refuses a PUBLIC_URL without HTTPS', () => {
-  const environment = {
-    NODE_ENV: 'production',
-    DATABASE_URL: 'postgres://localhost/steplark',
-    SMTP_URL: 'smtp://localhost',
-    MAIL_FROM: 'steplark@example.com',
-    MEDIA_DIRECTORY: 'media',
-    PUBLIC_URL: 'http://steplark.example.com',
-  };
-
-  expect(() => parseConfig(environment)).toThrow('must use https');
 });

@@ -3,7 +3,7 @@ import { exportedFileSchema } from '../exports/exportedFile.js';
 import { decodeCursor, encodeCursor } from '../http/cursors.js';
 import { defineRoute } from '../http/route.js';
 import { assertReadAccess } from '../teams/access.js';
-import { exportHistoryCsv } from './export.js';
+import { exportHistoryCsv } from './exports.js';
 import { selectHistory } from './queries.js';
 import {
   historyCursorSchema,

@@ -1,3 +1,4 @@
+import { sendBatch } from '../support/clients.js';
 import {
   ACCOUNTS,
   CONSUMER_READERS,
@@ -80,10 +81,7 @@ export const DATA_RULES = {
     {
       action: 'send a batch',
       allowed: [...ACCOUNTS, ...DEVICES],
-      send: ({ api, installationId }) =>
-        api
-          .post('/outbox')
-          .send({ installation_id: installationId, entries: [] }),
+      send: caller => sendBatch(caller, []),
     },
   ],
   'get /history': [

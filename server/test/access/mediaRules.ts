@@ -1,9 +1,4 @@
-import {
-  generateRef,
-  readFixture,
-  sendUpload,
-  uploadItemPicture,
-} from '../support/media.js';
+import { sendPhoto, uploadItemPicture } from '../support/media.js';
 import { CONSUMER_READERS, DEVICES, EDITORS, MEMBERS } from './fixture.js';
 
 async function addTaskPicture({ owner, item }) {
@@ -15,12 +10,7 @@ export const MEDIA_RULES = {
     {
       action: 'upload a file',
       allowed: [...EDITORS, ...DEVICES],
-      send: caller =>
-        sendUpload(caller, {
-          ref: generateRef('voice.m4a'),
-          kind: 'audio',
-          bytes: readFixture('voice.m4a'),
-        }),
+      send: caller => sendPhoto(caller),
     },
   ],
   'post /media/reservations': [

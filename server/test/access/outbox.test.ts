@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { outboxEntrySchema } from '../../src/outbox/schemas.js';
-import { START_TIME } from '../support/testServer.js';
+import { sendBatch } from '../support/clients.js';
 import {
   assertRefusalCode,
   listGrantedCallers,
@@ -8,15 +8,8 @@ import {
 } from './checkAccess.js';
 import { OUTBOX_RULES } from './outboxRules.js';
 
-async function attemptEntry(rule, { api, installationId, teamId }, fixture) {
-  const entry = {
-    team_id: teamId,
-    updated_at: START_TIME,
-    ...rule.buildEntry(fixture),
-  };
-  const { body } = await api
-    .post('/outbox')
-    .send({ installation_id: installationId, entries: [entry] });
+async function attemptEntry(rule, caller, fixture) {
+  const { body } = await sendBatch(caller, [rule.buildEntry(fixture)]);
   if (body.results?.[0].status === 'applied') {
     return true;
   }

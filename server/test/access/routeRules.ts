@@ -1,10 +1,12 @@
-import { AUTH_RULES, DEVICE_RULES } from './authRules.js';
+import { AUTH_RULES } from './authRules.js';
 import { DATA_RULES } from './dataRules.js';
+import { DEVICE_RULES } from './deviceRules.js';
+import { INVITATION_RULES } from './invitationRules.js';
 import { MEDIA_RULES } from './mediaRules.js';
 import { REPORT_RULES } from './reportRules.js';
 import { MESSAGE_ROUTE_RULES } from './messageRules.js';
 import { SUBSCRIPTION_RULES } from './subscriptionRules.js';
-import { INVITATION_RULES, TEAM_RULES } from './teamRules.js';
+import { TEAM_RULES } from './teamRules.js';
 
 // Each route has one or more rules:
 //   action     completes the test's title, "<callers> can <action>"

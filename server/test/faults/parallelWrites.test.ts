@@ -9,25 +9,15 @@ import {
   createTeamOwner,
   issuePairingCode,
   redeemPairingCode,
+  sendBatch,
 } from '../support/clients.js';
 import { buildConsumerEntry, buildDelete } from '../support/entries.js';
-import { START_TIME } from '../support/testServer.js';
 import { holdLock, waitForBlockedQueries } from './locks.js';
 
 function convertToRouteRule(rule) {
   return {
     ...rule,
-    send: ({ api, installationId, teamId }, fixture) =>
-      api.post('/outbox').send({
-        installation_id: installationId,
-        entries: [
-          {
-            team_id: teamId,
-            updated_at: START_TIME,
-            ...rule.buildEntry(fixture),
-          },
-        ],
-      }),
+    send: (caller, fixture) => sendBatch(caller, [rule.buildEntry(fixture)]),
   };
 }
 

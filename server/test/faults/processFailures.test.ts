@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { createPairedTeam, decodePage } from '../support/clients.js';
+import { createPairedTeam, decodePage, sendBatch } from '../support/clients.js';
 import { buildCompletionEntry, buildUpdate } from '../support/entries.js';
-import { services, START_TIME } from '../support/testServer.js';
+import { services } from '../support/testServer.js';
 import { holdLock, WAIT_OPTIONS, waitForBlockedQueries } from './locks.js';
 import { APPLICATION_NAME, startServerProcess } from './serverProcess.js';
 
@@ -17,21 +17,11 @@ beforeEach(async () => {
 });
 
 /** Resolves to the status, or to undefined when the connection fails. */
-function sendBatch(entries) {
-  return server.api
-    .post('/outbox')
-    .send({
-      installation_id: device.installationId,
-      entries: entries.map(entry => ({
-        ...entry,
-        team_id: device.teamId,
-        updated_at: START_TIME,
-      })),
-    })
-    .then(
-      response => response.status,
-      () => undefined,
-    );
+function sendBatchToServer(entries) {
+  return sendBatch({ ...device, api: server.api }, entries).then(
+    response => response.status,
+    () => undefined,
+  );
 }
 
 /** Sends a batch that has written its rows, but not committed, when `causeFailure` runs. */
@@ -40,7 +30,7 @@ async function interruptBatch(entries, causeFailure) {
     "INSERT INTO outbox_receipts (team_id, entry_id, status) VALUES ($1, $2, 'applied')",
     [device.teamId, entries.at(-1).id],
   );
-  const status = sendBatch(entries);
+  const status = sendBatchToServer(entries);
   await waitForBlockedQueries(1);
   await causeFailure();
   await releaseLock();
@@ -83,7 +73,7 @@ async function openLongPoll() {
 
 test('SIGKILL during a batch keeps the acknowledged entries, and the retry applies the others', async () => {
   const [acknowledgedEntry, ...entries] = buildDailyCompletions();
-  expect(await sendBatch([acknowledgedEntry])).toBe(200);
+  expect(await sendBatchToServer([acknowledgedEntry])).toBe(200);
 
   await interruptBatch(entries, () => server.stopProcess('SIGKILL'));
 
@@ -99,11 +89,11 @@ test('SIGKILL during a batch keeps the acknowledged entries, and the retry appli
 describe('after every database connection is lost', () => {
   test('the retry of an interrupted batch applies each entry once', async () => {
     const [acknowledgedEntry, ...entries] = buildDailyCompletions();
-    expect(await sendBatch([acknowledgedEntry])).toBe(200);
+    expect(await sendBatchToServer([acknowledgedEntry])).toBe(200);
 
     await interruptBatch(entries, terminateDatabaseConnections);
 
-    await expect.poll(() => sendBatch(entries), WAIT_OPTIONS).toBe(200);
+    await expect.poll(() => sendBatchToServer(entries), WAIT_OPTIONS).toBe(200);
     expect(await device.readLiveRows('completions')).toHaveLength(3);
   });
 

@@ -24,20 +24,27 @@ export function decodePage({ tables, ...page }) {
   return { ...page, rows: Object.fromEntries(rows) };
 }
 
+/** Returns the request, whatever its status. Each entry gets a default team_id and updated_at. */
+export function sendBatch({ api, teamId, installationId }, entries) {
+  return api.post('/outbox').send({
+    installation_id: installationId,
+    entries: entries.map(entry => ({
+      team_id: teamId,
+      updated_at: clock.getTime().toISOString(),
+      ...entry,
+    })),
+  });
+}
+
 /** Returns a caller of the API that writes to `teamId`. */
 export function createClient(token, teamId, installationId = randomUUID()) {
   const api = createApiClient(token);
 
   async function sendEntries(entries) {
-    const stampedEntries = entries.map(entry => ({
-      team_id: teamId,
-      updated_at: clock.getTime().toISOString(),
-      ...entry,
-    }));
-    const response = await api
-      .post('/outbox')
-      .send({ installation_id: installationId, entries: stampedEntries })
-      .expect(200);
+    const response = await sendBatch(
+      { api, teamId, installationId },
+      entries,
+    ).expect(200);
     return response.body.results;
   }
 
