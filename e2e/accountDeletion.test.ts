@@ -53,7 +53,7 @@ test("deleting an account clears its phones and its team's paired phone", async 
   }
 });
 
-test('a team that is transferred first outlives the account', async ({
+test('a team that is transferred first is not deleted with the account', async ({
   openPairedPhone,
   openSignedInPhone,
 }) => {

@@ -26,7 +26,7 @@ const test = base.extend({
   },
 });
 
-test('a message arrives live with a badge, and its deletion follows', async ({
+test('a message arrives live with a badge', async ({
   thread: { member, page },
   openSignedInPhone,
 }) => {
@@ -34,11 +34,23 @@ test('a message arrives live with a badge, and its deletion follows', async ({
 
   await sendMessage(page, '<b>Bus</b> is late');
   await openTab(memberPage, 'Messages, 1 new');
+
   await expect(memberPage.getByText('<b>Bus</b> is late')).toBeVisible();
+});
+
+test('a deleted message is removed from another phone', async ({
+  thread: { member, page },
+  openSignedInPhone,
+}) => {
+  const memberPage = await openSignedInPhone(member.email);
+  await sendMessage(page, 'Bus is late');
+  await openTab(memberPage, 'Messages, 1 new');
+  await memberPage.getByText('Bus is late').waitFor();
 
   await pressButton(page, /^You, Sent/);
   await pressButton(page, 'Delete message');
   await pressButton(page, 'Delete');
+
   await expect(memberPage.getByText('No messages yet')).toBeVisible();
 });
 
@@ -63,7 +75,7 @@ test('a picture sent offline survives a restart and opens on another phone', asy
   ).toBe('photo.jpg');
 });
 
-test("a deleted account's messages leave another member's phone", async ({
+test("a deleted account's messages are removed from another member's phone", async ({
   thread: { team, member, page },
 }) => {
   await createMessages(member, team.id, [

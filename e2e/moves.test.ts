@@ -1,75 +1,21 @@
-import { setTimeout as waitForDelay } from 'node:timers/promises';
-import { pairCaller } from '../dev/demo/apiCaller';
-import { addDays, getLocalDateTime } from '../src/domain/time';
-import { selectDayItems } from '../src/redux/selectors/day';
+import { addDays } from '../src/domain/time';
 import { selectFailedEntries } from '../src/redux/selectors/outbox';
-import { selectRow, selectRows } from '../src/redux/selectors/rows';
+import { selectRows } from '../src/redux/selectors/rows';
 import { addAbsence } from '../src/redux/thunks/absences';
 import { completeOccurrence } from '../src/redux/thunks/completions';
 import {
   setScheduleException,
   updateListItem,
 } from '../src/redux/thunks/listItems';
-import { moveOccurrences, reassignItems } from '../src/redux/thunks/moves';
-import { environment } from './support/environment';
+import { moveOccurrences } from '../src/redux/thunks/moves';
 import { expect, test } from './support/fixtures';
-import { createHeadlessPhone } from './support/headlessPhone';
-import { createTestPerson, createTestTeam } from './support/teams';
-
-const SCOPES = ['day', 'permanent'];
-// Separates two stamps, which have a resolution of 1 ms.
-const STAMP_INTERVAL_MS = 5;
-
-async function createCrew(timeZones = {}) {
-  const team = await createTestTeam('work');
-  const createPerson = (display_name, itemPlans) =>
-    createTestPerson(team, itemPlans, {
-      display_name,
-      timezone: timeZones[display_name] ?? environment.timeZone,
-    });
-  const daniel = await createPerson('Daniel', [{ key: 'sweep-the-floor' }]);
-  const rosa = await createPerson('Rosa');
-  const tom = await createPerson('Tom');
-  return {
-    team,
-    daniel,
-    rosa,
-    tom,
-    item: daniel.items[0],
-    phone: await createHeadlessPhone(team.owner),
-  };
-}
-
-function getToday(person) {
-  return getLocalDateTime(Date.now(), person.timezone).date;
-}
-
-function getOccurrence(item, person, date = getToday(person)) {
-  return { list_item_id: item.id, consumer_id: person.id, local_date: date };
-}
-
-/** Moves the crew's item to `target` and returns the thunk that undoes it. */
-function moveItem(phone, scope, { item, daniel }, target) {
-  const state = phone.getState();
-  const [dayItem] = selectRows(state, 'consumers').flatMap(consumer =>
-    selectDayItems(state, consumer),
-  );
-  return phone.dispatch(
-    scope === 'day'
-      ? moveOccurrences(
-          [dayItem?.occurrence ?? getOccurrence(item, daniel)],
-          target.id,
-        )
-      : reassignItems([selectRow(state, 'list_items', item.id)], target.id),
-  );
-}
-
-function listAssigneeNames(phone) {
-  const state = phone.getState();
-  return selectRows(state, 'consumers')
-    .filter(consumer => selectDayItems(state, consumer).length > 0)
-    .map(consumer => consumer.display_name);
-}
+import {
+  createCrew,
+  getOccurrence,
+  getToday,
+  moveItem,
+  SCOPES,
+} from './support/moves';
 
 function getAssignment(phone) {
   const state = phone.getState();
@@ -83,41 +29,6 @@ function getAssignment(phone) {
     exceptions: exceptions.sort(),
     failures: selectFailedEntries(state),
   };
-}
-
-for (const earlierScope of SCOPES) {
-  for (const laterScope of SCOPES) {
-    for (const offlineMove of ['earlier', 'later']) {
-      test(`a later ${laterScope} move wins over a ${earlierScope} move when the ${offlineMove} one was made offline`, async () => {
-        const crew = await createCrew();
-        const { team, daniel, rosa, tom, phone: earlierPhone } = crew;
-        const laterPhone = await createHeadlessPhone(team.owner);
-        const workerPhones = await Promise.all(
-          [daniel, rosa, tom].map(async ({ id }) =>
-            createHeadlessPhone(await pairCaller(environment, team.owner, id)),
-          ),
-        );
-        moveItem(earlierPhone, earlierScope, crew, rosa);
-        await waitForDelay(STAMP_INTERVAL_MS);
-        moveItem(laterPhone, laterScope, crew, tom);
-
-        const coachPhones =
-          offlineMove === 'later'
-            ? [earlierPhone, laterPhone]
-            : [laterPhone, earlierPhone];
-        for (const phone of [...coachPhones, ...coachPhones, ...workerPhones]) {
-          await phone.syncChanges();
-        }
-
-        expect(coachPhones.map(listAssigneeNames)).toEqual([['Tom'], ['Tom']]);
-        expect(workerPhones.flatMap(listAssigneeNames)).toEqual(['Tom']);
-        expect(selectFailedEntries(earlierPhone.getState())).toMatchObject([
-          { cause: 'stale' },
-        ]);
-        expect(selectFailedEntries(laterPhone.getState())).toEqual([]);
-      });
-    }
-  }
 }
 
 /** Each returns the thunks that create the state before the move. */

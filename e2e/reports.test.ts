@@ -13,7 +13,7 @@ import { expect, test } from './support/fixtures';
 import { createPersonSince, getMorning, getRateTile } from './support/reports';
 import { createTestPerson } from './support/teams';
 
-test('an open report follows new completions', async ({
+test('an open report refreshes after new completions', async ({
   openSignedInPhone,
 }) => {
   const { team, completeItems } = await createPersonSince(0);
@@ -40,7 +40,7 @@ test('a report is shared as a PDF', async ({ openSignedInPhone }) => {
   expect(await readFile(await download.path(), 'latin1')).toMatch(/^%PDF/);
 });
 
-test('a completion removed after three weeks stays gone', async ({
+test('a completion removed after three weeks does not reappear', async ({
   openSignedInPhone,
 }) => {
   const { team, completeItems } = await createPersonSince(21);

@@ -33,28 +33,39 @@ test("a viewer opens the document of the owner's new resource", async ({
   );
 });
 
-test('an edit and a deletion reach another phone', async ({
-  openSignedInPhone,
-}) => {
-  const team = await createTestTeam();
-  await createResources(team.owner, team.id, [{ title: 'Pharmacy', note: '' }]);
-  const page = await openSignedInPhone(team.email);
-  const memberPage = await openSignedInPhone(
-    (await createNamedMember(team, 'Marcus')).email,
-  );
-  await openResources(page);
-  await openResources(memberPage);
+test.describe('a resource on two phones', () => {
+  let page;
+  let memberPage;
 
-  await pressButton(page, 'Options for Pharmacy');
-  await pressButton(page, 'Edit');
-  await page.getByLabel('Note').fill('Call +1 312 555 0142');
-  await pressButton(page, 'Save');
-  await expect(getCard(memberPage, 'Pharmacy').getByRole('link')).toHaveText(
-    '+1 312 555 0142',
-  );
+  test.beforeEach(async ({ openSignedInPhone }) => {
+    const team = await createTestTeam();
+    await createResources(team.owner, team.id, [
+      { title: 'Pharmacy', note: '' },
+    ]);
+    page = await openSignedInPhone(team.email);
+    memberPage = await openSignedInPhone(
+      (await createNamedMember(team, 'Marcus')).email,
+    );
+    await openResources(page);
+    await openResources(memberPage);
+    await getCard(memberPage, 'Pharmacy').waitFor();
+    await pressButton(page, 'Options for Pharmacy');
+  });
 
-  await pressButton(page, 'Options for Pharmacy');
-  await pressButton(page, 'Delete resource');
-  await pressButton(page, 'Delete');
-  await expect(memberPage.getByText('No resources yet')).toBeVisible();
+  test('is edited on both', async () => {
+    await pressButton(page, 'Edit');
+    await page.getByLabel('Note').fill('Call +1 312 555 0142');
+    await pressButton(page, 'Save');
+
+    await expect(getCard(memberPage, 'Pharmacy').getByRole('link')).toHaveText(
+      '+1 312 555 0142',
+    );
+  });
+
+  test('is deleted on both', async () => {
+    await pressButton(page, 'Delete resource');
+    await pressButton(page, 'Delete');
+
+    await expect(memberPage.getByText('No resources yet')).toBeVisible();
+  });
 });

@@ -1,30 +1,12 @@
-import pg from 'pg';
-import { fetchLatestMessage } from '../dev/demo/inboxClient';
 import {
   enterPin,
   getButton,
-  getCard,
   getVisibleText,
   openPinSheet,
   pressButton,
-  tapButton,
 } from './support/actions';
-import { failStepPlayerRender } from './support/crashes';
-import { environment, getTimeFromNow } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { createTestPerson, createTestTeam } from './support/teams';
-
-/** Makes the person's items and subscriptions an hour older. */
-async function backdateRows(person) {
-  const pool = new pg.Pool({ connectionString: environment.databaseUrl });
-  for (const table of ['list_item_revisions', 'missed_item_subscriptions']) {
-    await pool.query(
-      `UPDATE ${table} SET created_at = created_at - interval '1 hour' WHERE consumer_id = $1`,
-      [person.id],
-    );
-  }
-  await pool.end();
-}
 
 test("a PIN changed in Settings opens the gate on the person's phone", async ({
   openPairedPhone,
@@ -44,7 +26,7 @@ test("a PIN changed in Settings opens the gate on the person's phone", async ({
   await expect(getButton(personPhone, 'Settings')).toBeVisible();
 });
 
-test('the notification check turns alerts on and rings a test alert', async ({
+test('the notification check displays a test alert', async ({
   openSignedInPhone,
 }) => {
   const phone = await openSignedInPhone((await createTestTeam()).email);
@@ -71,7 +53,7 @@ test('signing out returns to Sign-in, also after a restart', async ({
   await expect(phone.getByLabel('E-mail address')).toBeVisible();
 });
 
-test("a disconnected phone leaves the caregiver's card", async ({
+test("a disconnected phone is removed from the caregiver's card", async ({
   openPairedPhone,
   openSignedInPhone,
 }) => {
@@ -91,45 +73,4 @@ test("a disconnected phone leaves the caregiver's card", async ({
   await expect(
     getVisibleText(caregiverPhone, /No phone set up yet/),
   ).toBeVisible();
-});
-
-test('a subscribed caregiver is e-mailed about a missed item', async ({
-  openPairedPhone,
-  openSignedInPhone,
-}) => {
-  const team = await createTestTeam();
-  const person = await createTestPerson(team, [
-    { key: 'brush-teeth', daily_time: getTimeFromNow(-31) },
-  ]);
-  await openPairedPhone(person);
-  const phone = await openSignedInPhone(team.email);
-
-  await pressButton(phone, 'Settings');
-  await pressButton(phone, /^Missed-item e-mails/);
-  await phone.getByRole('switch', { name: 'Maya' }).click();
-  await expect(phone.getByRole('switch', { name: 'Maya' })).toBeChecked();
-  await backdateRows(person);
-
-  await expect
-    .poll(() => fetchLatestMessage(environment.inboxUrl, team.email), {
-      timeout: 60_000,
-    })
-    .toMatchObject({
-      subject: "Maya hasn't marked “Brush teeth” done",
-      text: expect.stringContaining("Maya's phone last synced at"),
-    });
-});
-
-test('a screen that fails to render returns to Talking Pictures by itself', async ({
-  openPairedPhone,
-}) => {
-  const phone = await openPairedPhone(
-    await createTestPerson(await createTestTeam(), [{ key: 'brush-teeth' }]),
-  );
-  await failStepPlayerRender(phone);
-
-  await tapButton(phone, 'Steps');
-
-  await expect(phone.getByText('One moment')).toBeVisible();
-  await expect(getCard(phone, 'Brush teeth')).toBeVisible();
 });

@@ -12,13 +12,17 @@ export function uploadFixture(team, name, kind) {
   return uploadMedia(team.owner, team.id, getFixturePath(name), kind);
 }
 
-/** Answers the camera or the picker that `openPicker` opens with a fixture. */
-export async function chooseFixture(page, name, openPicker) {
+/** Answers the camera or the picker that `openPicker` opens with the file at `filePath`. */
+export async function chooseFile(page, filePath, openPicker) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     openPicker(),
   ]);
-  await chooser.setFiles(getFixturePath(name));
+  await chooser.setFiles(filePath);
+}
+
+export function chooseFixture(page, name, openPicker) {
+  return chooseFile(page, getFixturePath(name), openPicker);
 }
 
 /** Adds a custom task to a person's list through the API. */

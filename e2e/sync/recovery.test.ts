@@ -1,10 +1,9 @@
-import pg from 'pg';
 import { DAY_MS } from '../../src/domain/time';
 import { completeOccurrence } from '../../src/redux/thunks/completions';
 import { removeListItem } from '../../src/redux/thunks/listItems';
 import { refreshClock } from '../../src/services/clock';
 import { pushOutbox } from '../../src/services/sync/pushOutbox';
-import { environment } from '../support/environment';
+import { runStatements } from '../support/database';
 import { expect, test } from '../support/fixtures';
 import { createTestPerson, createTestTeam } from '../support/teams';
 import {
@@ -39,17 +38,8 @@ async function fetchHistory({ team }, api = team.owner) {
   return entries;
 }
 
-async function runStatements(teamId, statements) {
-  const client = new pg.Client(environment.databaseUrl);
-  await client.connect();
-  for (const statement of statements) {
-    await client.query(statement, [teamId]);
-  }
-  await client.end();
-}
-
 for (const [name, createPhone] of Object.entries(PHONE_FACTORIES)) {
-  test(`${name} catches up after 30 days offline`, async () => {
+  test(`${name} syncs every change after 30 days offline`, async () => {
     const person = await createPerson();
     const phone = await createPhone(person);
     for (let daysAgo = 30; daysAgo >= 0; daysAgo--) {
@@ -75,11 +65,14 @@ for (const [name, createPhone] of Object.entries(PHONE_FACTORIES)) {
     const phone = await createPhone(person);
     completeList(phone, person);
     await phone.runOperation(pushOutbox);
-    await runStatements(person.team.id, [
-      'DELETE FROM completions WHERE team_id = $1',
-      'DELETE FROM outbox_receipts WHERE team_id = $1',
-      'UPDATE teams SET sync_version = sync_version - 1 WHERE id = $1',
-    ]);
+    await runStatements(
+      [
+        'DELETE FROM completions WHERE team_id = $1',
+        'DELETE FROM outbox_receipts WHERE team_id = $1',
+        'UPDATE teams SET sync_version = sync_version - 1 WHERE id = $1',
+      ],
+      [person.team.id],
+    );
 
     await phone.syncChanges();
     await phone.syncChanges();
@@ -92,10 +85,13 @@ test('a phone whose token expired sends its Outbox after the next sign-in', asyn
   const person = await createPerson();
   const phone = await createSignedInPhone(person.team.email);
   completeList(phone, person);
-  await runStatements(person.team.id, [
-    `UPDATE sessions SET expires_at = now() - interval '1 hour'
+  await runStatements(
+    [
+      `UPDATE sessions SET expires_at = now() - interval '1 hour'
      WHERE profile_id = (SELECT owner_id FROM teams WHERE id = $1)`,
-  ]);
+    ],
+    [person.team.id],
+  );
   await phone.syncChanges();
   expect(phone.getState().runtime.syncErrorCode).toBe('unauthenticated');
   await phone.launchApp();
