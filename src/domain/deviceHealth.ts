@@ -24,7 +24,7 @@ export function getLastSyncTime(devices: Device[]): number | null {
     : Math.max(...devices.map(device => Date.parse(device.last_sync_at)));
 }
 
-/** Returns true when the phones have been silent for long enough to hold a completion that has not arrived. */
+/** Returns true when none of `devices` has synced within RECENT_SYNC_THRESHOLD_MS. */
 export function mayHaveUnsentCompletions(
   devices: Device[],
   now: number,

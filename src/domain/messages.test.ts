@@ -27,7 +27,7 @@ test('after a long time offline, the local copy drops the messages before the ga
   ).toEqual(listSequences(buildMessages(201, 300)));
 });
 
-test("one team's messages do not displace another's", () => {
+test("one team's messages do not evict another's", () => {
   expect(
     listRetainedSequences([
       buildMessage(1, { team_id: 'other' }),

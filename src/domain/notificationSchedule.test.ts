@@ -37,7 +37,7 @@ test('only an item due within 24 hours gets a follow-up', () => {
   ]);
 });
 
-test('a Monday-Wednesday-Friday item does not ring on Tuesday', () => {
+test('a Monday-Wednesday-Friday item has no notification on Tuesday', () => {
   const schedule = buildSchedule({
     items: [buildListItem({ daily_time: '10:00', weekdays: [1, 3, 5] })],
   });
@@ -117,7 +117,7 @@ test('a completed item has no notification that day', () => {
   ).toEqual({ upcoming: [], overdueIds: [], endDate: null });
 });
 
-test('a follow-up never falls on the next day', () => {
+test('a follow-up is never scheduled for the next day', () => {
   const schedule = buildSchedule({
     items: [buildListItem({ daily_time: '23:55', on_date: '2027-01-12' })],
   });

@@ -97,7 +97,7 @@ function listAlertsForDate(
   });
 }
 
-/** Lists whole days from today on, until they hold more notifications than can be scheduled. */
+/** Lists whole days from today on, until they have more than MAX_NOTIFICATIONS future timestamps. */
 function listAlerts(
   person: PersonRows,
   { tasksById, now }: ScheduleInput,

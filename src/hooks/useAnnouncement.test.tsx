@@ -20,7 +20,7 @@ test('a screen reader speaks an error banner', () => {
   expect(announceForAccessibility).toHaveBeenCalledWith('This file is empty.');
 });
 
-test('a banner without an error is silent', () => {
+test('a banner without an error announces nothing', () => {
   render(<ErrorBanner error={null} />);
 
   expect(announceForAccessibility).not.toHaveBeenCalled();

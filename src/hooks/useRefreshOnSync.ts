@@ -4,7 +4,7 @@ import { useTeam } from '../context/TeamContext';
 import { HOUR_MS } from '../domain/time';
 import { useAppSelector } from '../redux/hooks';
 
-/** A busy crew causes at most one request in this time. */
+/** Changes within this interval share one request. */
 export const REFRESH_DELAY_MS = 1500;
 
 /**

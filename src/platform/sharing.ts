@@ -10,7 +10,7 @@ export interface SharingAdapter {
   /** Opens the system's share dialog. Resolves when it closes, also when the user cancels. */
   shareFile(file: SharedFile): Promise<void>;
   shareText(text: string): Promise<void>;
-  /** Opens the system's viewer, or the share dialog when no viewer takes the file's type. */
+  /** Opens the system's viewer, or the share dialog when no viewer supports the file's type. */
   openFile(file: SharedFile): Promise<void>;
   /** Deletes the temporary copy of the last shared file. */
   deleteSharedCopy(): Promise<void>;

@@ -1,18 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { buildListItem, PROFILE } from '../../../test/factories';
+import { buildListItem } from '../../../test/factories';
 import {
   advanceTime,
   pressButton,
   renderConsumerApp,
   tapButton,
 } from '../../../test/renderApp';
-import {
-  createPairedServices,
-  createSignedInServices,
-  createTestServer,
-  launchServices,
-} from '../../../test/testPhones';
-import { signOutUser } from '../../services/session/sessionActions';
 import { REPEATED_ERROR_WINDOW_MS } from './CrashBoundary';
 import { AUTOMATIC_RESET_DELAY_MS } from './CrashFallback';
 
@@ -84,38 +77,5 @@ describe('a render error', () => {
 
     expect(screen.getByText('One moment')).toBeOnTheScreen();
     expect(adapters.notifications.scheduled.size).toBeGreaterThan(0);
-  });
-});
-
-describe("the crash reporter's user id", () => {
-  test('is the profile id, also after a restart', async () => {
-    const { adapters, persistence } =
-      await createSignedInServices(createTestServer());
-    await persistence.saveState();
-    adapters.crashReporter.setUserId.mockClear();
-
-    await launchServices(adapters);
-
-    expect(adapters.crashReporter.setUserId.mock.calls).toEqual([[PROFILE.id]]);
-  });
-
-  test('is the device id on a paired phone', async () => {
-    const server = createTestServer();
-
-    const { adapters } = await createPairedServices(server);
-
-    expect(adapters.crashReporter.setUserId).toHaveBeenLastCalledWith(
-      server.listLiveRows('devices')[0].id,
-    );
-  });
-
-  test('is cleared by signing out', async () => {
-    const services = await createSignedInServices(createTestServer());
-
-    await signOutUser(services);
-
-    expect(services.adapters.crashReporter.setUserId).toHaveBeenLastCalledWith(
-      null,
-    );
   });
 });

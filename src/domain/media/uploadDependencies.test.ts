@@ -45,14 +45,11 @@ test.each([
       }),
     ],
   ],
-])(
-  'a new task that waits for an upload holds back %s',
-  (_description, entries) => {
-    expect(filterSendableEntries([newTask, ...entries], [ref])).toEqual([]);
-  },
-);
+])('a new task that waits for an upload blocks %s', (_description, entries) => {
+  expect(filterSendableEntries([newTask, ...entries], [ref])).toEqual([]);
+});
 
-test('an unrelated entry passes a task that waits for an upload', () => {
+test('a task that waits for an upload does not block an unrelated entry', () => {
   const otherItem = buildEntry('list_items', 'create', 'other', {
     task_id: 'other task',
   });

@@ -107,7 +107,7 @@ test('the viewer opens the named copy', async () => {
   });
 });
 
-test('a file that no viewer takes opens the share dialog', async () => {
+test('a file that no viewer supports opens the share dialog', async () => {
   jest
     .mocked(viewDocument)
     .mockRejectedValueOnce({ code: 'UNABLE_TO_OPEN_FILE_TYPE' });
@@ -117,7 +117,7 @@ test('a file that no viewer takes opens the share dialog', async () => {
   expect(Share.open).toHaveBeenCalledTimes(1);
 });
 
-test('any other viewer error is passed on', async () => {
+test('any other viewer error is rethrown', async () => {
   jest.mocked(viewDocument).mockRejectedValueOnce({ code: 'NULL_PRESENTER' });
 
   await expect(sharing.openFile(FILE)).rejects.toEqual({

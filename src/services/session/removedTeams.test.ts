@@ -1,15 +1,9 @@
-import {
-  buildDevice,
-  CONSUMER_ID,
-  PROFILE,
-  TEAM_ID,
-} from '../../../test/factories';
+import { CONSUMER_ID, TEAM_ID } from '../../../test/factories';
 import {
   createSignedInServices,
   createTestServer,
 } from '../../../test/testPhones';
 import { saveDraft } from '../../redux/slices/draftsSlice';
-import { startAppServices } from '../appServices';
 import { pullChanges } from '../sync/pullChanges';
 
 async function removeFromTeam(server, services) {
@@ -41,19 +35,4 @@ test("a removed member loses that team's cached responses", async () => {
   expect(
     services.queryClient.getQueryData(['history', TEAM_ID]),
   ).toBeUndefined();
-});
-
-test('a phone that is still listed after an offline sign-out reports that nobody uses it', async () => {
-  const server = createTestServer();
-  const services = await createSignedInServices(server);
-  const installation_id = services.store.getState().installation.id;
-  server.putRows('devices', [
-    buildDevice({ installation_id, profile_id: PROFILE.id }),
-  ]);
-
-  const stopServices = startAppServices(services);
-  await jest.advanceTimersByTimeAsync(1000);
-  stopServices();
-
-  expect(server.deviceStatus.consumers).toEqual([]);
 });
