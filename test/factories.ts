@@ -1,5 +1,10 @@
 import { findCatalogTask } from '../src/catalog/catalogTasks';
-import { deriveId, deriveOccurrenceId, generateId } from '../src/domain/ids';
+import {
+  deriveAbsenceId,
+  deriveId,
+  deriveOccurrenceId,
+  generateId,
+} from '../src/domain/ids';
 import { hashPin } from '../src/domain/pin';
 import { buildBuiltinTask } from '../src/domain/tasks';
 
@@ -110,7 +115,10 @@ export function buildException(item, fields) {
 
 export function buildAbsence(fields = {}) {
   const row = { consumer_id: CONSUMER_ID, local_date: TODAY, ...fields };
-  return buildRow({ id: deriveId(row.consumer_id, row.local_date), ...row });
+  return buildRow({
+    id: deriveAbsenceId(row.consumer_id, row.local_date),
+    ...row,
+  });
 }
 
 export function buildCompletion(item, fields = {}) {

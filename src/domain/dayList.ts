@@ -39,13 +39,17 @@ export function filterByDay<
   );
 }
 
+function isAbsent(rows: ListRows, consumerId: string, date: string): boolean {
+  return filterByDay(rows.absences, consumerId, date).length > 0;
+}
+
 /** Returns the person's list for `date`, in the caregiver's order. */
 export function getItemsForDate(
   rows: ListRows,
   consumerId: string,
   date: string,
 ): ListItem[] {
-  if (filterByDay(rows.absences, consumerId, date).length > 0) {
+  if (isAbsent(rows, consumerId, date)) {
     return [];
   }
   const exceptions = filterByDay(rows.exceptions, consumerId, date);
@@ -70,7 +74,7 @@ export function getChoicesForDate(
   consumerId: string,
   date: string,
 ): ListItem[] {
-  if (filterByDay(rows.absences, consumerId, date).length > 0) {
+  if (isAbsent(rows, consumerId, date)) {
     return [];
   }
   const exclusions = filterByDay(rows.exceptions, consumerId, date).filter(

@@ -27,3 +27,7 @@ export function deriveOccurrenceId(occurrence: Occurrence): string {
     occurrence.local_date,
   );
 }
+
+export function deriveAbsenceId(consumerId: string, date: string): string {
+  return deriveId(consumerId, date);
+}

@@ -1,6 +1,6 @@
 import { buildCreate, buildDelete } from './changes';
 import { matchesRecurrence } from './dayList';
-import { deriveId, deriveOccurrenceId, type Occurrence } from './ids';
+import { deriveAbsenceId, deriveOccurrenceId, type Occurrence } from './ids';
 import { getLocalDateTime } from './time';
 import type {
   Change,
@@ -119,7 +119,8 @@ function findListedOccurrence(context: MoveContext): Occurrence | undefined {
 function findRemainingOccurrence(context: MoveContext): Occurrence | undefined {
   const { consumer_id, ignores_absence } = context.entry.payload;
   const { local_date } = context.getOccurrence(consumer_id);
-  const absence = context.tables.absences[deriveId(consumer_id, local_date)];
+  const absence =
+    context.tables.absences[deriveAbsenceId(consumer_id, local_date)];
   const isTargetAbsent = absence?.deleted_at === null && !ignores_absence;
   return (
     findCompletion(context) ??

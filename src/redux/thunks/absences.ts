@@ -1,14 +1,11 @@
-import { buildCreate, buildDelete } from '../../domain/changes';
-import { deriveId } from '../../domain/ids';
+import { buildCreate, buildDelete, type RowKey } from '../../domain/changes';
+import { deriveAbsenceId } from '../../domain/ids';
 import type { Consumer } from '../../domain/types';
 import type { AppThunk } from '../store';
 import { enqueueChanges } from './changes';
 
-function getAbsenceKey(
-  consumer: Consumer,
-  date: string,
-): { id: string; team_id: string } {
-  return { id: deriveId(consumer.id, date), team_id: consumer.team_id };
+function getAbsenceKey(consumer: Consumer, date: string): RowKey {
+  return { id: deriveAbsenceId(consumer.id, date), team_id: consumer.team_id };
 }
 
 export function addAbsence(consumer: Consumer, date: string): AppThunk {
