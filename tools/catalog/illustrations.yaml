@@ -79,13 +79,6 @@ camera:
     - emoji:camera 48 46 92
     - sparkle 85 15 24
 
-microphone:
-  person: sam
-  picture:
-    - emoji:studio-microphone 50 50 90
-    - sound-waves 87 36 24
-    - sound-waves 13 36 24 flip
-
 offline:
   person: sam
   picture:
