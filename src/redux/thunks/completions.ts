@@ -8,10 +8,15 @@ import {
 import type { Completion, Consumer, ListItem } from '../../domain/types';
 import { selectRow } from '../selectors/rows';
 import { getProgressKey } from '../slices/progressSlice';
-import type { AppThunk } from '../store';
+import type { AppThunk, RootState } from '../store';
 import { enqueueChanges } from './changes';
 
 export type CompletableItem = Pick<ListItem, 'id' | 'task_id' | 'daily_time'>;
+
+/** The server can refuse an unsent change of the item's task, and would then refuse a Done that names the new one. */
+function selectSyncedTaskId(state: RootState, item: CompletableItem): string {
+  return (state.localCopy.list_items[item.id] ?? item).task_id;
+}
 
 /**
  * Records Done with the occurrence's prompts, at `completedTime` or now. A second Done records
@@ -37,7 +42,10 @@ export function completeOccurrence(
       { id, team_id: consumer.team_id },
       {
         ...occurrence,
-        task_id: item.task_id,
+        task_id:
+          source === 'consumer'
+            ? selectSyncedTaskId(state, item)
+            : item.task_id,
         completed_at: new Date(time).toISOString(),
         prompts: progress?.prompts ?? 0,
         step_prompts: progress?.stepPrompts ?? {},
