@@ -37,7 +37,11 @@ export function PeopleGroup(): ReactNode {
           <ListRow
             icon={Smartphone}
             title="Who uses this phone"
-            description={phoneUserList || 'Only you, as a caregiver'}
+            description={
+              phoneUserList
+                ? `Alerts ring here for ${phoneUserList}`
+                : 'Only you, as a caregiver'
+            }
             onPress={() => setOpenSheet('phoneUse')}
           />
         )}

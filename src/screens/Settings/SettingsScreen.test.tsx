@@ -149,3 +149,12 @@ describe('on a paired phone', () => {
     expect(await adapters.keychain.readToken()).toBeNull();
   });
 });
+
+test('the people who use this phone are named in a sentence', async () => {
+  await openSettings();
+  await pressButton(/^Who uses this phone/);
+
+  await pressControl('switch', /Maya/);
+
+  expect(screen.getByText('Alerts ring here for Maya')).toBeOnTheScreen();
+});
