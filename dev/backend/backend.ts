@@ -16,6 +16,8 @@ interface BackendOptions {
   apiPort: number;
   mediaDirectory: string;
   watchesSource?: boolean;
+  /** A file with an ISO timestamp, which the server uses instead of the system time. */
+  clockFile?: string;
 }
 
 export interface Backend extends BackendUrls {
@@ -58,6 +60,7 @@ export async function startBackend({
   apiPort,
   mediaDirectory,
   watchesSource,
+  clockFile,
 }: BackendOptions): Promise<Backend> {
   await assertServerCanStart(apiPort);
   const { smtpUrl, inboxUrl, stopInbox } = await startInbox();
@@ -76,6 +79,7 @@ export async function startBackend({
       MEDIA_DIRECTORY: mediaDirectory,
       PORT: String(apiPort),
       TRUST_PROXY: '1',
+      CLOCK_FILE: clockFile,
     },
   } as const;
 
@@ -87,9 +91,12 @@ export async function startBackend({
   const watchFlags = watchesSource
     ? ['--watch', '--watch-preserve-output']
     : [];
+  const entryPoint = clockFile
+    ? 'test/support/fileClockMain.ts'
+    : 'src/main.ts';
   const serverProcess = spawn(
     process.execPath,
-    [...watchFlags, '--import=tsx', 'src/main.ts'],
+    [...watchFlags, '--import=tsx', entryPoint],
     processOptions,
   );
   process.on('exit', () => serverProcess.kill());

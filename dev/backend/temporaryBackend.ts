@@ -16,7 +16,9 @@ export interface TemporaryBackend extends Backend {
 }
 
 /** Starts a server with its own database and media directory. Stopping it deletes both. */
-export async function startTemporaryBackend(): Promise<TemporaryBackend> {
+export async function startTemporaryBackend(
+  clockFile?: string,
+): Promise<TemporaryBackend> {
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'steplark-media-'));
   const databaseUrl = replaceDatabaseName(
     getDatabaseUrl(),
@@ -27,6 +29,7 @@ export async function startTemporaryBackend(): Promise<TemporaryBackend> {
     databaseUrl,
     apiPort: await getPort(),
     mediaDirectory,
+    clockFile,
   });
   return {
     ...backend,

@@ -8,7 +8,7 @@ export interface Clock {
   getTime(): Date;
 }
 
-/** The dependencies of the routes. main.ts and the tests each build one. */
+/** The dependencies of the routes. runServer and the tests each build one. */
 export interface Services {
   config: Config;
   pool: Pool;
