@@ -16,10 +16,11 @@ import { SpeakingPicture } from '../../components/SpeakingPicture/SpeakingPictur
 import { Touchable } from '../../components/Touchable/Touchable';
 import { MAX_SHORT_TITLE_LENGTH } from '../../constants/tokens';
 import { formatTime } from '../../domain/formatting';
-import { getPromptClipId, usePromptPlayer } from '../../hooks/usePromptPlayer';
+import { getPromptClipId } from '../../hooks/usePromptPlayer';
 import { useScreenShape } from '../../hooks/useScreenShape';
 import { areDayItemsEqual, type DayItem } from '../../redux/selectors/day';
 import { useStyles } from './PictureCard.styles';
+import { useCardSpeech } from './useCardSpeech';
 
 interface PictureCardProps {
   dayItem: DayItem;
@@ -30,13 +31,12 @@ export const PictureCard = memo(
   function PictureCard({ dayItem, isLarge }: PictureCardProps): ReactNode {
     const styles = useStyles();
     const navigation = useNavigation();
-    const playPrompt = usePromptPlayer();
     const frame = useSafeAreaFrame();
     const { isLandscapePhone } = useScreenShape();
     const { item, task, isOverdue } = dayItem;
     const timeText = item.daily_time ? formatTime(item.daily_time) : undefined;
     const pictureHeight = Math.max(frame.height * (isLarge ? 0.33 : 0.2), 140);
-    const speakTask = (): void => void playPrompt(dayItem, 'requested');
+    const speakTask = useCardSpeech(dayItem);
 
     return (
       <Card
