@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
   buildCompletion,
   buildConsumer,
+  buildDevice,
   buildListItem,
   buildMembership,
   START_TIME,
@@ -51,6 +52,33 @@ test("an entry has its time in the person's zone, its prompts and a late mark", 
 
   expect(screen.getByText('10:00 AM (New York) · 2 prompts')).toBeOnTheScreen();
   expect(screen.getByText('Late')).toBeOnTheScreen();
+});
+
+test("in a team of one, Today is that person's date", async () => {
+  jest.setSystemTime(new Date('2027-01-13T00:30:00-06:00'));
+
+  await openHistory({
+    consumers: [buildConsumer({ timezone: 'America/Los_Angeles' })],
+    completions: [buildCompletion(ITEM, { local_date: '2027-01-12' })],
+  });
+
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+});
+
+test('a phone that has not synced lately is named above the entries', async () => {
+  await openHistory({
+    devices: [buildDevice({ last_sync_at: '2027-01-10T07:00:00-06:00' })],
+  });
+
+  expect(
+    screen.getByText("More may be done: Maya's phone last synced 2 days ago."),
+  ).toBeOnTheScreen();
+});
+
+test('a phone that has just synced is not named', async () => {
+  await openHistory({ devices: [buildDevice({ last_sync_at: START_TIME })] });
+
+  expect(screen.queryByText(/^More may be done/)).toBeNull();
 });
 
 test('an item marked done today gets the current time', async () => {

@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner/ErrorBanner';
 import { ErrorState } from '../../components/ErrorState/ErrorState';
 import { FooterButton } from '../../components/FooterButton/FooterButton';
+import { LastSyncBanner } from '../../components/LastSyncBanner/LastSyncBanner';
 import { LoadingState } from '../../components/LoadingState/LoadingState';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
@@ -31,12 +32,13 @@ export function HistoryScreen({
   route,
 }: ScreenProps<'History'>): ReactNode {
   const team = useTeam();
-  const pairedConsumerId = useAppSelector(({ session: { identity } }) =>
-    identity?.kind === 'device' ? identity.consumerId : undefined,
-  );
+  const onlyConsumerId = useAppSelector(state => {
+    const consumers = selectTeamConsumers(state);
+    return consumers.length === 1 ? consumers[0]?.id : undefined;
+  });
   const [filter, setFilter] = useState<HistoryFilter>({
     team_id: team.id,
-    consumer_id: route.params?.consumerId ?? pairedConsumerId,
+    consumer_id: route.params?.consumerId ?? onlyConsumerId,
   });
   const canEdit = useAppSelector(
     state => selectCanEdit(state) && selectTeamConsumers(state).length > 0,
@@ -107,6 +109,12 @@ export function HistoryScreen({
           >
             <ShareButton filter={filter} today={today} />
           </ScreenHeader>
+          {filter.consumer_id && (
+            <LastSyncBanner
+              consumerId={filter.consumer_id}
+              lastDate={filter.to}
+            />
+          )}
           {entries.length > 0 && (
             <ErrorBanner error={error} onRetry={retryLoading} />
           )}

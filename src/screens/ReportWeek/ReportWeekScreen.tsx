@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FigureTiles } from '../../components/FigureTiles/FigureTiles';
+import { LastSyncBanner } from '../../components/LastSyncBanner/LastSyncBanner';
 import { ReportBoundary } from '../../components/ReportBoundary/ReportBoundary';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
@@ -55,6 +56,10 @@ export function ReportWeekScreen({
       <ReportBoundary state={reportState}>
         {report => (
           <>
+            <LastSyncBanner
+              consumerId={consumer.id}
+              lastDate={addDays(weekStart, 6)}
+            />
             <FigureTiles period={report.week} notes={describeCounts(report)} />
             <View style={styles.grid}>
               {report.days.map(day => (

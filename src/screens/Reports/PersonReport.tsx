@@ -5,6 +5,7 @@ import reportsIllustration from '../../../assets/illustrations/reports.png';
 import { AppText } from '../../components/AppText/AppText';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { FigureTiles } from '../../components/FigureTiles/FigureTiles';
+import { LastSyncBanner } from '../../components/LastSyncBanner/LastSyncBanner';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { ReportBoundary } from '../../components/ReportBoundary/ReportBoundary';
 import { RowGroup } from '../../components/RowGroup/RowGroup';
@@ -64,6 +65,7 @@ export function PersonReport({
         <AppText role="heading" variant="label">
           {consumer.display_name} · {describeWeek(latest_week)}
         </AppText>
+        <LastSyncBanner consumerId={consumerId} />
         <FigureTiles period={latest_week} />
         {latest_week.is_current &&
           latest_week.changes.completion_percent !== null && (

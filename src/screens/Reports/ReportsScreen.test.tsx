@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import {
   buildConsumer,
   buildCompletion,
+  buildDevice,
   buildMembership,
   START_TIME,
 } from '../../../test/factories';
@@ -41,6 +42,16 @@ test("a row of Everyone opens that person's report", async () => {
   await pressButton(/^Maya. This week so far. Completed 80%/);
 
   expect(await screen.findByText('Maya · This week so far')).toBeOnTheScreen();
+});
+
+test("a person's report says that their phone has not synced lately", async () => {
+  await openReports({
+    rows: {
+      devices: [buildDevice({ last_sync_at: '2027-01-10T07:00:00-06:00' })],
+    },
+  });
+
+  expect(screen.getByText(/^More may be done/)).toBeOnTheScreen();
 });
 
 test('a table row says its arrows in words', async () => {
