@@ -155,6 +155,7 @@ test('the people who use this phone are named in a sentence', async () => {
   await pressButton(/^Who uses this phone/);
 
   await pressControl('switch', /Maya/);
+  await pressButton('Not now');
 
   expect(screen.getByText('Alerts ring here for Maya')).toBeOnTheScreen();
 });
