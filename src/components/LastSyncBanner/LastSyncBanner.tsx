@@ -13,7 +13,7 @@ import type { RootState } from '../../redux/store';
 import { Banner } from '../Banner/Banner';
 
 interface LastSyncBannerProps {
-  consumerId: string;
+  consumerId: string | undefined;
   /** The last local date that the screen shows. A sync after it hides the banner. */
   lastDate?: string;
 }
@@ -24,13 +24,12 @@ function selectMessage(
 ): string | null {
   const { minute } = state.runtime;
   const consumer = selectRow(state, 'consumers', consumerId);
-  const devices = selectConsumerRows(state, 'devices', consumerId);
+  if (!consumer) {
+    return null;
+  }
+  const devices = selectConsumerRows(state, 'devices', consumer.id);
   const lastSyncTime = getLastSyncTime(devices);
-  if (
-    !consumer ||
-    !lastSyncTime ||
-    !mayHaveUnsentCompletions(devices, minute)
-  ) {
+  if (!lastSyncTime || !mayHaveUnsentCompletions(devices, minute)) {
     return null;
   }
   if (

@@ -17,6 +17,7 @@ interface HistoryListProps {
   entries: HistoryEntry[];
   today: string;
   isLoading: boolean;
+  header: ReactElement;
   emptyState: ReactElement;
   onEndReached(): void;
   /** Absent for a viewer. */
@@ -27,6 +28,7 @@ export function HistoryList({
   entries,
   today,
   isLoading,
+  header,
   emptyState,
   onEndReached,
   onRemove,
@@ -60,6 +62,7 @@ export function HistoryList({
           </View>
         </>
       )}
+      ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       ListFooterComponent={
         isLoading && entries.length > 0 ? (

@@ -109,12 +109,6 @@ export function HistoryScreen({
           >
             <ShareButton filter={filter} today={today} />
           </ScreenHeader>
-          {filter.consumer_id && (
-            <LastSyncBanner
-              consumerId={filter.consumer_id}
-              lastDate={filter.to}
-            />
-          )}
           {entries.length > 0 && (
             <ErrorBanner error={error} onRetry={retryLoading} />
           )}
@@ -135,6 +129,12 @@ export function HistoryScreen({
         entries={entries}
         today={today}
         isLoading={isLoading}
+        header={
+          <LastSyncBanner
+            consumerId={filter.consumer_id}
+            lastDate={filter.to}
+          />
+        }
         emptyState={renderEmptyState()}
         onEndReached={loadNextPage}
         onRemove={canEdit ? setEntryToRemove : undefined}
