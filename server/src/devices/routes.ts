@@ -1,14 +1,21 @@
-import { authenticateAccount, authenticateCaller } from '../auth/callers.js';
+import {
+  authenticateAccount,
+  authenticateCaller,
+  type Caller,
+} from '../auth/callers.js';
 import { runTransaction } from '../database/transaction.js';
 import { ApiError } from '../http/errors.js';
 import { defineRoute } from '../http/route.js';
 import type { Services } from '../services.js';
 import {
-  lockTeam,
   publishToAffectedConsumers,
   type TeamWrite,
 } from '../sync/teamWrites.js';
-import { EDITOR_ROLES, runMemberWrite } from '../teams/access.js';
+import {
+  EDITOR_ROLES,
+  lockWritableTeam,
+  runMemberWrite,
+} from '../teams/access.js';
 import {
   deleteDevice,
   findDeviceTeamId,
@@ -20,13 +27,21 @@ import { deviceParamsSchema, deviceStatusSchema } from './schemas.js';
 
 function runStatusWrite(
   { pool, clock }: Services,
+  caller: Caller,
   teamId: string,
   writeDevices: (write: TeamWrite) => Promise<void>,
 ): Promise<void> {
   return runTransaction(pool, async database => {
-    const write = await lockTeam(database, teamId, clock.getTime());
-    await writeDevices(write);
-    await publishToAffectedConsumers(write);
+    const write = await lockWritableTeam(
+      database,
+      caller,
+      teamId,
+      clock.getTime(),
+    );
+    if (write) {
+      await writeDevices(write);
+      await publishToAffectedConsumers(write);
+    }
   });
 }
 
@@ -40,7 +55,7 @@ export const deviceRoutes = [
     body: deviceStatusSchema,
     async handle({ caller, body }, services) {
       if (caller.kind === 'device') {
-        await runStatusWrite(services, caller.teamId, write =>
+        await runStatusWrite(services, caller, caller.teamId, write =>
           updateDeviceStatus(write, [caller.deviceId], body),
         );
         return;
@@ -50,7 +65,7 @@ export const deviceRoutes = [
         caller.profileId,
         body,
       )) {
-        await runStatusWrite(services, teamId, async write => {
+        await runStatusWrite(services, caller, teamId, async write => {
           const deviceIds = await replaceAccountDevices(
             write,
             caller.profileId,

@@ -48,7 +48,7 @@ const ERROR_STATUSES = {
   not_ready: 503,
 } as const;
 
-export type ErrorCode = keyof typeof ERROR_STATUSES;
+type ErrorCode = keyof typeof ERROR_STATUSES;
 
 export const errorCodeSchema = z
   .enum(Object.keys(ERROR_STATUSES) as ErrorCode[])

@@ -1,11 +1,10 @@
 import type { Caller } from '../auth/callers.js';
 import type { Database } from '../database/pool.js';
 import {
-  lockTeam,
   publishToAffectedConsumers,
   publishToTeam,
 } from '../sync/teamWrites.js';
-import { canWriteTeam } from '../teams/access.js';
+import { lockWritableTeam } from '../teams/access.js';
 import { applyEntries } from './entries.js';
 import type { OutboxWrite } from './outboxWrite.js';
 import {
@@ -66,11 +65,12 @@ export async function applyBatch(
   const teamVersions: Record<string, number> = {};
 
   for (const teamId of sortedTeamIds) {
-    if (!(await canWriteTeam(database, caller, teamId))) {
+    const teamWrite = await lockWritableTeam(database, caller, teamId, now);
+    if (!teamWrite) {
       continue;
     }
     const write: OutboxWrite = {
-      ...(await lockTeam(database, teamId, now)),
+      ...teamWrite,
       caller,
       installationId: batch.installation_id,
       changedConsumerIds: new Set(),

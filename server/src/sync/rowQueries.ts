@@ -70,7 +70,7 @@ export function createLargeResultReader(sources: RowSources): RowReader {
   return async (database, values) => {
     const tables = await Promise.all(
       queries.map(async ({ table, text }) => {
-        // PostgreSQL refuses more values than a statement has parameters.
+        // PostgreSQL requires the parameters $1 to $n without a gap, and exactly n values.
         const parameterCount = new Set(text.match(/\$\d+/g)).size;
         const { rows } = await database.query({
           text,

@@ -2,7 +2,7 @@ import type { AccountCaller, Caller } from '../auth/callers.js';
 import type { Database } from '../database/pool.js';
 import { ApiError } from '../http/errors.js';
 import type { Services } from '../services.js';
-import { runTeamWrite, type TeamWrite } from '../sync/teamWrites.js';
+import { lockTeam, runTeamWrite, type TeamWrite } from '../sync/teamWrites.js';
 import { findConsumerTeamId, findRole } from './queries.js';
 import type { Role } from './schemas.js';
 
@@ -47,6 +47,24 @@ export async function canWriteTeam(
   }
   const role = await findRole(database, teamId, caller.profileId);
   return role !== undefined && EDITOR_ROLES.includes(role);
+}
+
+/** Returns undefined when the caller may not write the team. See lockTeam for the lock order. */
+export async function lockWritableTeam(
+  database: Database,
+  caller: Caller,
+  teamId: string,
+  now: Date,
+): Promise<TeamWrite | undefined> {
+  if (!(await canWriteTeam(database, caller, teamId))) {
+    return undefined;
+  }
+  // The role can change during the wait for the lock.
+  const [write, canStillWrite] = await Promise.all([
+    lockTeam(database, teamId, now),
+    canWriteTeam(database, caller, teamId),
+  ]);
+  return canStillWrite ? write : undefined;
 }
 
 /** A member reads the whole team. A paired device must name its own consumer. */
