@@ -101,6 +101,15 @@ export default defineConfig(
           ],
         },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/])',
+          message:
+            'A string outside a text component is an error on a phone, but not in the preview.',
+        },
+      ],
     },
   },
 );

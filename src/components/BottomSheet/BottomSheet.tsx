@@ -106,7 +106,7 @@ export function BottomSheet({
                     isCentered={isTitleCentered}
                     style={styles.title}
                   >
-                    {title}{' '}
+                    {title}
                   </AppText>
                   {/* A sheet of full height leaves too little backdrop to tap. */}
                   {isOverflowing && (

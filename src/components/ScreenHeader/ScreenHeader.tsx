@@ -89,7 +89,7 @@ export function ScreenHeader({
         ) : (
           <View style={titlesStyle}>{titles}</View>
         )}
-        {children}{' '}
+        {children}
       </View>
       {toolbar && (
         <View style={isSingleRow && styles.inlineToolbar}>{toolbar}</View>

@@ -39,7 +39,6 @@ export function ForgotPinScreen({
         <Columns>
           {!isSelf && (
             <Column>
-              {' '}
               <Card>
                 <ListRow
                   icon={Smartphone}

@@ -48,7 +48,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
 
   return (
     <Screen width={isWide ? 'wide' : 'narrow'}>
-      {' '}
       <View style={styles.brand}>
         {isSigningInAgain && (
           <IconButton
