@@ -36,7 +36,7 @@ describe('the confirmation of Done', () => {
   test('plays over the updated list', async () => {
     await renderList({ isReduced: false });
 
-    await pressButton('Done');
+    await tapButton('Done');
 
     expect(queryConfirmation()).not.toBeNull();
     expect(screen.getByText('All done for today')).toBeOnTheScreen();

@@ -59,6 +59,13 @@ describe('Talking Pictures', () => {
     expect(texts).not.toContain('Sweep the floor');
     expect(texts).not.toContain('Tuesday morning');
   });
+
+  test('the done state of a card renders none of its other parts', async () => {
+    const texts = await listRenderedTexts(() => pressButton('Done'));
+
+    expect(texts).toContain('Done at 9:00 AM');
+    expect(texts).not.toContain('Brush teeth');
+  });
 });
 
 describe('Home and the crew board', () => {

@@ -1,112 +1,21 @@
-import {
-  type ReactNode,
-  useCallback,
-  useDeferredValue,
-  useMemo,
-  useRef,
-} from 'react';
-import type { FlatList } from 'react-native';
-import finishedIllustration from '../../../assets/illustrations/finished.png';
-import restIllustration from '../../../assets/illustrations/rest.png';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { ScreenList } from '../../components/ScreenList/ScreenList';
-import { SPACING } from '../../constants/tokens';
+import { type ReactNode, useState } from 'react';
 import { useConsumer } from '../../context/ConsumerContext';
-import { useMotion } from '../../context/MotionContext';
-import { useColumnLayout } from '../../hooks/useContentLayout';
-import { useScreenShape } from '../../hooks/useScreenShape';
 import { useAppSelector } from '../../redux/hooks';
-import { type DayItem, selectDayItems } from '../../redux/selectors/day';
-import { AnimatedCell } from './AnimatedCell';
-import { FinishedSection } from './FinishedSection';
-import { PictureCard } from './PictureCard';
-import { TaskSummary } from './TaskSummary';
-import { useDueAnnouncements } from './useDueAnnouncements';
-import { useStyles } from './DayList.styles';
+import { selectDayItems } from '../../redux/selectors/day';
+import { CardList } from './CardList';
+import { useRecentCompletion } from './useRecentCompletion';
 
-const MIN_CARD_WIDTH = 320;
+// This and the slide that follows end before the tap guard accepts another tap.
+export const DONE_CARD_DURATION_MS = 300;
 
-/** `children` go between the cards and the Finished section. */
+/** After a Done, keeps the previous cards for DONE_CARD_DURATION_MS while that card shows its done state. */
 export function DayList({ children }: { children: ReactNode }): ReactNode {
-  const styles = useStyles();
   const consumer = useConsumer();
   const dayItems = useAppSelector(state => selectDayItems(state, consumer));
-  // Done removes the card first. Its row under Finished renders in a later frame.
-  const deferredDayItems = useDeferredValue(dayItems);
-  const listRef = useRef<FlatList<DayItem>>(null);
-  const motion = useMotion();
-  const minCardWidth = useScreenShape().isLandscapePhone
-    ? Infinity
-    : MIN_CARD_WIDTH;
-  const { columnCount } = useColumnLayout(minCardWidth);
-  const isOneAtATime = consumer.list_layout === 'one_at_a_time';
-
-  const unfinishedItems = useMemo(() => {
-    const items = dayItems.filter(dayItem => !dayItem.completion);
-    // A single card must not hide an item that is due.
-    return isOneAtATime
-      ? items.sort(
-          (first, second) => Number(second.isOverdue) - Number(first.isOverdue),
-        )
-      : items;
-  }, [dayItems, isOneAtATime]);
-  const visibleItems = isOneAtATime
-    ? unfinishedItems.slice(0, 1)
-    : unfinishedItems;
-  const nextItem = isOneAtATime ? unfinishedItems[1] : undefined;
-
-  useDueAnnouncements(visibleItems, itemIndex =>
-    listRef.current?.scrollToIndex({
-      index: Math.floor(itemIndex / columnCount),
-      viewOffset: SPACING.card,
-      animated: !motion.isReduced,
-    }),
-  );
-
-  const renderCard = useCallback(
-    ({ item }: { item: DayItem }) => (
-      <PictureCard dayItem={item} isLarge={isOneAtATime} />
-    ),
-    [isOneAtATime],
-  );
-
-  return (
-    <ScreenList
-      ref={listRef}
-      data={visibleItems}
-      keyExtractor={dayItem => dayItem.item.id}
-      renderItem={renderCard}
-      CellRendererComponent={AnimatedCell}
-      minColumnWidth={minCardWidth}
-      initialNumToRender={3}
-      contentContainerStyle={styles.content}
-      onScrollToIndexFailed={({ index, averageItemLength }) =>
-        listRef.current?.scrollToOffset({
-          offset: index * (averageItemLength + SPACING.card),
-          animated: !motion.isReduced,
-        })
-      }
-      ListEmptyComponent={
-        dayItems.length === 0 ? (
-          <EmptyState
-            illustration={restIllustration}
-            title={'Nothing to do right\u00A0now'}
-          />
-        ) : (
-          <EmptyState
-            illustration={finishedIllustration}
-            title={'All done for\u00A0today'}
-          />
-        )
-      }
-      ListFooterComponentStyle={styles.footer}
-      ListFooterComponent={
-        <>
-          {nextItem && <TaskSummary task={nextItem.task} overline="Then" />}
-          {children}
-          <FinishedSection dayItems={deferredDayItems} />
-        </>
-      }
-    />
-  );
+  const recentCompletion = useRecentCompletion(DONE_CARD_DURATION_MS);
+  const [displayedItems, setDisplayedItems] = useState(dayItems);
+  if (!recentCompletion && displayedItems !== dayItems) {
+    setDisplayedItems(dayItems);
+  }
+  return <CardList dayItems={displayedItems}>{children}</CardList>;
 }

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { Card } from '../../components/Card/Card';
@@ -16,9 +16,11 @@ export function DoneConfirmation(): ReactNode {
   const styles = useStyles();
   const motion = useMotion();
   const latest = useRecentCompletion(CONFIRMATION_DURATION_MS);
+  // The card's own done state gets the first frame.
+  const isVisible = useDeferredValue(latest !== undefined && !motion.isReduced);
   return (
     <View aria-hidden style={styles.overlay}>
-      {latest && !motion.isReduced && (
+      {latest && isVisible && (
         <Animated.View
           testID="done-confirmation"
           entering={motion.fadeIn}

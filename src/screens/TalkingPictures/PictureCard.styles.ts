@@ -21,6 +21,16 @@ export const useStyles = createStylesHook(({ colors, sizes }) => ({
   },
   besideBell: { paddingRight: 40 },
   title: { flexShrink: 1 },
+  doneLabel: {
+    position: 'absolute',
+    inset: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.small,
+    borderRadius: sizes.controlRadius,
+    backgroundColor: colors.tint,
+  },
   overdueRing: {
     position: 'absolute',
     inset: -5,

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Footprints from 'lucide-react-native/icons/footprints';
 import { memo, type ReactNode } from 'react';
@@ -10,7 +9,6 @@ import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import { Card } from '../../components/Card/Card';
 import { DoneButton } from '../../components/DoneButton/DoneButton';
-import { Icon } from '../../components/Icon/Icon';
 import { Pill } from '../../components/Pill/Pill';
 import { SpeakingPicture } from '../../components/SpeakingPicture/SpeakingPicture';
 import { Touchable } from '../../components/Touchable/Touchable';
@@ -19,6 +17,8 @@ import { formatTime } from '../../domain/formatting';
 import { getPromptClipId } from '../../hooks/usePromptPlayer';
 import { useScreenShape } from '../../hooks/useScreenShape';
 import { areDayItemsEqual, type DayItem } from '../../redux/selectors/day';
+import { DoneLabel } from './DoneLabel';
+import { OverdueRing } from './OverdueRing';
 import { useStyles } from './PictureCard.styles';
 import { useCardSpeech } from './useCardSpeech';
 
@@ -44,18 +44,7 @@ export const PictureCard = memo(
         aria-label={task.title}
         style={[styles.card, isLandscapePhone && styles.horizontalCard]}
       >
-        {isOverdue && (
-          <View style={styles.overdueRing}>
-            <View
-              accessible
-              role="img"
-              aria-label={`It's time: ${task.title}`}
-              style={styles.bell}
-            >
-              <Icon icon={BellRing} color="card" />
-            </View>
-          </View>
-        )}
+        {isOverdue && <OverdueRing dayItem={dayItem} />}
         <SpeakingPicture
           task={task}
           label={task.title}
@@ -97,37 +86,40 @@ export const PictureCard = memo(
               </View>
             )}
           </Touchable>
-          <ButtonRow>
-            {task.video_ref && (
-              <Button
-                variant="secondary"
-                icon={Clapperboard}
-                label="Watch it all"
-                accessibilityValue={{ text: task.title }}
-                onPress={() =>
-                  navigation.navigate('StepPlayer', {
-                    dayItem,
-                    firstPage: 'task',
-                  })
-                }
-              />
-            )}
-            {task.steps.length > 0 && (
-              <Button
-                variant="secondary"
-                icon={Footprints}
-                label="Steps"
-                accessibilityValue={{ text: task.title }}
-                onPress={() =>
-                  navigation.navigate('StepPlayer', {
-                    dayItem,
-                    firstPage: 'step',
-                  })
-                }
-              />
-            )}
-            <DoneButton dayItem={dayItem} label="Done" />
-          </ButtonRow>
+          <View>
+            <ButtonRow>
+              {task.video_ref && (
+                <Button
+                  variant="secondary"
+                  icon={Clapperboard}
+                  label="Watch it all"
+                  accessibilityValue={{ text: task.title }}
+                  onPress={() =>
+                    navigation.navigate('StepPlayer', {
+                      dayItem,
+                      firstPage: 'task',
+                    })
+                  }
+                />
+              )}
+              {task.steps.length > 0 && (
+                <Button
+                  variant="secondary"
+                  icon={Footprints}
+                  label="Steps"
+                  accessibilityValue={{ text: task.title }}
+                  onPress={() =>
+                    navigation.navigate('StepPlayer', {
+                      dayItem,
+                      firstPage: 'step',
+                    })
+                  }
+                />
+              )}
+              <DoneButton dayItem={dayItem} label="Done" />
+            </ButtonRow>
+            <DoneLabel itemId={item.id} />
+          </View>
         </View>
       </Card>
     );

@@ -25,7 +25,7 @@ export function UndoBar(): ReactNode {
   const { textScale } = useTheme();
   const { isShort } = useScreenShape();
   const latest = useRecentCompletion(UNDO_TIMEOUT_MS);
-  // The bar need not mount in the frame that removes the card.
+  // The card's own done state gets the first frame.
   const isVisible = useDeferredValue(latest !== undefined);
 
   if (!latest || !isVisible) {

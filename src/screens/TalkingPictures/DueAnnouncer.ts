@@ -15,11 +15,19 @@ import { ALERT_SOUND_DURATION_MS } from '../../services/audio/audioPlayer';
 // The list can scroll only after it has measured its cards.
 const INITIAL_SCROLL_DELAY_MS = 500;
 
-/** Scrolls to an item that is due, and speaks it after the alert sound. It waits until the list is visible. */
-export function useDueAnnouncements(
-  dayItems: DayItem[],
-  scrollToItem: (itemIndex: number) => void,
-): void {
+interface DueAnnouncerProps {
+  dayItems: DayItem[];
+  scrollToItem(itemIndex: number): void;
+}
+
+/**
+ * Scrolls to an item that is due, and speaks it after the alert sound. It waits until the list is
+ * visible. It is a component so that a change of focus or foreground does not render the list.
+ */
+export function DueAnnouncer({
+  dayItems,
+  scrollToItem,
+}: DueAnnouncerProps): null {
   const store = useAppStore();
   const { adapters, audioPlayer } = useServices();
   const { notifications } = adapters;
@@ -94,4 +102,6 @@ export function useDueAnnouncements(
       return () => clearTimeout(timer);
     }
   }, [isFocused, isForeground, itemIds]);
+
+  return null;
 }

@@ -1,0 +1,41 @@
+import { screen, within } from '@testing-library/react-native';
+import { buildListItem } from '../../../test/factories';
+import {
+  advanceTime,
+  pressButton,
+  renderConsumerApp,
+} from '../../../test/renderApp';
+import { MOTION_DURATION_MS } from '../../context/MotionContext';
+import { REPEATED_TAP_INTERVAL_MS } from '../../domain/tapGuard';
+import { DONE_CARD_DURATION_MS } from './DayList';
+
+describe('after Done, an overdue card', () => {
+  beforeEach(async () => {
+    await renderConsumerApp({
+      list_items: [buildListItem({ daily_time: '08:00' })],
+    });
+    await pressButton('Done');
+  });
+
+  test('says at once when it was done', () => {
+    const card = screen.getByLabelText('Brush teeth');
+
+    expect(within(card).getByText('Done at 9:00 AM')).toBeOnTheScreen();
+  });
+
+  test('loses its notice at once', () => {
+    expect(screen.queryByLabelText(/^It's time/)).toBeNull();
+  });
+
+  test('then leaves the list', async () => {
+    await advanceTime(DONE_CARD_DURATION_MS);
+
+    expect(screen.queryByLabelText('Brush teeth')).toBeNull();
+  });
+});
+
+test('the cards stop moving before the tap guard accepts another tap', () => {
+  expect(DONE_CARD_DURATION_MS + MOTION_DURATION_MS).toBeLessThan(
+    REPEATED_TAP_INTERVAL_MS,
+  );
+});
