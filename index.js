@@ -17,6 +17,9 @@ import { runBackgroundRefresh } from './src/services/backgroundRefresh';
 const services = createAppServices(createNativeAdapters());
 const { reportError } = services.adapters.crashReporter;
 
+// Storage is read while React renders its first frame.
+services.initializeState().catch(reportError);
+
 function Root() {
   return createElement(
     SafeAreaProvider,

@@ -1,5 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { rawTimeZones } from '@vvo/tzdb';
+import rawTimeZones from '@vvo/tzdb/raw-time-zones.json';
 
 /** Zones with the same rules today, for the names that tzdb groups with no other. */
 const EQUIVALENT_ZONES: Record<string, string[]> = {

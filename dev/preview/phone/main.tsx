@@ -11,6 +11,7 @@ const phoneName = parameters.get('name') ?? 'caregiver';
 const adapters = createBrowserAdapters(phoneName);
 const services = createAppServices(adapters);
 window.phone = createPhoneControls(phoneName, services);
+services.initializeState().catch(adapters.crashReporter.reportError);
 
 void adapters.files.loadStoredFiles().then(() =>
   createRoot(document.getElementById('root') as HTMLElement).render(
