@@ -68,6 +68,20 @@ test('the confirmation of Done', async ({ openPairedPhone }) => {
   await captureConsumerScreen(page, 'consumer-done');
 });
 
+test('the done state of a card', async ({ openPairedPhone }) => {
+  const items = [
+    { key: 'take-medicine', daily_time: '08:00' },
+    { key: 'brush-teeth' },
+  ];
+  const page = await openPairedPhone(
+    await createTestPerson(await createTestTeam(), items),
+  );
+  // The card stays while the time is fixed.
+  await page.clock.setFixedTime(Date.now());
+  await tapButton(getCard(page, 'Take medicine'), 'Done');
+  await captureConsumerScreen(page, 'consumer-done-card');
+});
+
 test('the Mode gate', async ({ openPairedPhone }) => {
   const team = await createTestTeam();
   const page = await openPairedPhone(await createTestPerson(team));

@@ -14,5 +14,10 @@ export const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: 24,
     backgroundColor: colors.card,
   },
+  compactNotice: {
+    flexGrow: 0,
+    gap: SPACING.tiny,
+    paddingRight: SPACING.small,
+  },
   texts: { flex: 1 },
 }));

@@ -31,14 +31,19 @@ export function PageLayout({
 }: PageLayoutProps): ReactNode {
   const styles = useStyles();
   const { height } = useSafeAreaFrame();
-  const { isLandscape } = useScreenShape();
+  const { isLandscape, isLandscapePhone } = useScreenShape();
   return (
     <View style={[styles.page, isLandscape && styles.landscapePage]}>
       <SpeakingPicture
         task={picture}
         label={text}
         clipId={clipId}
-        style={[styles.picture, isLandscape && styles.column]}
+        style={[
+          styles.picture,
+          isLandscape && styles.column,
+          // Long words scroll, but the picture and its speaker stay above the footer.
+          isLandscapePhone && { maxHeight: height * 0.46 },
+        ]}
         onPress={onPressPicture}
       >
         {video}
@@ -46,7 +51,8 @@ export function PageLayout({
       <View style={[styles.details, isLandscape && styles.column]}>
         {/* The minimum height keeps the picture one size for most steps. */}
         <View style={[styles.words, { minHeight: height * 0.13 }]}>
-          <AppText variant={textVariant} isCentered>
+          {/* The picture's label has these words. */}
+          <AppText aria-hidden variant={textVariant} isCentered>
             {text}
           </AppText>
         </View>

@@ -50,11 +50,13 @@ export function PlayerHeader({
         </View>
       </View>
       {stepCount > 0 && (
-        <ProgressSegments
-          label="Steps"
-          doneCount={stepNumber}
-          totalCount={stepCount}
-        />
+        <View aria-hidden>
+          <ProgressSegments
+            label={stepText}
+            doneCount={stepNumber}
+            totalCount={stepCount}
+          />
+        </View>
       )}
     </>
   );

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Hand from 'lucide-react-native/icons/hand';
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button/Button';
+import { Button, type ButtonProps } from '../../components/Button/Button';
 import { useConsumer } from '../../context/ConsumerContext';
 import { useAppSelector } from '../../redux/hooks';
 import { selectDayChoices } from '../../redux/selectors/day';
 
-export function ChooseButton(): ReactNode {
+export function ChooseButton({ style }: Pick<ButtonProps, 'style'>): ReactNode {
   const navigation = useNavigation();
   const consumer = useConsumer();
   const hasChoices = useAppSelector(
@@ -19,6 +19,7 @@ export function ChooseButton(): ReactNode {
         icon={Hand}
         label="Choose"
         onPress={() => navigation.navigate('SelfSelect')}
+        style={style}
       />
     )
   );

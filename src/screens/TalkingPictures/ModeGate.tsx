@@ -8,6 +8,7 @@ import { CaregiverScope } from '../../context/CaregiverScope';
 import { useMotion } from '../../context/MotionContext';
 import { PreviewContext } from '../../context/PreviewContext';
 import { useServices } from '../../context/ServicesContext';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import { PinSheet } from './PinSheet';
 import { useStyles } from './ModeGate.styles';
 
@@ -19,6 +20,7 @@ export function ModeGate({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const { audioPlayer } = useServices();
   const motion = useMotion();
+  const { isShort } = useScreenShape();
   const preview = useContext(PreviewContext);
   const [stage, setStage] = useState<'hidden' | 'gear' | 'pin'>('hidden');
   const openGate = preview?.closePreview ?? (() => setStage('pin'));
@@ -49,7 +51,7 @@ export function ModeGate({ children }: { children: ReactNode }): ReactNode {
         onLongPress={revealGear}
         style={styles.corner}
       >
-        <AppIcon size={58} />
+        <AppIcon size={isShort ? 48 : 58} />
       </Pressable>
       {children}
       <View style={styles.corner}>

@@ -6,11 +6,21 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectDueItems } from '../../redux/selectors/dueItems';
 
 /** On a shared phone, shows the latest overdue item of a person whose list is not open. */
-export function OtherPersonNotice({ onPress }: { onPress(): void }): ReactNode {
+export function OtherPersonNotice({
+  isCompact,
+  onPress,
+}: {
+  isCompact: boolean;
+  onPress(): void;
+}): ReactNode {
   const { id } = useConsumer();
   const dueItem = useAppSelector(
     state => selectDueItems(state).find(({ consumer }) => consumer.id !== id),
     shallowEqual,
   );
-  return dueItem && <DueNotice dueItem={dueItem} onPress={onPress} />;
+  return (
+    dueItem && (
+      <DueNotice dueItem={dueItem} isCompact={isCompact} onPress={onPress} />
+    )
+  );
 }

@@ -17,5 +17,10 @@ export const useStyles = createStylesHook(({ colors, sizes }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  compactPerson: {
+    flexShrink: 1,
+    gap: SPACING.small,
+    paddingRight: SPACING.small,
+  },
   name: { flex: 1 },
 }));

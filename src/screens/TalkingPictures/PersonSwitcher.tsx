@@ -22,15 +22,18 @@ import { useStyles } from './PersonSwitcher.styles';
 /** On a phone that several people use, names the open list and opens the others. */
 export function PersonSwitcher(): ReactNode {
   const styles = useStyles();
-  const { isLandscapePhone } = useScreenShape();
+  const { isLandscape, isShort } = useScreenShape();
   const dispatch = useAppDispatch();
   const { audioPlayer } = useServices();
-  const { display_name: name } = useConsumer();
+  const { id, display_name: name } = useConsumer();
   const phoneUsers = useAppSelector(selectPhoneUsers);
   const dueConsumerIds = useAppSelector(
     state => selectDueItems(state).map(({ consumer }) => consumer.id),
     shallowEqual,
   );
+  // On a small phone, a second row would push the first card's Done off the screen.
+  const isCompact =
+    isShort && !isLandscape && dueConsumerIds.some(dueId => dueId !== id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = (): void => setIsSheetOpen(true);
 
@@ -41,11 +44,11 @@ export function PersonSwitcher(): ReactNode {
   }
 
   return (
-    <View style={[styles.container, isLandscapePhone && styles.row]}>
+    <View style={[styles.container, (isLandscape || isCompact) && styles.row]}>
       <Touchable
         aria-label={`${name}'s list. Switch person`}
         onPress={openSheet}
-        style={styles.person}
+        style={[styles.person, isCompact && styles.compactPerson]}
       >
         <Avatar name={name} />
         <AppText
@@ -54,17 +57,22 @@ export function PersonSwitcher(): ReactNode {
           numberOfLines={1}
           style={styles.name}
         >
-          {name}'s list
+          {isCompact ? name : `${name}'s list`}
         </AppText>
-        <Icon icon={ArrowRightLeft} color="action" />
+        {!isCompact && <Icon icon={ArrowRightLeft} color="action" />}
       </Touchable>
-      <OtherPersonNotice onPress={openSheet} />
+      <OtherPersonNotice isCompact={isCompact} onPress={openSheet} />
       {isSheetOpen && (
         <BottomSheet title="Who are you?" onClose={() => setIsSheetOpen(false)}>
           {phoneUsers.map(consumer => (
             <Touchable
               key={consumer.id}
               aria-label={consumer.display_name}
+              accessibilityValue={{
+                text: dueConsumerIds.includes(consumer.id)
+                  ? "It's time"
+                  : undefined,
+              }}
               onPress={() => openList(consumer)}
               style={styles.person}
             >

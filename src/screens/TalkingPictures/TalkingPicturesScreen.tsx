@@ -1,5 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import { type ReactNode, useContext } from 'react';
+import { View } from 'react-native';
 import { Banner } from '../../components/Banner/Banner';
 import { Screen } from '../../components/Screen/Screen';
 import { useConsumer } from '../../context/ConsumerContext';
@@ -16,16 +17,18 @@ import { DoneConfirmation } from './DoneConfirmation';
 import { ModeGate } from './ModeGate';
 import { PersonSwitcher } from './PersonSwitcher';
 import { UndoBar } from './UndoBar';
+import { useStyles } from './TalkingPicturesScreen.styles';
 
 /** On a short screen Choose follows the cards, so that the footer leaves room for a whole card. */
 export function TalkingPicturesScreen(): ReactNode {
+  const styles = useStyles();
   const consumer = useConsumer();
   const preview = useContext(PreviewContext);
   const today = useAppSelector(state => selectToday(state, consumer));
   const isSharedPhone = useAppSelector(
     state => selectPhoneUsers(state).length > 1,
   );
-  const { isShort } = useScreenShape();
+  const { isLandscape, isShort } = useScreenShape();
   return (
     <Screen
       scrolling="custom"
@@ -50,10 +53,10 @@ export function TalkingPicturesScreen(): ReactNode {
         </>
       }
       footer={
-        <>
+        <View style={[styles.footer, isLandscape && styles.landscapeFooter]}>
           <UndoBar />
-          {!isShort && <ChooseButton />}
-        </>
+          {!isShort && <ChooseButton style={styles.footerButton} />}
+        </View>
       }
     >
       {/* The key makes each day's list start at its first card. */}

@@ -57,6 +57,15 @@ test('a step change is announced', async () => {
   );
 });
 
+test("a step's words are read once, as the label of its picture", async () => {
+  const { text } = buildTask().steps[0];
+
+  await tapButton('Steps');
+
+  expect(screen.getByLabelText(`Listen: ${text}`)).toBeOnTheScreen();
+  expect(screen.queryByText(text)).toBeNull();
+});
+
 test('Done is announced', async () => {
   await tapButton('Done');
 

@@ -102,6 +102,14 @@ describe("the other person's due item", () => {
     );
   });
 
+  test('is read after their name in the list of people', async () => {
+    await tapButton('For Amir: Take medicine');
+
+    expect(screen.getByLabelText('Amir')).toHaveAccessibilityValue({
+      text: "It's time",
+    });
+  });
+
   test('is completed on their own list', async () => {
     await tapButton('For Amir: Take medicine');
     await tapButton('Amir');
