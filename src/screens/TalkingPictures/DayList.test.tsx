@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import { buildListItem } from '../../../test/factories';
 import {
   advanceTime,
@@ -38,4 +38,22 @@ test('the cards stop moving before the tap guard accepts another tap', () => {
   expect(DONE_CARD_DURATION_MS + MOTION_DURATION_MS).toBeLessThan(
     REPEATED_TAP_INTERVAL_MS,
   );
+});
+
+test('a burst acts once although one of its taps hits no control', async () => {
+  const { server } = await renderConsumerApp({
+    list_items: [buildListItem(), buildListItem({ taskKey: 'take-medicine' })],
+  });
+  const tapIntervalMs = REPEATED_TAP_INTERVAL_MS - 100;
+
+  await pressButton('Done');
+  await advanceTime(tapIntervalMs);
+  await fireEventAsync(
+    screen.getByLabelText('Take medicine'),
+    'startShouldSetResponderCapture',
+  );
+  await advanceTime(tapIntervalMs);
+  await pressButton('Done');
+
+  expect(server.listLiveRows('completions')).toHaveLength(1);
 });

@@ -30,6 +30,7 @@ export const useStyles = createStylesHook(({ colors, sizes }) => ({
     gap: SPACING.small,
     borderRadius: sizes.controlRadius,
     backgroundColor: colors.tint,
+    pointerEvents: 'none',
   },
   overdueRing: {
     position: 'absolute',

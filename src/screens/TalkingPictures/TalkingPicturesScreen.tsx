@@ -16,6 +16,7 @@ import { DayProgress } from './DayProgress';
 import { DoneConfirmation } from './DoneConfirmation';
 import { ModeGate } from './ModeGate';
 import { PersonSwitcher } from './PersonSwitcher';
+import { TapBurstArea } from './TapBurstArea';
 import { UndoBar } from './UndoBar';
 import { useStyles } from './TalkingPicturesScreen.styles';
 
@@ -59,10 +60,12 @@ export function TalkingPicturesScreen(): ReactNode {
         </View>
       }
     >
-      {/* The key makes each day's list start at its first card. */}
-      <DayList key={`${consumer.id}:${today}`}>
-        {isShort && <ChooseButton />}
-      </DayList>
+      <TapBurstArea>
+        {/* The key makes each day's list start at its first card. */}
+        <DayList key={`${consumer.id}:${today}`}>
+          {isShort && <ChooseButton />}
+        </DayList>
+      </TapBurstArea>
       <DoneConfirmation />
     </Screen>
   );

@@ -1,0 +1,3 @@
+import { createStylesHook } from '../../hooks/createStylesHook';
+
+export const useStyles = createStylesHook(() => ({ area: { flex: 1 } }));
