@@ -63,7 +63,7 @@ describe('Talking Pictures', () => {
   test('the done state of a card renders none of its other parts', async () => {
     const texts = await listRenderedTexts(() => pressButton('Done'));
 
-    expect(texts).toContain('Done at 9:00 AM');
+    expect(texts).toContain('Undo');
     expect(texts).not.toContain('Brush teeth');
   });
 });

@@ -1,7 +1,7 @@
 import { SPACING } from '../../constants/tokens';
 import { createStylesHook } from '../../hooks/createStylesHook';
 
-export const useStyles = createStylesHook(({ colors, sizes }) => ({
+export const useStyles = createStylesHook(({ sizes }) => ({
   card: { flexGrow: 1, gap: 0, padding: SPACING.gap },
   horizontalCard: { flexDirection: 'row', gap: SPACING.gap },
   sidePicture: { width: '34%', minHeight: 140 },
@@ -21,37 +21,4 @@ export const useStyles = createStylesHook(({ colors, sizes }) => ({
   },
   besideBell: { paddingRight: 40 },
   title: { flexShrink: 1 },
-  doneLabel: {
-    position: 'absolute',
-    inset: 0,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.small,
-    borderRadius: sizes.controlRadius,
-    backgroundColor: colors.tint,
-    pointerEvents: 'none',
-  },
-  overdueRing: {
-    position: 'absolute',
-    inset: -5,
-    zIndex: 1,
-    borderWidth: 5,
-    borderColor: colors.danger,
-    borderRadius: sizes.cardRadius + 5,
-    pointerEvents: 'box-none',
-  },
-  bell: {
-    position: 'absolute',
-    top: -10,
-    right: -10,
-    width: 56,
-    height: 56,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 28,
-    borderWidth: 4,
-    borderColor: colors.page,
-    backgroundColor: colors.danger,
-  },
 }));

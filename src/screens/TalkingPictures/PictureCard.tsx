@@ -17,8 +17,7 @@ import { formatTime } from '../../domain/formatting';
 import { getPromptClipId } from '../../hooks/usePromptPlayer';
 import { useScreenShape } from '../../hooks/useScreenShape';
 import { areDayItemsEqual, type DayItem } from '../../redux/selectors/day';
-import { DoneLabel } from './DoneLabel';
-import { OverdueRing } from './OverdueRing';
+import { StatusRing } from './StatusRing';
 import { useStyles } from './PictureCard.styles';
 import { useCardSpeech } from './useCardSpeech';
 
@@ -44,7 +43,7 @@ export const PictureCard = memo(
         aria-label={task.title}
         style={[styles.card, isLandscapePhone && styles.horizontalCard]}
       >
-        {isOverdue && <OverdueRing dayItem={dayItem} />}
+        <StatusRing dayItem={dayItem} />
         <SpeakingPicture
           task={task}
           label={task.title}
@@ -86,40 +85,37 @@ export const PictureCard = memo(
               </View>
             )}
           </Touchable>
-          <View>
-            <ButtonRow>
-              {task.video_ref && (
-                <Button
-                  variant="secondary"
-                  icon={Clapperboard}
-                  label="Watch it all"
-                  accessibilityValue={{ text: task.title }}
-                  onPress={() =>
-                    navigation.navigate('StepPlayer', {
-                      dayItem,
-                      firstPage: 'task',
-                    })
-                  }
-                />
-              )}
-              {task.steps.length > 0 && (
-                <Button
-                  variant="secondary"
-                  icon={Footprints}
-                  label="Steps"
-                  accessibilityValue={{ text: task.title }}
-                  onPress={() =>
-                    navigation.navigate('StepPlayer', {
-                      dayItem,
-                      firstPage: 'step',
-                    })
-                  }
-                />
-              )}
-              <DoneButton dayItem={dayItem} label="Done" />
-            </ButtonRow>
-            <DoneLabel itemId={item.id} />
-          </View>
+          <ButtonRow>
+            {task.video_ref && (
+              <Button
+                variant="secondary"
+                icon={Clapperboard}
+                label="Watch it all"
+                accessibilityValue={{ text: task.title }}
+                onPress={() =>
+                  navigation.navigate('StepPlayer', {
+                    dayItem,
+                    firstPage: 'task',
+                  })
+                }
+              />
+            )}
+            {task.steps.length > 0 && (
+              <Button
+                variant="secondary"
+                icon={Footprints}
+                label="Steps"
+                accessibilityValue={{ text: task.title }}
+                onPress={() =>
+                  navigation.navigate('StepPlayer', {
+                    dayItem,
+                    firstPage: 'step',
+                  })
+                }
+              />
+            )}
+            <DoneButton dayItem={dayItem} label="Done" />
+          </ButtonRow>
         </View>
       </Card>
     );

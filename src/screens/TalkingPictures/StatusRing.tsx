@@ -1,0 +1,50 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon/Icon';
+import { useConsumer } from '../../context/ConsumerContext';
+import { useTheme } from '../../context/ThemeContext';
+import { useAppSelector } from '../../redux/hooks';
+import { type DayItem, selectDayItems } from '../../redux/selectors/day';
+import { useStyles } from './StatusRing.styles';
+
+const DONE_STATUS = { label: 'Done', icon: Check, color: 'action' } as const;
+const OVERDUE_STATUS = {
+  label: "It's time",
+  icon: BellRing,
+  color: 'danger',
+} as const;
+
+/** The ring and badge of a card that is overdue or done. */
+export function StatusRing({
+  dayItem: { item, task, isOverdue },
+}: {
+  dayItem: DayItem;
+}): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const consumer = useConsumer();
+  // DayList does not update `dayItem` after a Done, so the completion comes from the store.
+  const isDone = useAppSelector(state =>
+    selectDayItems(state, consumer).some(
+      dayItem => dayItem.item.id === item.id && dayItem.completion,
+    ),
+  );
+  if (!isDone && !isOverdue) {
+    return null;
+  }
+  const { label, icon, color } = isDone ? DONE_STATUS : OVERDUE_STATUS;
+  return (
+    <View style={[styles.ring, { borderColor: colors[color] }]}>
+      <View
+        accessible
+        role="img"
+        aria-label={`${label}: ${task.title}`}
+        style={[styles.badge, { backgroundColor: colors[color] }]}
+      >
+        <Icon icon={icon} color="card" />
+      </View>
+    </View>
+  );
+}
