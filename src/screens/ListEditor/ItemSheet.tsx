@@ -64,8 +64,13 @@ export function ItemSheet({
     isSkippedToday,
     isOwn,
   } = editorItem;
-  const { initialSchedule, schedule, updateSchedule, discardDraft } =
-    useScheduleDraft(item);
+  const {
+    initialSchedule,
+    schedule,
+    isRestored,
+    updateSchedule,
+    discardDraft,
+  } = useScheduleDraft(item);
   const [skipChoice, setSkipChoice] = useState<boolean | null>(null);
   const skipsToday = skipChoice ?? isSkippedToday;
   const assigneeName = useAppSelector(state =>
@@ -145,6 +150,13 @@ export function ItemSheet({
         </ButtonRow>
       }
     >
+      {isRestored && (
+        <Banner
+          tone="warning"
+          icon={Pencil}
+          message="Your earlier changes aren't saved yet."
+        />
+      )}
       {assigneeName && (
         <Banner
           tone="neutral"

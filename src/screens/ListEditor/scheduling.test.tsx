@@ -136,7 +136,7 @@ test('a paired phone does not call a moved item skipped', async () => {
   expect(screen.getByText('Moved or skipped today')).toBeOnTheScreen();
 });
 
-test('an unsaved time survives the idle return to Talking Pictures', async () => {
+test('an unsaved time survives the idle return, marked as unsaved', async () => {
   const { store } = await renderConsumerApp({ list_items: [buildListItem()] });
   await openListInCaregiverMode(store);
   await pressButton(/Brush teeth/);
@@ -147,4 +147,5 @@ test('an unsaved time survives the idle return to Talking Pictures', async () =>
   await pressButton(/Brush teeth/);
 
   expect(screen.getByText('10:00 AM')).toBeOnTheScreen();
+  expect(screen.getByText(/aren't saved yet/)).toBeOnTheScreen();
 });

@@ -10,6 +10,8 @@ import {
 interface ScheduleDraft {
   initialSchedule: ItemSchedule;
   schedule: ItemSchedule;
+  /** True when the sheet opened with unsaved changes. */
+  isRestored: boolean;
   updateSchedule(fields: Partial<ItemSchedule>): void;
   discardDraft(): void;
 }
@@ -22,8 +24,10 @@ export function useScheduleDraft(item: ListItem): ScheduleDraft {
   const draft = useAppSelector(
     state => state.drafts[key] as Partial<ItemSchedule> | undefined,
   );
+  const [isRestored] = useState(draft !== undefined);
   return {
     initialSchedule,
+    isRestored,
     schedule: { ...initialSchedule, ...draft },
     updateSchedule: fields =>
       dispatch(saveDraft({ key, values: { ...draft, ...fields } })),
