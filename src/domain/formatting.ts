@@ -158,3 +158,8 @@ export function formatNames(people: { display_name: string }[]): string {
     ? `${people.length} people`
     : formatList(people.map(person => person.display_name));
 }
+
+/** Keeps each time in `text` on one line with its AM or PM. */
+export function preventTimeWrapping(text: string): string {
+  return text.replace(/(\d) ([AP]M)/g, '$1\u00A0$2');
+}

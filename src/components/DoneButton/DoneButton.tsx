@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useConsumer } from '../../context/ConsumerContext';
 import { useServices } from '../../context/ServicesContext';
+import { preventTimeWrapping } from '../../domain/formatting';
 import { MINUTE_MS } from '../../domain/time';
 import { useAppStore } from '../../redux/hooks';
 import type { DayItem } from '../../redux/selectors/day';
@@ -74,7 +75,7 @@ export function DoneButton({
       />
       {earlyMessage && (
         <BottomSheet
-          title={earlyMessage.replace(/ (?=[AP]M)/, '\u00A0')}
+          title={preventTimeWrapping(earlyMessage)}
           leading={<TaskPicture task={task} size={96} />}
           onClose={closeSheet}
           footer={

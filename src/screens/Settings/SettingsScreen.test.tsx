@@ -156,6 +156,7 @@ test('the people who use this phone are named in a sentence', async () => {
 
   await pressControl('switch', /Maya/);
   await pressButton('Not now');
+  await pressButton('Settings');
 
   expect(screen.getByText('Alerts ring here for Maya')).toBeOnTheScreen();
 });
