@@ -18,6 +18,7 @@ export function PeopleChips({
 }: PeopleChipsProps): ReactNode {
   const styles = useStyles();
   const consumers = useAppSelector(selectTeamConsumers);
+  const isAllSelected = consumers.every(({ id }) => selectedIds.includes(id));
 
   function toggleConsumer(consumerId: string): void {
     onChange(
@@ -30,6 +31,16 @@ export function PeopleChips({
   return (
     <Field label="Who is it for?">
       <View style={styles.chips}>
+        {consumers.length > 2 && (
+          <Chip
+            role="checkbox"
+            label="Everyone"
+            isSelected={isAllSelected}
+            onPress={() =>
+              onChange(isAllSelected ? [] : consumers.map(({ id }) => id))
+            }
+          />
+        )}
         {consumers.map(({ id, display_name }) => (
           <Chip
             key={id}

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildCrewRows } from '../../../test/crewRows';
 import { buildConsumer, buildListItem } from '../../../test/factories';
 import {
   pressButton,
@@ -34,6 +35,15 @@ test('the selected tasks are added in the order of the routine', async () => {
   expect(
     getItemValues(server, 'task_id').map(id => server.tables.tasks[id].title),
   ).toEqual(['Put on pajamas', 'Brush teeth', 'Use the toilet', 'Read a book']);
+});
+
+test("Everyone adds a routine to each person's list", async () => {
+  const server = await openRoutine(/^Bedtime/, buildCrewRows());
+  await pressControl('checkbox', 'Everyone');
+
+  await pressButton('Add 5 tasks');
+
+  expect(new Set(getItemValues(server, 'consumer_id')).size).toBe(4);
 });
 
 test('suggested times are not used by default', async () => {

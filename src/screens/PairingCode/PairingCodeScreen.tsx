@@ -12,6 +12,7 @@ import type { ScreenProps } from '../../navigation/stack';
 import { useAppSelector } from '../../redux/hooks';
 import { selectConsumerRows } from '../../redux/selectors/rows';
 import { PairingInstructions } from './PairingInstructions';
+import { UnpairedPeople } from './UnpairedPeople';
 
 function PairingCode(): ReactNode {
   const { adapters, api } = useServices();
@@ -60,12 +61,19 @@ export function PairingCodeScreen({
       header={<ScreenHeader title="Pair a phone" onBack={navigation.goBack} />}
     >
       {isPaired ? (
-        <EmptyState
-          illustration={finishedIllustration}
-          title={`${consumer.display_name}'s phone is paired`}
-          message="Changes that you make to the list now go to that phone."
-          action={{ label: 'Done', onPress: navigation.goBack }}
-        />
+        <>
+          <EmptyState
+            illustration={finishedIllustration}
+            title={`${consumer.display_name}'s phone is paired`}
+            message="Changes that you make to the list now go to that phone."
+            action={{ label: 'Done', onPress: navigation.goBack }}
+          />
+          <UnpairedPeople
+            onSelect={consumerId =>
+              navigation.replace('PairingCode', { consumerId })
+            }
+          />
+        </>
       ) : (
         <PairingCode />
       )}
