@@ -2,6 +2,3 @@
 
 -- The item's latest moves as [{ id, is_overridden }], oldest first. id is the Outbox entry's.
 ALTER TABLE list_items ADD COLUMN recent_moves jsonb NOT NULL DEFAULT '[]';
-
--- Pairs the exclusion and the inclusion of one move, whose dates can differ between time zones.
-ALTER TABLE schedule_exceptions ADD COLUMN move_id uuid;
