@@ -9,6 +9,7 @@ function listUrls(text, timeZone = 'America/Chicago') {
 
 test.each([
   ['Call (312) 555-0142.', 'tel:+13125550142'],
+  ['312 555 0142, ext. 12', 'tel:+13125550142;ext=12'],
   ['Desk: 555-0142', 'tel:5550142'],
   ['Abroad: +44 20 7946 0958', 'tel:+442079460958'],
   ['Write to clinic@example.com.', 'mailto:clinic@example.com'],
@@ -33,6 +34,17 @@ test.each([
   'steplark://sign-in?token=abc',
 ])('%j has no link', text => {
   expect(listUrls(text)).toEqual([]);
+});
+
+test.each([
+  [', 12 Oak St', 'geo:0,0?q=12 Oak St'],
+  ['; 12 Oak St', 'geo:0,0?q=12 Oak St'],
+  [', 312 555 0143', 'tel:+13125550143'],
+])('%j after a phone number is not its extension', (suffix, expectedUrl) => {
+  expect(listUrls(`+1 312 555 0142${suffix}`)).toEqual([
+    'tel:+13125550142',
+    expectedUrl,
+  ]);
 });
 
 test("a national number belongs to the time zone's country", () => {

@@ -14,6 +14,8 @@ const DEFAULT_COUNTRY = 'US';
 // country. A range such as "500-1000 mg" is excluded by its unit.
 const LOCAL_PHONE_PATTERN =
   /(?:\(\d{3}\) ?|\b\d{3}[ .-]|\b)[2-9]\d{2}-\d{4}\b(?!-| ?(?:mg|mcg|ml|iu|units)\b)/gi;
+// libphonenumber reads the digits after such a separator as an extension.
+const LIST_SEPARATOR_PATTERN = /[,;](?=\s+\d)/g;
 
 const STREET_TYPES =
   'Street|Avenue|Road|Boulevard|Drive|Lane|Court|Place|Square|Terrace|Parkway|Highway|Circle|Crescent|Close|Trail|Way|St|Ave|Rd|Blvd|Dr|Ln|Ct|Pl|Pkwy|Hwy';
@@ -58,7 +60,7 @@ function findLinks(text: string, timeZone: string): TextLink[] {
     ...findUrls(text, { defaultProtocol: 'https' }).map(
       ({ start, end, href }) => ({ start, end, url: href }),
     ),
-    ...findPhoneNumbersInText(text, {
+    ...findPhoneNumbersInText(text.replace(LIST_SEPARATOR_PATTERN, '\n'), {
       defaultCountry: findCountry(timeZone),
     }).map(({ startsAt, endsAt, number }) => ({
       start: startsAt,
