@@ -1,7 +1,7 @@
 import { findCatalogTask } from '../catalog/catalogTasks';
 import type { AgeBand, CatalogTask, Setting } from '../catalog/types';
 import { getCatalogRef } from './tasks';
-import type { Task } from './types';
+import type { Task, Team } from './types';
 
 /** The key of the category that contains a team's custom tasks. */
 export const CUSTOM_CATEGORY_KEY = 'custom';
@@ -76,6 +76,17 @@ export function matchesFilters(
   const suitsAge =
     !filters.ageBand || age.length === 0 || age.includes(filters.ageBand);
   return suitsAge && (!filters.setting || setting === filters.setting);
+}
+
+/** Puts work first for a work crew, and school first for a school. The order is otherwise kept. */
+export function sortByTeamSetting<Entry extends { setting: Setting }>(
+  entries: readonly Entry[],
+  teamKind: Team['kind'] | undefined,
+): Entry[] {
+  return [
+    ...entries.filter(entry => entry.setting === teamKind),
+    ...entries.filter(entry => entry.setting !== teamKind),
+  ];
 }
 
 export function isInCategory(

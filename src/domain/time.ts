@@ -7,6 +7,7 @@ export const DAY_MS = 24 * HOUR_MS;
 
 /** ISO weekdays. */
 export const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
+export const MONDAY_TO_SUNDAY = [...MONDAY_TO_FRIDAY, 6, 7];
 
 /** Wall-clock values, which compare correctly as strings. */
 export interface LocalDateTime {

@@ -3,7 +3,10 @@ import { showToast, type ToastAction } from '../components/ToastHost/showToast';
 import { MAX_ITEMS_PER_LIST } from '../constants/limits';
 import type { Consumer, Task } from '../domain/types';
 import { useAppStore } from '../redux/hooks';
-import { selectOwnItems } from '../redux/selectors/listItems';
+import {
+  selectDefaultWeekdays,
+  selectOwnItems,
+} from '../redux/selectors/listItems';
 import { selectPossessive } from '../redux/selectors/self';
 import { selectEntryTask } from '../redux/selectors/tasks';
 import {
@@ -26,6 +29,8 @@ interface AddedItem {
   team_id: string;
   task: Task;
   consumer: Consumer;
+  /** The weekdays to which the item was limited by default. */
+  workdays: number[] | null;
 }
 
 export type AddedItems = [AddedItem, ...AddedItem[]];
@@ -58,11 +63,20 @@ export function useAddToLists(
       const addedItems = consumers.flatMap(consumer => {
         const consumerItems = items.map(
           ({ task, schedule, skipsPassedTime }) => {
-            const id = store.dispatch(addListItem(consumer.id, task, schedule));
+            const workdays = schedule
+              ? null
+              : selectDefaultWeekdays(state, consumer, task);
+            const id = store.dispatch(
+              addListItem(
+                consumer.id,
+                task,
+                schedule ?? { weekdays: workdays },
+              ),
+            );
             if (skipsPassedTime) {
               store.dispatch(skipPassedOccurrence(id, consumer, schedule));
             }
-            return { id, team_id: task.team_id, task, consumer };
+            return { id, team_id: task.team_id, task, consumer, workdays };
           },
         );
         store.dispatch(
@@ -93,7 +107,10 @@ export function useAddToLists(
           onPress: () => onSetTime([firstItem, ...otherItems]),
         });
       }
-      showToast(`${subject} added to ${destination}`, ...actions);
+      const dayNote = addedItems.some(item => item.workdays)
+        ? ', on workdays'
+        : '';
+      showToast(`${subject} added to ${destination}${dayNote}`, ...actions);
     },
     [onSetTime, store],
   );

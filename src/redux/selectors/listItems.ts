@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { compareItemPositions, hasDatePassed } from '../../domain/dayList';
-import type { ListItem } from '../../domain/types';
+import { MONDAY_TO_SUNDAY } from '../../domain/time';
+import type { Consumer, ListItem, Task } from '../../domain/types';
 import type { RootState } from '../store';
 import { selectToday } from './day';
 import { selectConsumerRows, selectRow } from './rows';
@@ -29,6 +30,37 @@ export const selectOrderedItemIds = createSelector(
   [selectCurrentItems],
   items => [...items].sort(compareItemPositions).map(item => item.id),
 );
+
+/** Returns the weekdays on which a crew member has no repeating item. Empty outside a work crew and for an empty list. */
+export function selectNonWorkdays(
+  state: RootState,
+  consumer: Consumer,
+): number[] {
+  const items = selectOwnItems(state, consumer.id).filter(
+    item => !item.on_date && !item.choosable,
+  );
+  if (
+    selectRow(state, 'teams', consumer.team_id)?.kind !== 'work' ||
+    items.length === 0
+  ) {
+    return [];
+  }
+  return MONDAY_TO_SUNDAY.filter(weekday =>
+    items.every(item => item.weekdays && !item.weekdays.includes(weekday)),
+  );
+}
+
+/** Returns the weekdays of a new item, or null for every day. A work task on a day without work would count as a day at 0%. */
+export function selectDefaultWeekdays(
+  state: RootState,
+  consumer: Consumer,
+  task: Task,
+): number[] | null {
+  const nonWorkdays = selectNonWorkdays(state, consumer);
+  return task.setting === 'work' && nonWorkdays.length > 0
+    ? MONDAY_TO_SUNDAY.filter(weekday => !nonWorkdays.includes(weekday))
+    : null;
+}
 
 export function selectNextPosition(
   state: RootState,

@@ -6,6 +6,7 @@ import {
   buildCustomEntry,
   getEntryKey,
   type LibraryEntry,
+  sortByTeamSetting,
 } from '../../domain/library';
 import { getTaskDraftPrefix, type TaskDraft } from '../../domain/taskDraft';
 import { buildBuiltinTask, resolveTask } from '../../domain/tasks';
@@ -59,10 +60,12 @@ const selectCustomTasks = createSelector(
 
 /** Returns the active team's own tasks, newest first, followed by the catalog. */
 export const selectLibraryEntries = createSelector(
-  [selectCustomTasks],
-  customTasks => [
+  [selectCustomTasks, (state: RootState) => selectActiveTeam(state)?.kind],
+  (customTasks, teamKind) => [
     ...customTasks.map(task => buildCustomEntryOnce(task)),
-    ...CATALOG_TASKS.map(task => buildCatalogEntryOnce(task)),
+    ...sortByTeamSetting(CATALOG_TASKS, teamKind).map(task =>
+      buildCatalogEntryOnce(task),
+    ),
   ],
 );
 

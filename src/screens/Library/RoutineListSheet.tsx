@@ -3,7 +3,12 @@ import { ROUTINES } from '../../catalog/routines/routines';
 import type { Routine } from '../../catalog/types';
 import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
-import { type LibraryFilters, matchesFilters } from '../../domain/library';
+import { useTeam } from '../../context/TeamContext';
+import {
+  type LibraryFilters,
+  matchesFilters,
+  sortByTeamSetting,
+} from '../../domain/library';
 import type { Consumer } from '../../domain/types';
 import { RoutinePreviewSheet } from './RoutinePreviewSheet';
 import { RoutineRow } from './RoutineRow';
@@ -21,10 +26,11 @@ export function RoutineListSheet({
   onClose,
 }: RoutineListSheetProps): ReactNode {
   const [previewRoutine, setPreviewRoutine] = useState<Routine | null>(null);
-  const matchingRoutines = ROUTINES.filter(routine =>
+  const routines = sortByTeamSetting(ROUTINES, useTeam().kind);
+  const matchingRoutines = routines.filter(routine =>
     matchesFilters(routine, filters),
   );
-  const otherRoutines = ROUTINES.filter(
+  const otherRoutines = routines.filter(
     routine => !matchingRoutines.includes(routine),
   );
 

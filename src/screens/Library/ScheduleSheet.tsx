@@ -30,13 +30,14 @@ export function ScheduleSheet({
   onClose(): void;
 }): ReactNode {
   const store = useAppStore();
-  const [{ task, consumer: firstConsumer }] = addedItems;
+  const [{ task, consumer: firstConsumer, workdays }] = addedItems;
   const now = useAppSelector(
     state => selectLocalDateTime(state, firstConsumer.timezone),
     shallowEqual,
   );
   const [schedule, setSchedule] = useState<ItemSchedule>({
     ...DEFAULT_SCHEDULE,
+    weekdays: workdays,
     daily_time: getNextHour(now.time),
   });
   const [skipsToday, setSkipsToday] = useState(false);
