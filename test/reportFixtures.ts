@@ -25,6 +25,7 @@ export function buildReportWeek(fields = {}) {
     },
     figures: { ...NO_FIGURES, completion_percent: 80, average_prompts: 0.5 },
     changes: NO_FIGURES,
+    percent_without_today: null,
     ...fields,
   };
 }

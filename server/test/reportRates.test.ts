@@ -203,3 +203,19 @@ test('a removed completion does not count', async () => {
 
   expect(await maya.readRate()).toBe(0);
 });
+
+test.each([
+  [1, 100],
+  [2, null],
+])(
+  'after a complete Monday and %i of 2 items today, percent_without_today is %s',
+  async (itemCount, expectedPercent) => {
+    const maya = await createPerson([{}, {}]);
+    setDay(1);
+    await maya.completeItems(maya.items, [0]);
+
+    await maya.completeItems(maya.items.slice(0, itemCount), [1]);
+
+    expect((await maya.readWeek()).percent_without_today).toBe(expectedPercent);
+  },
+);

@@ -95,6 +95,15 @@ export function describeWeek(
     : `Week of ${formatWeekStart(week.week_start)}`;
 }
 
+/** An unfinished day lowers the week's rate but not its arrow, so the two can seem to disagree. */
+export function describeRateWithoutToday({
+  percent_without_today,
+}: ReportWeek): string | null {
+  return typeof percent_without_today === 'number'
+    ? `${percent_without_today}% without today`
+    : null;
+}
+
 /** Returns the index of the first step with the most prompts, or -1 when no step has any. */
 export function findMostReplayedIndex(
   steps: Step[],

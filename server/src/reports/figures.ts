@@ -70,14 +70,23 @@ export function summarizeWeek(
   const previousStart = addDays(weekStart, -7);
   const weekRows = rows.filter(row => row.week_start === weekStart);
   const previousRows = rows.filter(row => row.week_start === previousStart);
+  const summary = summarizeTotals(weekRows);
+  const finishedFigures = summarizeTotals(
+    weekRows.filter(row => !row.is_today),
+  ).figures;
+  const finishedPercent = finishedFigures.completion_percent;
   return {
     week_start: weekStart,
     is_current: weekStart === getWeekStart(today),
-    ...summarizeTotals(weekRows),
+    ...summary,
     changes: calculateChanges(
-      summarizeTotals(weekRows.filter(row => !row.is_today)).figures,
+      finishedFigures,
       summarizeTotals(previousRows).figures,
     ),
+    percent_without_today:
+      finishedPercent === summary.figures.completion_percent
+        ? null
+        : finishedPercent,
   };
 }
 

@@ -65,6 +65,12 @@ const weekSchema = z
     figures: figuresSchema,
     // The differences from the previous week, over finished days only.
     changes: figuresSchema,
+    percent_without_today: z
+      .number()
+      .nullable()
+      .describe(
+        'The completion_percent of the finished days, when today makes it differ',
+      ),
   })
   .meta({ id: 'ReportWeek' });
 

@@ -11,7 +11,12 @@ import { ReportBoundary } from '../../components/ReportBoundary/ReportBoundary';
 import { RowGroup } from '../../components/RowGroup/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { WeeklyCharts } from '../../components/WeeklyCharts/WeeklyCharts';
-import { describeWeek, listFigureFormats } from '../../domain/reportFigures';
+import {
+  describeRateWithoutToday,
+  describeWeek,
+  listFigureFormats,
+  type ReportWeek,
+} from '../../domain/reportFigures';
 import type { ApiSchemas, Consumer } from '../../domain/types';
 import { usePersonReport } from '../../hooks/useReports';
 import { TaskRow } from './TaskRow';
@@ -28,6 +33,24 @@ const MARK_EXPLANATIONS = [
     explanation: 'Done without a prompt the last 5 times in a row.',
   },
 ];
+
+function TodayNote({ week }: { week: ReportWeek }): ReactNode {
+  const rateWithoutToday = describeRateWithoutToday(week);
+  const sentences = [
+    rateWithoutToday &&
+      `Completed is ${rateWithoutToday}, which isn't over yet.`,
+    week.is_current &&
+      week.changes.completion_percent !== null &&
+      'Arrows compare with last week, leaving out today.',
+  ].filter(Boolean);
+  return (
+    sentences.length > 0 && (
+      <AppText variant="caption" color="mutedText">
+        {sentences.join(' ')}
+      </AppText>
+    )
+  );
+}
 
 export function PersonReport({
   consumer,
@@ -67,12 +90,7 @@ export function PersonReport({
         </AppText>
         <LastSyncBanner consumerId={consumerId} />
         <FigureTiles period={latest_week} />
-        {latest_week.is_current &&
-          latest_week.changes.completion_percent !== null && (
-            <AppText variant="caption" color="mutedText">
-              Arrows compare with last week, leaving out today.
-            </AppText>
-          )}
+        <TodayNote week={latest_week} />
         <WeeklyCharts
           weeks={weeks}
           completionPercents={weeks.map(

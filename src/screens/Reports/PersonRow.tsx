@@ -9,6 +9,7 @@ import { TrendPill } from '../../components/TrendPill/TrendPill';
 import {
   COMPLETED,
   describeFigure,
+  describeRateWithoutToday,
   describeWeek,
 } from '../../domain/reportFigures';
 import type { ApiSchemas } from '../../domain/types';
@@ -42,10 +43,12 @@ export function PersonRow({
   }
   const firstPercent = percents.find(percent => percent !== null);
   const hasCompletionPercent = week.figures.completion_percent !== null;
+  const rateWithoutToday = describeRateWithoutToday(week);
   const descriptions = [
     name,
     describeWeek(week),
     describeFigure(COMPLETED, week),
+    rateWithoutToday,
     firstPercent !== undefined && `Started these weeks at ${firstPercent}%`,
   ];
   return (
@@ -74,6 +77,11 @@ export function PersonRow({
               ? describeWeek(week)
               : 'Nothing to report yet'}
           </AppText>
+          {rateWithoutToday && (
+            <AppText variant="caption" color="mutedText">
+              {rateWithoutToday}
+            </AppText>
+          )}
         </View>
         <Sparkline
           percents={percents}

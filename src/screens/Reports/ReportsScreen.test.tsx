@@ -69,6 +69,18 @@ test('a table row says its arrows in words', async () => {
   ).toBeOnTheScreen();
 });
 
+test.each([
+  ["a person's report", []],
+  ['a row of Everyone', [buildConsumer({ id: generateId() })]],
+])('%s gives the rate without the unfinished day', async (_name, others) => {
+  await openReports({
+    rows: { consumers: [buildConsumer(), ...others] },
+    week: buildReportWeek({ percent_without_today: 100 }),
+  });
+
+  expect(screen.getByText(/100% without today/)).toBeOnTheScreen();
+});
+
 test('a chart has a text equivalent', async () => {
   await openReports();
 

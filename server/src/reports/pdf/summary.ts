@@ -62,6 +62,15 @@ export function drawFigureTiles(
       x: x + valueWidth + 6,
       y: tile.y + 44,
     });
+    const { percent_without_today } = report.latest_week;
+    if (format === COMPLETED && percent_without_today !== null) {
+      drawText(pdf, `${percent_without_today}% without today`, {
+        ...noteStyle,
+        x: tile.x + tile.width - GAP,
+        y: tile.y + 18,
+        anchor: 'right',
+      });
+    }
     drawText(pdf, describeBaseline(report, format), {
       ...noteStyle,
       x,
