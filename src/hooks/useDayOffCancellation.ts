@@ -4,7 +4,7 @@ import type { Consumer } from '../domain/types';
 import { useAppStore } from '../redux/hooks';
 import {
   selectMovedOccurrences,
-  selectPairedInclusion,
+  selectPairedException,
 } from '../redux/selectors/assignments';
 import { selectRow } from '../redux/selectors/rows';
 import { addAbsence, removeAbsence } from '../redux/thunks/absences';
@@ -23,7 +23,7 @@ export function useDayOffCancellation(
         !selectRow(
           state,
           'completions',
-          selectPairedInclusion(state, occurrence)?.id,
+          selectPairedException(state, occurrence)?.id,
         ),
     );
     store.dispatch(removeAbsence(consumer, date));

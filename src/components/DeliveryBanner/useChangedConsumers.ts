@@ -1,5 +1,9 @@
 import { useEffect, useState } from 'react';
-import { useAppSelector } from '../../redux/hooks';
+import { useAppSelector, useAppStore } from '../../redux/hooks';
+import { selectLocalDateTime } from '../../redux/selectors/day';
+import { selectDeliveryStatus } from '../../redux/selectors/devices';
+import { selectRow } from '../../redux/selectors/rows';
+import type { RootState } from '../../redux/store';
 import { hideToast } from '../ToastHost/showToast';
 
 export interface ChangedConsumers {
@@ -10,10 +14,26 @@ export interface ChangedConsumers {
   clearIds(): void;
 }
 
-/** Collects the people whose lists were changed on a screen, for its DeliveryBanner. */
+function selectIsDeliveryPending(
+  state: RootState,
+  consumerId: string,
+): boolean {
+  const consumer = selectRow(state, 'consumers', consumerId);
+  return (
+    consumer !== undefined &&
+    selectDeliveryStatus(state, consumer) === 'pending'
+  );
+}
+
+/** Tracks, for a DeliveryBanner, the people of today's latest change and those whom an earlier one has not reached. */
 export function useChangedConsumers(): ChangedConsumers {
+  const store = useAppStore();
+  const today = useAppSelector(
+    state => selectLocalDateTime(state, state.runtime.timeZone).date,
+  );
   const failures = useAppSelector(state => state.outbox.failures);
-  const [ids, setIds] = useState<string[]>([]);
+  const [idsByDate, setIdsByDate] = useState<Record<string, string[]>>({});
+  const ids = idsByDate[today] ?? [];
   const [knownFailures, setKnownFailures] = useState(failures);
   const [hasNewFailure, setHasNewFailure] = useState(false);
   if (failures !== knownFailures) {
@@ -35,11 +55,14 @@ export function useChangedConsumers(): ChangedConsumers {
     ids,
     hasNewFailure,
     addIds(consumerIds) {
-      setIds([...new Set([...(hasNewFailure ? [] : ids), ...consumerIds])]);
+      const pendingIds = ids.filter(id =>
+        selectIsDeliveryPending(store.getState(), id),
+      );
+      setIdsByDate({ [today]: [...new Set([...pendingIds, ...consumerIds])] });
       setHasNewFailure(false);
     },
     clearIds() {
-      setIds([]);
+      setIdsByDate({});
       setHasNewFailure(false);
     },
   };

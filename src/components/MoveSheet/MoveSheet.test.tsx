@@ -16,11 +16,13 @@ import {
   TODAY,
 } from '../../../test/factories';
 import {
+  advanceTime,
   pressButton,
   pressControl,
   renderCaregiverApp,
 } from '../../../test/renderApp';
 import { MAX_ITEMS_PER_LIST } from '../../constants/limits';
+import { DAY_MS, MINUTE_MS } from '../../domain/time';
 
 const sweepItem = buildListItem({ taskKey: 'sweep-the-floor' });
 const mopItem = buildListItem({ taskKey: 'mop-the-floor' });
@@ -177,6 +179,31 @@ test('the board says for each person whether the move has reached their phone', 
       'The change has reached Rosa. Not on the phone yet for Maya.',
     ),
   ).toBeOnTheScreen();
+});
+
+test('a second move does not name the people whom the first one reached', async () => {
+  await openMoveSheet();
+  await moveToRosa();
+  await pressButton(/^Rosa/);
+  await pressButton('Select all left');
+  await pressButton('Move 2');
+  await pressControl('radio', /Tom/);
+
+  await pressButton('Move to Tom');
+
+  expect(
+    screen.getByText('The change has reached Rosa and Tom.'),
+  ).toBeOnTheScreen();
+});
+
+test('the delivery of a move is not shown on the next day', async () => {
+  await openMoveSheet();
+  await moveToRosa();
+
+  jest.setSystemTime(Date.now() + DAY_MS);
+  await advanceTime(MINUTE_MS);
+
+  expect(screen.queryByText(/has reached/)).toBeNull();
 });
 
 test('an unsent move has reached no phone', async () => {

@@ -63,8 +63,8 @@ export const selectUnfinishedItems = createSelector(
   },
 );
 
-/** Returns the other person's inclusion that replaces `occurrence` after a move. */
-export function selectPairedInclusion(
+/** Returns the other person's exception of the move that excluded or included `occurrence`. */
+export function selectPairedException(
   state: RootState,
   occurrence: Occurrence,
 ): ScheduleException | undefined {
@@ -73,11 +73,12 @@ export function selectPairedInclusion(
     'schedule_exceptions',
     deriveOccurrenceId(occurrence),
   );
-  return exception?.kind === 'exclude'
-    ? selectRows(state, 'schedule_exceptions').find(
-        row => row.kind === 'include' && isSameMove(row, exception),
-      )
-    : undefined;
+  return (
+    exception &&
+    selectRows(state, 'schedule_exceptions').find(
+      row => row.kind !== exception.kind && isSameMove(row, exception),
+    )
+  );
 }
 
 /** Returns the other person whose list includes the item on the day of `occurrence`. */
@@ -85,8 +86,10 @@ export function selectDayAssignee(
   state: RootState,
   occurrence: Occurrence,
 ): Consumer | undefined {
-  const inclusion = selectPairedInclusion(state, occurrence);
-  return selectRow(state, 'consumers', inclusion?.consumer_id);
+  const exception = selectPairedException(state, occurrence);
+  return exception?.kind === 'include'
+    ? selectRow(state, 'consumers', exception.consumer_id)
+    : undefined;
 }
 
 /** Returns the occurrences of the person's own items that are on other lists on `date`. */

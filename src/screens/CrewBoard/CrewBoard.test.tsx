@@ -95,6 +95,30 @@ test('an item that another coach moves leaves the selection', async () => {
   expect(screen.getByText('With Rosa today')).toBeOnTheScreen();
 });
 
+test('people with nothing on their list are last', async () => {
+  await renderBoard();
+
+  expect(listCardNames()).toEqual(['Maya', 'Amir', 'Rosa', 'Tom']);
+});
+
+test.each([
+  ['Maya', 'Rosa did it at 9:00 AM', ROSA],
+  ['Maya', 'With Rosa today · Maya did it at 9:00 AM', MAYA],
+  ['Rosa', "From Maya's list · Maya did it at 9:00 AM", MAYA],
+])(
+  "%s's card describes a completed moved item as %j",
+  async (name, expectedText, completer) => {
+    await renderBoard({
+      schedule_exceptions: buildDayMoveExceptions(item, ROSA),
+      completions: [buildCompletion(item, { consumer_id: completer.id })],
+    });
+
+    await pressButton(new RegExp(name));
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
 test('a viewer sees the items without edit controls', async () => {
   await renderBoard({ memberships: [buildMembership({ role: 'viewer' })] });
 

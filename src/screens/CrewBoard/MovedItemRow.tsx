@@ -3,9 +3,9 @@ import { ListRow } from '../../components/ListRow/ListRow';
 import { TaskPicture } from '../../components/TaskPicture/TaskPicture';
 import type { Occurrence } from '../../domain/ids';
 import { useAppSelector } from '../../redux/hooks';
-import { selectDayAssignee } from '../../redux/selectors/assignments';
 import { selectRow } from '../../redux/selectors/rows';
 import { selectTask } from '../../redux/selectors/tasks';
+import { describeMovedItem } from './itemDescriptions';
 
 /** One of a person's own items that is on another list today. */
 export function MovedItemRow({
@@ -13,20 +13,19 @@ export function MovedItemRow({
 }: {
   occurrence: Occurrence;
 }): ReactNode {
-  const assignee = useAppSelector(state =>
-    selectDayAssignee(state, occurrence),
+  const description = useAppSelector(state =>
+    describeMovedItem(state, occurrence),
   );
   const task = useAppSelector(state => {
     const item = selectRow(state, 'list_items', occurrence.list_item_id);
     return item && selectTask(state, item.task_id);
   });
   return (
-    task &&
-    assignee && (
+    task && (
       <ListRow
         leading={<TaskPicture task={task} size={44} />}
         title={task.title}
-        description={`With ${assignee.display_name} today`}
+        description={description}
       />
     )
   );

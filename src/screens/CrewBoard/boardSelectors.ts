@@ -13,13 +13,17 @@ import { selectDeviceProblems } from '../../redux/selectors/devices';
 import { selectTeamConsumers } from '../../redux/selectors/session';
 import type { RootState } from '../../redux/store';
 
-const ORDERED_STATUSES = [
+const ATTENTION_STATUSES = [
   'overdue',
   'alert_problem',
   'not_synced',
   'no_device',
+] as const;
+const ORDERED_STATUSES = [
+  ...ATTENTION_STATUSES,
   'absent',
   'normal',
+  'no_items',
 ] as const;
 
 type BoardStatus = (typeof ORDERED_STATUSES)[number];
@@ -45,12 +49,13 @@ function selectBoardStatus(state: RootState, consumer: Consumer): BoardStatus {
   if (selectIsAbsentToday(state, consumer)) {
     return 'absent';
   }
-  if (selectDayItems(state, consumer).some(dayItem => dayItem.isOverdue)) {
+  const dayItems = selectDayItems(state, consumer);
+  if (dayItems.some(dayItem => dayItem.isOverdue)) {
     return 'overdue';
   }
   const [problem] = selectDeviceProblems(state, consumer);
   if (!problem) {
-    return 'normal';
+    return dayItems.length > 0 ? 'normal' : 'no_items';
   }
   return problem.kind === 'not_synced' || problem.kind === 'no_device'
     ? problem.kind
@@ -82,8 +87,8 @@ export function selectBoardCounts(state: RootState): {
     selectDayItems(state, consumer),
   );
   return {
-    attentionCount: statuses.filter(
-      status => status !== 'absent' && status !== 'normal',
+    attentionCount: statuses.filter(status =>
+      ATTENTION_STATUSES.some(candidate => candidate === status),
     ).length,
     absentCount: statuses.filter(status => status === 'absent').length,
     doneCount: dayItems.filter(dayItem => dayItem.completion).length,
