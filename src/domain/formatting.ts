@@ -125,6 +125,14 @@ export function formatDatePhrase(date: string, today: string): string {
     : `on ${label}`;
 }
 
+/** Like formatDatePhrase, or "for 3 days" when there are several dates. */
+export function formatDatesPhrase(dates: string[], today: string): string {
+  const [firstDate] = dates;
+  return firstDate && dates.length === 1
+    ? formatDatePhrase(firstDate, today)
+    : `for ${dates.length} days`;
+}
+
 export function formatAbsences(
   firstDate: string,
   absenceCount: number,

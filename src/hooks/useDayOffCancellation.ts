@@ -10,31 +10,36 @@ import { selectRow } from '../redux/selectors/rows';
 import { addAbsence, removeAbsence } from '../redux/thunks/absences';
 import { restoreOccurrences } from '../redux/thunks/moves';
 
-/** Returns a function that removes an absence and offers to return the unfinished items that others took. */
+/** Returns a function that removes absences and offers to return the unfinished items that others took. */
 export function useDayOffCancellation(
   consumer: Consumer,
-): (date: string) => void {
+): (dates: string[]) => void {
   const store = useAppStore();
-  return date => {
+  return dates => {
     const state = store.getState();
     // A completion has the same derived id as the inclusion of its occurrence.
-    const occurrences = selectMovedOccurrences(state, consumer, date).filter(
-      occurrence =>
-        !selectRow(
-          state,
-          'completions',
-          selectPairedException(state, occurrence)?.id,
-        ),
-    );
-    store.dispatch(removeAbsence(consumer, date));
-    if (occurrences.length === 0) {
-      showToast('Day off cancelled', {
+    const occurrences = dates
+      .flatMap(date => selectMovedOccurrences(state, consumer, date))
+      .filter(
+        occurrence =>
+          !selectRow(
+            state,
+            'completions',
+            selectPairedException(state, occurrence)?.id,
+          ),
+      );
+    const itemCount = new Set(occurrences.map(row => row.list_item_id)).size;
+    const message = `${dates.length === 1 ? 'Day' : 'Days'} off cancelled`;
+    dates.forEach(date => store.dispatch(removeAbsence(consumer, date)));
+    if (itemCount === 0) {
+      showToast(message, {
         label: 'Undo',
-        onPress: () => store.dispatch(addAbsence(consumer, date)),
+        onPress: () =>
+          dates.forEach(date => store.dispatch(addAbsence(consumer, date))),
       });
     } else {
       showToast(
-        `Day off cancelled. ${formatCount(occurrences.length, 'item is', 'items are')} still with others.`,
+        `${message}. ${formatCount(itemCount, 'item is', 'items are')} still with others.`,
         {
           label: 'Bring back',
           onPress: () => store.dispatch(restoreOccurrences(occurrences)),

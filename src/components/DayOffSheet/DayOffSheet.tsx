@@ -1,8 +1,8 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { type ReactNode, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import { useTeam } from '../../context/TeamContext';
-import { formatDatePhrase } from '../../domain/formatting';
-import { addDays } from '../../domain/time';
+import { formatDatesPhrase } from '../../domain/formatting';
 import type { Consumer } from '../../domain/types';
 import { useDayOffCancellation } from '../../hooks/useDayOffCancellation';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
@@ -21,6 +21,7 @@ import { DateRow } from '../DateRow/DateRow';
 import { showToast } from '../ToastHost/showToast';
 import { HandOverSheet } from './HandOverSheet';
 import { PlannedDayRow } from './PlannedDayRow';
+import { useDateRange } from './useDateRange';
 
 interface DayOffSheetProps {
   consumer: Consumer;
@@ -29,12 +30,11 @@ interface DayOffSheetProps {
   onClose(): void;
 }
 
-function findFirstPresentDate(today: string, absenceDates: string[]): string {
-  let date = today;
-  while (absenceDates.includes(date)) {
-    date = addDays(date, 1);
+function getSaveLabel(dayCount: number): string {
+  if (dayCount === 0) {
+    return 'Already a day off';
   }
-  return date;
+  return dayCount === 1 ? 'Give the day off' : `Give ${dayCount} days off`;
 }
 
 export function DayOffSheet({
@@ -44,7 +44,7 @@ export function DayOffSheet({
 }: DayOffSheetProps): ReactNode {
   const dispatch = useAppDispatch();
   const team = useTeam();
-  const cancelDayOff = useDayOffCancellation(consumer);
+  const cancelDaysOff = useDayOffCancellation(consumer);
   const today = useAppSelector(state => selectToday(state, consumer));
   const absenceDates = useAppSelector(state =>
     selectAbsenceDates(state, consumer),
@@ -52,37 +52,39 @@ export function DayOffSheet({
   const hasOtherPeople = useAppSelector(
     state => selectTeamConsumers(state).length > 1,
   );
-  const [chosenDate, setChosenDate] = useState(() =>
-    findFirstPresentDate(today, absenceDates),
+  const range = useDateRange(today, absenceDates);
+  const { newDates } = range;
+  const datesWithItems = useAppSelector(
+    state =>
+      newDates.filter(
+        date => selectUnfinishedItems(state, consumer, date).length > 0,
+      ),
+    shallowEqual,
   );
-  const [handOverDate, setHandOverDate] = useState<string | null>(null);
-  // The chosen date becomes a past date when the sheet is open at midnight.
-  const date = chosenDate < today ? today : chosenDate;
-  const hasItems = useAppSelector(
-    state => selectUnfinishedItems(state, consumer, date).length > 0,
-  );
-  const isPlanned = absenceDates.includes(date);
+  const [handOverDates, setHandOverDates] = useState<string[]>([]);
+  const [handOverDate, ...laterDates] = handOverDates;
 
-  function saveDayOff(): void {
-    dispatch(addAbsence(consumer, date));
+  function saveDaysOff(): void {
+    newDates.forEach(date => dispatch(addAbsence(consumer, date)));
     onChange([consumer.id]);
     // Outside a work crew, most items are personal, such as medicine.
-    if (team.kind === 'work' && hasItems && hasOtherPeople) {
-      setHandOverDate(date);
+    if (team.kind === 'work' && datesWithItems.length > 0 && hasOtherPeople) {
+      setHandOverDates(datesWithItems);
       return;
     }
     showToast(
-      `${consumer.display_name} is off ${formatDatePhrase(date, today)}`,
+      `${consumer.display_name} is off ${formatDatesPhrase(newDates, today)}`,
       {
         label: 'Undo',
-        onPress: () => dispatch(removeAbsence(consumer, date)),
+        onPress: () =>
+          newDates.forEach(date => dispatch(removeAbsence(consumer, date))),
       },
     );
     onClose();
   }
 
-  function handleCancel(absenceDate: string): void {
-    cancelDayOff(absenceDate);
+  function handleCancel(dates: string[]): void {
+    cancelDaysOff(dates);
     onChange([consumer.id]);
     onClose();
   }
@@ -95,21 +97,30 @@ export function DayOffSheet({
       footer={
         <Button
           icon={CalendarOff}
-          label={isPlanned ? 'Already a day off' : 'Give the day off'}
-          disabled={isPlanned}
-          onPress={saveDayOff}
+          label={getSaveLabel(newDates.length)}
+          disabled={newDates.length === 0}
+          onPress={saveDaysOff}
         />
       }
     >
       <AppText color="mutedText">
-        No cards and no alerts that day. It doesn't lower the completion rate.
+        No cards and no alerts on a day off. It doesn't lower the completion
+        rate.
       </AppText>
       <DateRow
-        label="Date"
-        value={date}
+        label="First day"
+        value={range.firstDate}
         today={today}
         minimumDate={today}
-        onChange={setChosenDate}
+        onChange={range.setFirstDate}
+      />
+      <DateRow
+        label="Last day"
+        value={range.lastDate}
+        today={today}
+        minimumDate={range.firstDate}
+        maximumDate={range.maximumDate}
+        onChange={range.setLastDate}
       />
       {absenceDates.length > 0 && (
         <AppText role="heading" variant="largeLabel">
@@ -122,15 +133,23 @@ export function DayOffSheet({
           consumer={consumer}
           date={absenceDate}
           onHandOver={
-            hasOtherPeople ? () => setHandOverDate(absenceDate) : undefined
+            hasOtherPeople ? () => setHandOverDates([absenceDate]) : undefined
           }
-          onCancel={() => handleCancel(absenceDate)}
+          onCancel={() => handleCancel([absenceDate])}
         />
       ))}
+      {absenceDates.length > 1 && (
+        <Button
+          variant="text"
+          label="Cancel all days off"
+          onPress={() => handleCancel(absenceDates)}
+        />
+      )}
       {handOverDate && (
         <HandOverSheet
           consumer={consumer}
           date={handOverDate}
+          laterDates={laterDates}
           onMove={onChange}
           onClose={onClose}
         />

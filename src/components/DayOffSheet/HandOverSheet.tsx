@@ -1,9 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { formatDatePhrase } from '../../domain/formatting';
+import { shallowEqual } from 'react-redux';
+import { formatDatesPhrase } from '../../domain/formatting';
 import type { Consumer } from '../../domain/types';
-import { useAppSelector } from '../../redux/hooks';
-import { selectUnfinishedItems } from '../../redux/selectors/assignments';
+import { useAppSelector, useAppStore } from '../../redux/hooks';
+import {
+  selectUncoveredItems,
+  selectUnfinishedItems,
+} from '../../redux/selectors/assignments';
 import { selectToday } from '../../redux/selectors/day';
 import { AppText } from '../AppText/AppText';
 import { Chip } from '../Chip/Chip';
@@ -13,29 +17,41 @@ import { useStyles } from './HandOverSheet.styles';
 interface HandOverSheetProps {
   consumer: Consumer;
   date: string;
+  /** Further days off, on which the same items go to the same people. */
+  laterDates: string[];
   onMove(consumerIds: string[]): void;
   onClose(): void;
 }
 
-/** Stays open until no item is left, so that an absent person's items can be split among several people. */
+/** Stays open until every item is covered, so that an absent person's items can be split among several people. */
 export function HandOverSheet({
   consumer,
   date,
+  laterDates,
   onMove,
   onClose,
 }: HandOverSheetProps): ReactNode {
   const styles = useStyles();
+  const store = useAppStore();
   const today = useAppSelector(state => selectToday(state, consumer));
   const dayItems = useAppSelector(state =>
     selectUnfinishedItems(state, consumer, date),
   );
-  const [omissions, setOmissions] = useState<Record<string, boolean>>({});
-  const selectedItems = dayItems.filter(({ item }) => !omissions[item.id]);
+  const uncoveredIds = useAppSelector(
+    state =>
+      selectUncoveredItems(state, consumer, date).map(({ item }) => item.id),
+    shallowEqual,
+  );
+  const [selection, setSelection] = useState<Record<string, boolean>>({});
+  const isSelected = (itemId: string): boolean =>
+    selection[itemId] ?? uncoveredIds.includes(itemId);
+  const selectedItems = dayItems.filter(({ item }) => isSelected(item.id));
+  const period = formatDatesPhrase([date, ...laterDates], today);
 
   function handleMove(consumerIds: string[]): void {
     onMove(consumerIds);
-    setOmissions({});
-    if (selectedItems.length === dayItems.length) {
+    setSelection({});
+    if (selectUncoveredItems(store.getState(), consumer, date).length === 0) {
       onClose();
     }
   }
@@ -45,13 +61,16 @@ export function HandOverSheet({
       dayItems={selectedItems}
       fixedScope="day"
       futureDate={date === today ? undefined : date}
+      laterDates={laterDates}
       dismissLabel="Not now"
       onMove={handleMove}
       onClose={onClose}
     >
       <AppText variant="caption" color="mutedText">
-        {consumer.display_name} is off {formatDatePhrase(date, today)}. Nobody
-        has these yet. Tap one to leave it out.
+        {consumer.display_name} is off {period}. Tap an item to add it or leave
+        it out.
+        {uncoveredIds.length < dayItems.length &&
+          ' What everyone already has starts left out.'}
       </AppText>
       <View style={styles.items}>
         {dayItems.map(({ item, task }) => (
@@ -59,9 +78,9 @@ export function HandOverSheet({
             key={item.id}
             role="checkbox"
             label={task.title}
-            isSelected={!omissions[item.id]}
+            isSelected={isSelected(item.id)}
             onPress={() =>
-              setOmissions({ ...omissions, [item.id]: !omissions[item.id] })
+              setSelection({ ...selection, [item.id]: !isSelected(item.id) })
             }
           />
         ))}

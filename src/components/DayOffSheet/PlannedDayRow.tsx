@@ -9,7 +9,10 @@ import {
 } from '../../domain/formatting';
 import type { Consumer } from '../../domain/types';
 import { useAppSelector } from '../../redux/hooks';
-import { selectUnfinishedItems } from '../../redux/selectors/assignments';
+import {
+  selectUncoveredItems,
+  selectUnfinishedItems,
+} from '../../redux/selectors/assignments';
 import { selectToday } from '../../redux/selectors/day';
 import { IconButton } from '../IconButton/IconButton';
 import { ListRow } from '../ListRow/ListRow';
@@ -32,6 +35,9 @@ export function PlannedDayRow({
   const itemCount = useAppSelector(
     state => selectUnfinishedItems(state, consumer, date).length,
   );
+  const uncoveredCount = useAppSelector(
+    state => selectUncoveredItems(state, consumer, date).length,
+  );
   const canHandOver = onHandOver !== undefined && itemCount > 0;
   const datePhrase = formatDatePhrase(date, today);
   return (
@@ -39,8 +45,8 @@ export function PlannedDayRow({
       icon={CalendarOff}
       title={formatDate(date, today)}
       description={
-        canHandOver
-          ? `${formatCount(itemCount, 'item')} not covered`
+        canHandOver && uncoveredCount > 0
+          ? `${formatCount(uncoveredCount, 'item')} not covered`
           : undefined
       }
       trailing={

@@ -13,6 +13,7 @@ import {
   buildCompletion,
   buildDevice,
   buildListItem,
+  buildTeam,
   TODAY,
 } from '../../../test/factories';
 import {
@@ -22,7 +23,7 @@ import {
   renderCaregiverApp,
 } from '../../../test/renderApp';
 import { MAX_ITEMS_PER_LIST } from '../../constants/limits';
-import { DAY_MS, MINUTE_MS } from '../../domain/time';
+import { DAY_MS, MINUTE_MS, MONDAY_TO_FRIDAY } from '../../domain/time';
 
 const sweepItem = buildListItem({ taskKey: 'sweep-the-floor' });
 const mopItem = buildListItem({ taskKey: 'mop-the-floor' });
@@ -90,6 +91,35 @@ test("the chooser shows each person's load and experience, lowest load first", a
   expect(first).toHaveTextContent(/TomNothing left · has done it before$/);
   expect(second).toHaveTextContent(/RosaNothing left$/);
   expect(third).toHaveTextContent(/Amir1 left today$/);
+});
+
+test('the chooser says who would have a task twice', async () => {
+  const rosaItem = buildListItem({
+    taskKey: 'mop-the-floor',
+    consumer_id: ROSA.id,
+  });
+  await openMoveSheet({ list_items: [sweepItem, mopItem, rosaItem] });
+
+  expect(
+    screen.getByText('1 left today · would have 1 of them twice'),
+  ).toBeOnTheScreen();
+});
+
+test("From now on names the items' days on which a person has no work", async () => {
+  const rosaItem = buildListItem({
+    consumer_id: ROSA.id,
+    weekdays: MONDAY_TO_FRIDAY,
+  });
+  await openMoveSheet({
+    teams: [buildTeam({ kind: 'work' })],
+    list_items: [sweepItem, rosaItem],
+  });
+
+  await pressControl('radio', 'From now on');
+
+  expect(
+    screen.getByText(/has no other work on Saturdays and Sundays$/),
+  ).toBeOnTheScreen();
 });
 
 test('a person with the day off cannot be chosen for today', async () => {

@@ -6,9 +6,10 @@ import {
   formatItemSummary,
   formatQuotedItemSummary,
 } from '../../domain/formatting';
+import type { Occurrence } from '../../domain/ids';
 import type { Consumer } from '../../domain/types';
 import { createArrayEquality } from '../../redux/equality';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { useAppSelector, useAppStore } from '../../redux/hooks';
 import type { DayItem } from '../../redux/selectors/day';
 import {
   moveOccurrences,
@@ -25,6 +26,7 @@ import { showToast } from '../ToastHost/showToast';
 import {
   filterMovedItems,
   type MoveTarget,
+  selectLaterOccurrences,
   selectMoveTargets,
 } from './moveTargets';
 import { TargetList } from './TargetList';
@@ -42,6 +44,8 @@ interface MoveSheetProps {
   fixedScope?: MoveScope;
   /** The date of `dayItems`, when it is not today. */
   futureDate?: string;
+  /** Further dates on which a day move also moves the items. */
+  laterDates?: string[];
   /** Adds a button that closes the sheet without a move. */
   dismissLabel?: string;
   /** Shown above the people. */
@@ -63,16 +67,28 @@ function describeReassignment(dayItems: DayItem[]): string {
     .join(' ');
 }
 
+function describeDays(
+  occurrences: Occurrence[],
+  futureDate: string | undefined,
+): string {
+  const dayCount = new Set(occurrences.map(row => row.local_date)).size;
+  if (dayCount > 1) {
+    return `for ${dayCount} days`;
+  }
+  return futureDate ? 'for that day' : 'for today';
+}
+
 export function MoveSheet({
   dayItems,
   fixedScope,
   futureDate,
+  laterDates = [],
   dismissLabel,
   children,
   onMove,
   onClose,
 }: MoveSheetProps): ReactNode {
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
   const [chosenScope, setChosenScope] = useState<MoveScope>('day');
   const [targetId, setTargetId] = useState<string | null>(null);
   const scope = fixedScope ?? chosenScope;
@@ -85,20 +101,22 @@ export function MoveSheet({
     ({ consumer, isDisabled }) => consumer.id === targetId && !isDisabled,
   )?.consumer;
 
-  function moveItems({ id, display_name }: Consumer): void {
+  function moveItems(consumer: Consumer): void {
+    const { id, display_name } = consumer;
     const movedItems = filterMovedItems(request, id);
+    const occurrences = [
+      ...movedItems.map(({ occurrence }) => occurrence),
+      ...selectLaterOccurrences(getState(), movedItems, laterDates, consumer),
+    ];
     const undoMove = dispatch(
       scope === 'day'
-        ? moveOccurrences(
-            movedItems.map(({ occurrence }) => occurrence),
-            id,
-          )
+        ? moveOccurrences(occurrences, id)
         : reassignItems(
             movedItems.map(({ item }) => item),
             id,
           ),
     );
-    const dayLabel = futureDate ? 'for that day' : 'for today';
+    const dayLabel = describeDays(occurrences, futureDate);
     showToast(
       `${formatItemSummary(movedItems)} moved to ${display_name} ${scope === 'day' ? dayLabel : 'from now on'}`,
       { label: 'Undo', onPress: () => dispatch(undoMove) },

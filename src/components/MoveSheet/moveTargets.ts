@@ -1,16 +1,22 @@
 import { MAX_ITEMS_PER_LIST } from '../../constants/limits';
 import { formatCount } from '../../domain/formatting';
+import type { Occurrence } from '../../domain/ids';
+import { getWeekday } from '../../domain/time';
 import type { Consumer } from '../../domain/types';
 import {
   selectAbsenceDates,
   selectUnfinishedItems,
 } from '../../redux/selectors/assignments';
 import { type DayItem, selectToday } from '../../redux/selectors/day';
-import { selectOwnItems } from '../../redux/selectors/listItems';
+import {
+  selectNonWorkdays,
+  selectOwnItems,
+} from '../../redux/selectors/listItems';
 import { selectConsumerRows } from '../../redux/selectors/rows';
 import { selectTeamConsumers } from '../../redux/selectors/session';
 import type { RootState } from '../../redux/store';
 import type { MoveScope } from '../../redux/thunks/moves';
+import { listMoveWarnings } from './moveWarnings';
 
 export interface MoveRequest {
   dayItems: DayItem[];
@@ -125,6 +131,7 @@ function buildMoveTarget(
     describeLoad(unfinishedCount, futureDate),
     previouslyCompletedCount > 0 &&
       describeExperience(previouslyCompletedCount, dayItems.length),
+    ...listMoveWarnings(state, { dayItems, scope, consumer, date }),
   ];
   return {
     ...target,
@@ -147,4 +154,27 @@ export function selectMoveTargets(
         first.unfinishedCount - second.unfinishedCount ||
         second.previouslyCompletedCount - first.previouslyCompletedCount,
     );
+}
+
+/** Returns the unfinished occurrences of `dayItems` on those of `dates` on which `target` works. */
+export function selectLaterOccurrences(
+  state: RootState,
+  dayItems: DayItem[],
+  dates: string[],
+  target: Consumer,
+): Occurrence[] {
+  const workDates = dates.filter(
+    date =>
+      !selectAbsenceDates(state, target).includes(date) &&
+      !selectNonWorkdays(state, target).includes(getWeekday(date)),
+  );
+  return selectTeamConsumers(state)
+    .filter(({ id }) =>
+      dayItems.some(({ occurrence }) => occurrence.consumer_id === id),
+    )
+    .flatMap(consumer =>
+      workDates.flatMap(date => selectUnfinishedItems(state, consumer, date)),
+    )
+    .filter(({ item }) => dayItems.some(dayItem => dayItem.item.id === item.id))
+    .map(({ occurrence }) => occurrence);
 }

@@ -5,7 +5,9 @@ import { isSameMove } from '../../domain/moves';
 import type { Consumer, ScheduleException } from '../../domain/types';
 import type { RootState } from '../store';
 import { type DayItem, selectPersonRows, selectToday } from './day';
+import { selectOwnItems } from './listItems';
 import { selectConsumerRows, selectRow, selectRows } from './rows';
+import { selectTeamConsumers } from './session';
 import { selectTasksById } from './tasks';
 
 /** Returns the dates of the person's absences from today on, in order. */
@@ -62,6 +64,23 @@ export const selectUnfinishedItems = createSelector(
     );
   },
 );
+
+/** Returns the unfinished items that an absence leaves undone. A task that every other list has too, such as Clock in, is not one. */
+export function selectUncoveredItems(
+  state: RootState,
+  consumer: Consumer,
+  date: string,
+): DayItem[] {
+  const otherLists = selectTeamConsumers(state)
+    .filter(({ id }) => id !== consumer.id)
+    .map(({ id }) => selectOwnItems(state, id))
+    .filter(items => items.length > 0);
+  return selectUnfinishedItems(state, consumer, date).filter(
+    ({ task }) =>
+      otherLists.length === 0 ||
+      otherLists.some(items => items.every(item => item.task_id !== task.id)),
+  );
+}
 
 /** Returns the other person's exception of the move that excluded or included `occurrence`. */
 export function selectPairedException(

@@ -31,29 +31,33 @@ export function applyMoves(
 ): AppThunk<MoveEntry[]> {
   return (dispatch, getState, clock) => {
     const state = getState();
-    const entries = moves.flatMap(
-      ({ itemId, targetId, fields }): MoveEntry | [] => {
-        const item = selectRow(state, 'list_items', itemId);
-        if (!item) {
-          return [];
-        }
-        return {
-          ...createEntryStamp(clock.getTime(), item),
-          table: 'list_items',
-          operation: 'move',
-          team_id: item.team_id,
-          row_id: item.id,
-          payload: {
-            ...fields,
-            consumer_id: targetId,
-            ignores_absence: isUndo,
-            known_move_ids: item.recent_moves
-              .slice(-MAX_RECENT_MOVES)
-              .map(move => move.id),
-          },
-        };
-      },
-    );
+    const entries: MoveEntry[] = [];
+    for (const { itemId, targetId, fields } of moves) {
+      const item = selectRow(state, 'list_items', itemId);
+      if (!item) {
+        continue;
+      }
+      // An item has one entry for each date on which it moves.
+      const knownMoves = [
+        ...item.recent_moves,
+        ...entries.filter(entry => entry.row_id === itemId),
+      ];
+      entries.push({
+        ...createEntryStamp(clock.getTime(), item),
+        table: 'list_items',
+        operation: 'move',
+        team_id: item.team_id,
+        row_id: item.id,
+        payload: {
+          ...fields,
+          consumer_id: targetId,
+          ignores_absence: isUndo,
+          known_move_ids: knownMoves
+            .slice(-MAX_RECENT_MOVES)
+            .map(move => move.id),
+        },
+      });
+    }
     const tables = selectMoveTables(state);
     dispatch(
       enqueueMoves(

@@ -15,7 +15,11 @@ import type { Consumer } from '../../domain/types';
 import { useIsCompact } from '../../hooks/useContentLayout';
 import { useDeviceProblems } from '../../hooks/useDeviceProblems';
 import { useAppSelector } from '../../redux/hooks';
-import { selectIsAbsentToday } from '../../redux/selectors/assignments';
+import {
+  selectIsAbsentToday,
+  selectUncoveredItems,
+} from '../../redux/selectors/assignments';
+import { selectToday } from '../../redux/selectors/day';
 import type { DayItem } from '../../redux/selectors/day';
 import { selectDeliveryStatus } from '../../redux/selectors/devices';
 import { useStyles } from './CrewBoard.styles';
@@ -26,15 +30,16 @@ interface PersonSummaryProps {
   isExpanded: boolean;
 }
 
-function describeDay(dayItems: DayItem[], isAbsent: boolean): string {
+function describeAbsence(uncoveredCount: number): string {
+  return uncoveredCount === 0
+    ? 'Day off'
+    : `Day off · ${formatCount(uncoveredCount, 'item')} not covered`;
+}
+
+function describeDay(dayItems: DayItem[]): string {
   const unfinishedCount = dayItems.filter(
     ({ completion }) => !completion,
   ).length;
-  if (isAbsent) {
-    return unfinishedCount === 0
-      ? 'Day off'
-      : `Day off · ${formatCount(unfinishedCount, 'item')} not covered`;
-  }
   if (dayItems.length === 0) {
     return 'Nothing on the list today';
   }
@@ -50,6 +55,12 @@ export function PersonSummary({
   const isCompact = useIsCompact();
   const isAbsent = useAppSelector(state =>
     selectIsAbsentToday(state, consumer),
+  );
+  const uncoveredCount = useAppSelector(state =>
+    isAbsent
+      ? selectUncoveredItems(state, consumer, selectToday(state, consumer))
+          .length
+      : 0,
   );
   const isDeliveryPending = useAppSelector(
     state => selectDeliveryStatus(state, consumer) === 'pending',
@@ -69,7 +80,7 @@ export function PersonSummary({
         <View style={styles.texts}>
           <AppText variant="largeLabel">{consumer.display_name}</AppText>
           <AppText variant="caption" color="mutedText">
-            {describeDay(dayItems, isAbsent)}
+            {isAbsent ? describeAbsence(uncoveredCount) : describeDay(dayItems)}
           </AppText>
           {nextItem && !isExpanded && !isAbsent && (
             <AppText variant="caption" color="mutedText" numberOfLines={2}>

@@ -15,7 +15,7 @@ interface DayOffStatusProps {
 
 export function DayOffStatus({ onOpenDayOff }: DayOffStatusProps): ReactNode {
   const consumer = useConsumer();
-  const cancelDayOff = useDayOffCancellation(consumer);
+  const cancelDaysOff = useDayOffCancellation(consumer);
   const today = useAppSelector(state => selectToday(state, consumer));
   const dates = useAppSelector(state => selectAbsenceDates(state, consumer));
   const [firstDate] = dates;
@@ -25,7 +25,7 @@ export function DayOffStatus({ onOpenDayOff }: DayOffStatusProps): ReactNode {
   const action =
     onOpenDayOff &&
     (dates.length === 1
-      ? { label: 'Cancel', onPress: () => cancelDayOff(firstDate) }
+      ? { label: 'Cancel', onPress: () => cancelDaysOff([firstDate]) }
       : { label: 'Change', onPress: onOpenDayOff });
   return (
     <Banner
