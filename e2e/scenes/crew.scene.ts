@@ -1,16 +1,20 @@
 import { DEMO_LOGINS } from '../../dev/demo/demoLogins';
 import { CATALOG_TASKS } from '../../src/catalog/catalogTasks';
+import { buildEmptyStep } from '../../src/domain/taskDraft';
 import { selectRows } from '../../src/redux/selectors/rows';
 import { reassignItems } from '../../src/redux/thunks/moves';
 import {
+  getButton,
   getCard,
   openList,
   openTab,
   pressButton,
   setSwitches,
 } from '../support/actions';
+import { openLibraryTask } from '../support/editor';
 import { expect, test } from '../support/fixtures';
 import { createHeadlessPhone } from '../support/headlessPhone';
+import { createCustomItem } from '../support/media';
 import { createTestPerson, createTestTeam } from '../support/teams';
 import { captureScreen } from './captureScreen';
 
@@ -81,6 +85,57 @@ test("a move that lost to another coach's", async ({ openSignedInPhone }) => {
   await captureScreen(page, 'crew-conflict');
   await pressButton(page, 'See why');
   await captureScreen(page, 'crew-conflict-cause');
+});
+
+test('adding and pairing several people', async ({
+  openSignedInPhone,
+  openPhone,
+}) => {
+  const page = await openSignedInPhone((await createTestTeam('work')).email);
+  await pressButton(page, 'Add person');
+  await page.getByLabel('Name').fill('Daniel');
+  await page.getByLabel('Caregiver PIN').fill('2580');
+  await pressButton(page, 'Save, add another');
+  await captureScreen(page, 'crew-add-another');
+  await page.getByLabel('Name').fill('Rosa');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Pair a phone');
+  const personPhone = await openPhone();
+  await personPhone.evaluate(
+    code => window.phone.pairPhone(code),
+    await page.getByText(/^\d{3} \d{3}$/).innerText(),
+  );
+  await expect(page.getByText('Pair the next phone')).toBeVisible();
+  await captureScreen(page, 'crew-pair-next');
+});
+
+test("a step edit that lost to another coach's", async ({
+  openSignedInPhone,
+}) => {
+  const team = await createTestTeam('work');
+  await createCustomItem(await createTestPerson(team), {
+    title: 'Sanitize the counter',
+    steps: [{ ...buildEmptyStep(), text: 'Spray' }],
+  });
+  const page = await openSignedInPhone(team.email);
+  const otherPage = await openSignedInPhone(team.email);
+  for (const [editorPage, text] of [
+    [page, 'Spray the whole counter'],
+    [otherPage, 'Spray three times'],
+  ]) {
+    await openLibraryTask(editorPage, 'Sanitize the counter');
+    await pressButton(editorPage, '1. Spray');
+    await editorPage.getByLabel('Words for this step').fill(text);
+    await pressButton(editorPage, 'Done');
+  }
+  await Promise.all([
+    otherPage.waitForResponse(/outbox/),
+    pressButton(otherPage, 'Save'),
+  ]);
+  await pressButton(page, 'Save');
+  await openTab(page, 'Home');
+  await getButton(page, 'Review').first().click();
+  await captureScreen(page, 'crew-step-conflict');
 });
 
 test('a crew of 50 with 20 items each', async ({ openSignedInPhone }) => {

@@ -70,7 +70,7 @@ export function HandOverSheet({
         {consumer.display_name} is off {period}. Tap an item to add it or leave
         it out.
         {uncoveredIds.length < dayItems.length &&
-          ' What everyone already has starts left out.'}
+          ' Tasks that everyone has are left out.'}
       </AppText>
       <View style={styles.items}>
         {dayItems.map(({ item, task }) => (
