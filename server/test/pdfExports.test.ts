@@ -2,7 +2,7 @@ import { extractText } from 'unpdf';
 import { expect, test } from 'vitest';
 import { splitTextRuns } from '../src/reports/pdf/textRuns.js';
 import { createActivePerson, readExportedFile } from './support/exports.js';
-import { addPerson } from './support/reports.js';
+import { addPerson, createPerson, setDay } from './support/reports.js';
 
 async function readPdfPages(person, query) {
   return (
@@ -64,4 +64,15 @@ test('a long task title is cut with an ellipsis', async () => {
   );
 
   expect(page).toMatch(/W+…/);
+});
+
+test('the page gives the rate without the unfinished day', async () => {
+  const maya = await createPerson([{}, {}]);
+  setDay(1);
+  await maya.completeItems(maya.items, [0]);
+  await maya.completeItems([maya.items[0]], [1]);
+
+  const [page] = await readPdfPages(maya);
+
+  expect(page).toContain('100% without today');
 });

@@ -8,7 +8,7 @@ import { useDayOffCancellation } from '../../hooks/useDayOffCancellation';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import {
   selectAbsenceDates,
-  selectUnfinishedItems,
+  selectUncoveredItems,
 } from '../../redux/selectors/assignments';
 import { selectToday } from '../../redux/selectors/day';
 import { selectTeamConsumers } from '../../redux/selectors/session';
@@ -54,10 +54,10 @@ export function DayOffSheet({
   );
   const range = useDateRange(today, absenceDates);
   const { newDates } = range;
-  const datesWithItems = useAppSelector(
+  const uncoveredDates = useAppSelector(
     state =>
       newDates.filter(
-        date => selectUnfinishedItems(state, consumer, date).length > 0,
+        date => selectUncoveredItems(state, consumer, date).length > 0,
       ),
     shallowEqual,
   );
@@ -68,8 +68,8 @@ export function DayOffSheet({
     newDates.forEach(date => dispatch(addAbsence(consumer, date)));
     onChange([consumer.id]);
     // Outside a work crew, most items are personal, such as medicine.
-    if (team.kind === 'work' && datesWithItems.length > 0 && hasOtherPeople) {
-      setHandOverDates(datesWithItems);
+    if (team.kind === 'work' && uncoveredDates.length > 0 && hasOtherPeople) {
+      setHandOverDates(uncoveredDates);
       return;
     }
     showToast(

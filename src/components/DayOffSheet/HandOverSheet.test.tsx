@@ -53,6 +53,27 @@ describe("with a task that is on everyone's list", () => {
   });
 });
 
+test('no hand-over opens when everyone has the same tasks', async () => {
+  await openDayOffSheet({
+    list_items: [MAYA, ROSA].map(({ id }) =>
+      buildListItem({ consumer_id: id }),
+    ),
+  });
+
+  await pressButton('Give the day off');
+
+  expect(screen.getByText('Maya is off today')).toBeOnTheScreen();
+});
+
+test('a hand-over without a selected item asks for one', async () => {
+  await openDayOffSheet({ list_items: [sweepItem] });
+  await pressButton('Give the day off');
+
+  await pressControl('checkbox', 'Sweep the floor');
+
+  expect(screen.getByText('Choose what to move')).toBeOnTheScreen();
+});
+
 describe('days off from Tuesday to Friday', () => {
   async function giveDaysOff(rows) {
     const { server } = await openDayOffSheet(rows);

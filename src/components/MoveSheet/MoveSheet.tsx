@@ -127,7 +127,11 @@ export function MoveSheet({
 
   return (
     <BottomSheet
-      title={`Move ${formatQuotedItemSummary(dayItems)} to…`}
+      title={
+        dayItems.length === 0
+          ? 'Choose what to move'
+          : `Move ${formatQuotedItemSummary(dayItems)} to…`
+      }
       onClose={onClose}
       footer={
         <>
