@@ -164,6 +164,15 @@ test('a text document that starts like an MP3 tag is stored unchanged', async ()
   expect(String((await requestDownload(owner, body.ref)).body)).toBe(text);
 });
 
+test('a document that takes many writes is stored unchanged', async () => {
+  const bytes = Buffer.alloc(5_000_001, 'Care plan, page 1\n');
+
+  const { body } = await uploadBytes('plan.txt', 'document', bytes);
+
+  const { body: file } = await requestDownload(owner, body.ref);
+  expect(hash('sha256', file)).toBe(hash('sha256', bytes));
+});
+
 test('a refused upload leaves no file', async () => {
   const previousNames = await listMediaFileNames();
 

@@ -1,4 +1,3 @@
-import { writeFile } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import type { Caller } from '../auth/callers.js';
 import { ApiError } from '../http/errors.js';
@@ -9,7 +8,7 @@ import { processFile } from './processing.js';
 import { type MediaRow, sumTeamMediaBytes } from './queries.js';
 import type { MediaKind, UploadQuery } from './schemas.js';
 import { storeMedia } from './storage.js';
-import { runWithTemporaryFile } from './temporaryFile.js';
+import { runWithTemporaryFile, writeChunks } from './temporaryFile.js';
 
 /** A chunked request has no Content-Length, so the bytes are counted as they arrive. */
 async function* readLimitedBody(
@@ -66,7 +65,7 @@ export async function receiveUpload(
 ): Promise<MediaRow> {
   await assertMediaQuota(services, query);
   return runWithTemporaryFile(services.config, async handle => {
-    await writeFile(handle, readLimitedBody(body, query.kind));
+    await writeChunks(handle, readLimitedBody(body, query.kind));
     const { durationSeconds } = await processFile(handle, query);
     const upload = {
       ...query,

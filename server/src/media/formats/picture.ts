@@ -1,12 +1,13 @@
 import type { FileHandle } from 'node:fs/promises';
-import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
 import { MAX_PICTURE_SIDE_PIXELS } from '../../limits.js';
 
 /** Rewrites the picture upright and within the size limit. sharp writes no metadata. */
 export async function sanitizePicture(handle: FileHandle): Promise<void> {
-  const stream = handle.createReadStream({ start: 0, autoClose: false });
-  const picture = await sharp(await buffer(stream), { failOn: 'error' })
+  const bytes = Buffer.alloc((await handle.stat()).size);
+  // A read at an offset leaves the file position at 0, where writeFile starts.
+  await handle.read(bytes, 0, bytes.length, 0);
+  const picture = await sharp(bytes, { failOn: 'error' })
     .autoOrient()
     .resize(MAX_PICTURE_SIDE_PIXELS, MAX_PICTURE_SIDE_PIXELS, {
       fit: 'inside',
@@ -14,5 +15,5 @@ export async function sanitizePicture(handle: FileHandle): Promise<void> {
     })
     .toBuffer();
   await handle.truncate(0);
-  await handle.write(picture, 0, picture.length, 0);
+  await handle.writeFile(picture);
 }
