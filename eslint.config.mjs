@@ -105,7 +105,7 @@ export default defineConfig(
         'error',
         {
           selector:
-            'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/])',
+            'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/][expression.raw!="null"])',
           message:
             'A string outside a text component is an error on a phone, but not in the preview.',
         },
