@@ -8,7 +8,7 @@ interface LongPollOptions {
   /** Aborts on timeout or when the client disconnects. */
   signal: AbortSignal;
   readPage(): Promise<SyncPage>;
-  /** Called after each wait, because the token can be revoked during it. */
+  /** Called with each read after a wait, because the token can be revoked during it. */
   assertAuthenticated(): Promise<unknown>;
 }
 
@@ -32,12 +32,15 @@ export async function pollForChanges({
   const unsubscribe = changeListener.subscribe(keys, () => resumePolling());
   signal.addEventListener('abort', () => resumePolling());
   try {
-    while (true) {
+    for (let hasWaited = false; ; hasWaited = true) {
       // Created before the read, so that a commit during the read is not missed.
       const nextChange = new Promise<void>(resolve => {
         resumePolling = resolve;
       });
-      const page = await readPage();
+      const [, page] = await Promise.all([
+        hasWaited && assertAuthenticated(),
+        readPage(),
+      ]);
       if (hasChanges(page) || signal.aborted || changeListener.isClosed) {
         return page;
       }
@@ -45,7 +48,6 @@ export async function pollForChanges({
       if (signal.aborted || changeListener.isClosed) {
         return page;
       }
-      await assertAuthenticated();
     }
   } finally {
     unsubscribe();
