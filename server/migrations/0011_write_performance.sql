@@ -7,8 +7,10 @@ ALTER TABLE consumers DROP COLUMN snapshot_version;
 CREATE INDEX ON tasks (created_by_device_id) WHERE created_by_device_id IS NOT NULL;
 
 -- PostgreSQL checks and cascades a foreign key row by row, and these tables get 1,000 rows at once.
--- Their inserts check the references under the team's lock, and deleting a team deletes their rows.
-ALTER TABLE completions DROP CONSTRAINT completions_team_id_list_item_id_fkey;
+-- Their inserts check the references under the team's lock. src/accountDeletion does the cascades.
+ALTER TABLE completions
+  DROP CONSTRAINT completions_team_id_list_item_id_fkey,
+  DROP CONSTRAINT completions_recorded_by_fkey;
 ALTER TABLE outbox_receipts DROP CONSTRAINT outbox_receipts_team_id_fkey;
 
 -- One index serves both the uniqueness and the reports.

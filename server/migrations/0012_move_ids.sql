@@ -1,4 +1,4 @@
 -- Up Migration
 
 -- Pairs the exclusion and the inclusion of one move, whose dates can differ between time zones.
-ALTER TABLE schedule_exceptions ADD COLUMN IF NOT EXISTS move_id uuid;
+ALTER TABLE schedule_exceptions ADD COLUMN move_id uuid;

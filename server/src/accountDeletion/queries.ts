@@ -98,6 +98,7 @@ export function deleteProfileAndTeams(
 ): Promise<void> {
   return runStatements(database, profileId, [
     ...buildTeamDeletionStatements('owner_id = $1'),
+    'UPDATE completions SET recorded_by = NULL WHERE recorded_by = $1',
     'DELETE FROM profiles WHERE id = $1',
   ]);
 }
