@@ -4,7 +4,7 @@ import Hand from 'lucide-react-native/icons/hand';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { AlertTimeField } from '../../components/AlertTimeField/AlertTimeField';
 import { AppText } from '../../components/AppText/AppText';
 import { Banner } from '../../components/Banner/Banner';
@@ -20,16 +20,12 @@ import { TaskPicture } from '../../components/TaskPicture/TaskPicture';
 import { showToast } from '../../components/ToastHost/showToast';
 import { TransferButtons } from '../../components/TransferButtons/TransferButtons';
 import { useConsumer } from '../../context/ConsumerContext';
-import { pickChangedFields } from '../../domain/changes';
-import { hasTimePassed } from '../../domain/dayList';
 import { useIsSelf } from '../../hooks/useIsSelf';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { selectLocalDateTime } from '../../redux/selectors/day';
 import { selectTeamConsumers } from '../../redux/selectors/session';
 import {
   removeListItem,
   restoreListItem,
-  setScheduleException,
   updateListItem,
 } from '../../redux/thunks/listItems';
 import { restoreOccurrences } from '../../redux/thunks/moves';
@@ -39,7 +35,7 @@ import {
   selectOwnerName,
 } from './editorItems';
 import { PositionRow } from './PositionRow';
-import { useScheduleDraft } from './useScheduleDraft';
+import { useItemForm } from './useItemForm';
 
 export function ItemSheet({
   editorItem,
@@ -64,15 +60,8 @@ export function ItemSheet({
     isSkippedToday,
     isOwn,
   } = editorItem;
-  const {
-    initialSchedule,
-    schedule,
-    isRestored,
-    updateSchedule,
-    discardDraft,
-  } = useScheduleDraft(item);
-  const [skipChoice, setSkipChoice] = useState<boolean | null>(null);
-  const skipsToday = skipChoice ?? isSkippedToday;
+  const form = useItemForm(editorItem);
+  const { schedule, changedFields, skipsToday, updateSchedule } = form;
   const assigneeName = useAppSelector(state =>
     selectAssigneeName(state, editorItem),
   );
@@ -80,19 +69,9 @@ export function ItemSheet({
   const hasOtherPeople = useAppSelector(
     state => selectTeamConsumers(state).length > 1,
   );
-  const changedFields = pickChangedFields(initialSchedule, schedule);
-  const becomesOverdue = useAppSelector(state => {
-    const now = selectLocalDateTime(state, consumer.timezone);
-    return (
-      !completion &&
-      !isSkippedToday &&
-      !hasTimePassed(initialSchedule, now) &&
-      hasTimePassed(schedule, now)
-    );
-  });
 
   function closeSheet(): void {
-    discardDraft();
+    form.discardDraft();
     onClose();
   }
 
@@ -104,16 +83,7 @@ export function ItemSheet({
   }
 
   function saveItem(): void {
-    dispatch(updateListItem(item, changedFields));
-    if (skipsToday !== isSkippedToday) {
-      dispatch(
-        setScheduleException(
-          item.team_id,
-          occurrence,
-          skipsToday ? 'exclude' : null,
-        ),
-      );
-    }
+    form.saveChanges();
     closeSheet();
   }
 
@@ -150,7 +120,7 @@ export function ItemSheet({
         </ButtonRow>
       }
     >
-      {isRestored && (
+      {form.isRestored && (
         <Banner
           tone="warning"
           icon={Pencil}
@@ -174,10 +144,10 @@ export function ItemSheet({
             value={schedule.daily_time}
             onChange={daily_time => updateSchedule({ daily_time })}
           />
-          {becomesOverdue && (
+          {form.becomesOverdue && (
             <PassedTimeBanner
               skipsToday={skipsToday}
-              onChange={setSkipChoice}
+              onChange={form.setSkipsToday}
             />
           )}
           <RecurrenceField
@@ -216,7 +186,7 @@ export function ItemSheet({
             title="Skip today"
             description="No card and no alert today"
             value={skipsToday}
-            onChange={setSkipChoice}
+            onChange={form.setSkipsToday}
           />
         )}
       {hasOtherPeople && (

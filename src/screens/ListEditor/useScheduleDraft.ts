@@ -7,7 +7,7 @@ import {
   type ItemSchedule,
 } from '../../redux/thunks/listItems';
 
-interface ScheduleDraft {
+export interface ScheduleDraft {
   initialSchedule: ItemSchedule;
   schedule: ItemSchedule;
   /** True when the sheet opened with unsaved changes. */
