@@ -1,11 +1,10 @@
 import { useCallback } from 'react';
 import { showToast, type ToastAction } from '../components/ToastHost/showToast';
-import { MAX_ITEMS_PER_LIST } from '../constants/limits';
 import type { Consumer, Task } from '../domain/types';
 import { useAppStore } from '../redux/hooks';
 import {
+  selectCanAddItems,
   selectDefaultWeekdays,
-  selectOwnItems,
 } from '../redux/selectors/listItems';
 import { selectPossessive } from '../redux/selectors/self';
 import { selectEntryTask } from '../redux/selectors/tasks';
@@ -52,9 +51,7 @@ export function useAddToLists(
       });
       if (
         consumers.some(
-          consumer =>
-            selectOwnItems(state, consumer.id).length + items.length >
-            MAX_ITEMS_PER_LIST,
+          consumer => !selectCanAddItems(state, consumer.id, items.length),
         )
       ) {
         showToast(ERROR_MESSAGES.too_many_items);

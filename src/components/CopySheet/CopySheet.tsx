@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { MAX_ITEMS_PER_LIST } from '../../constants/limits';
 import {
   formatItemSummary,
   formatNames,
@@ -8,7 +7,7 @@ import {
 import type { Consumer, ListItem } from '../../domain/types';
 import { useAppStore } from '../../redux/hooks';
 import type { DayItem } from '../../redux/selectors/day';
-import { selectOwnItems } from '../../redux/selectors/listItems';
+import { selectCanAddItems } from '../../redux/selectors/listItems';
 import { copyItems } from '../../redux/thunks/copies';
 import { ERROR_MESSAGES } from '../../services/api/errorMessages';
 import { PeopleSheet } from '../PeopleSheet/PeopleSheet';
@@ -36,9 +35,11 @@ export function CopySheet({
   function copyToLists(targets: Consumer[]): void {
     const fullTargets = targets.filter(
       target =>
-        selectOwnItems(store.getState(), target.id).length +
-          countNewItems(items, target) >
-        MAX_ITEMS_PER_LIST,
+        !selectCanAddItems(
+          store.getState(),
+          target.id,
+          countNewItems(items, target),
+        ),
     );
     if (fullTargets.length > 0) {
       showToast(

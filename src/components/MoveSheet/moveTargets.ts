@@ -9,8 +9,8 @@ import {
 } from '../../redux/selectors/assignments';
 import { type DayItem, selectToday } from '../../redux/selectors/day';
 import {
+  selectCanAddItems,
   selectNonWorkdays,
-  selectOwnItems,
 } from '../../redux/selectors/listItems';
 import { selectConsumerRows } from '../../redux/selectors/rows';
 import { selectTeamConsumers } from '../../redux/selectors/session';
@@ -110,7 +110,7 @@ function buildMoveTarget(
 
   if (
     scope === 'permanent' &&
-    selectOwnItems(state, consumer.id).length + addedCount > MAX_ITEMS_PER_LIST
+    !selectCanAddItems(state, consumer.id, addedCount)
   ) {
     return {
       ...target,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { toggleElement } from '../../domain/arrays';
 import { WEEKDAY_NAMES } from '../../domain/formatting';
 import { useScreenShape } from '../../hooks/useScreenShape';
 import { AppText } from '../AppText/AppText';
@@ -18,9 +19,7 @@ export function WeekdayPicker({
   const { isNarrow } = useScreenShape();
 
   function toggleWeekday(weekday: number): void {
-    const weekdays = value.includes(weekday)
-      ? value.filter(selected => selected !== weekday)
-      : [...value, weekday].sort();
+    const weekdays = toggleElement(value, weekday).sort();
     if (weekdays.length > 0) {
       onChange(weekdays);
     }

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { MAX_ITEMS_PER_LIST } from '../../constants/limits';
 import { compareItemPositions, hasDatePassed } from '../../domain/dayList';
 import { MONDAY_TO_SUNDAY } from '../../domain/time';
 import type { Consumer, ListItem, Task } from '../../domain/types';
@@ -11,6 +12,16 @@ export function selectOwnItems(
   consumerId: string,
 ): ListItem[] {
   return selectConsumerRows(state, 'list_items', consumerId);
+}
+
+export function selectCanAddItems(
+  state: RootState,
+  consumerId: string,
+  itemCount: number,
+): boolean {
+  return (
+    selectOwnItems(state, consumerId).length + itemCount <= MAX_ITEMS_PER_LIST
+  );
 }
 
 /** Returns a person's own items without those whose one date has passed. */

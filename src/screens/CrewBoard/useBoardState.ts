@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { shallowEqual } from 'react-redux';
+import { toggleElement } from '../../domain/arrays';
 import type { Consumer } from '../../domain/types';
 import { useAppSelector } from '../../redux/hooks';
 import { areDayItemListsEqual, type DayItem } from '../../redux/selectors/day';
@@ -62,11 +63,7 @@ export function useBoardState(): BoardState {
   const consumers = useStableOrder(rankedConsumers, selectedItems.length > 0);
 
   const toggleCard = useCallback((consumerId: string) => {
-    setToggledIds(ids =>
-      ids.includes(consumerId)
-        ? ids.filter(id => id !== consumerId)
-        : [...ids, consumerId],
-    );
+    setToggledIds(ids => toggleElement(ids, consumerId));
   }, []);
 
   const setItemsSelected = useCallback(

@@ -8,6 +8,7 @@ import { showToast } from '../../components/ToastHost/showToast';
 import { useServices } from '../../context/ServicesContext';
 import type { Membership } from '../../domain/types';
 import { useTeamRequest } from '../../hooks/useTeamRequest';
+import { transferOwnership } from '../../services/session/teamActions';
 import type { OwnedTeam } from './ownedTeams';
 
 interface NewOwnerSheetProps {
@@ -21,15 +22,10 @@ export function NewOwnerSheet({
 }: NewOwnerSheetProps): ReactNode {
   const { api } = useServices();
   const [newOwner, setNewOwner] = useState<Membership>();
-  const transfer = useTeamRequest(
-    async ({ team_id, profile_id, display_name }: Membership) => {
-      await api.sendRequest('put', '/teams/{team_id}/owner', {
-        path: { team_id },
-        body: { profile_id },
-      });
-      showToast(`${display_name} now owns ${team.name}`);
-    },
-  );
+  const transfer = useTeamRequest(async (member: Membership) => {
+    await transferOwnership(api, member);
+    showToast(`${member.display_name} now owns ${team.name}`);
+  });
 
   return (
     <BottomSheet

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
 import { Chip } from '../../components/Chip/Chip';
 import { Field } from '../../components/Field/Field';
+import { toggleElement } from '../../domain/arrays';
 import { useAppSelector } from '../../redux/hooks';
 import { selectTeamConsumers } from '../../redux/selectors/session';
 import { useStyles } from './PeopleChips.styles';
@@ -21,11 +22,7 @@ export function PeopleChips({
   const isAllSelected = consumers.every(({ id }) => selectedIds.includes(id));
 
   function toggleConsumer(consumerId: string): void {
-    onChange(
-      selectedIds.includes(consumerId)
-        ? selectedIds.filter(id => id !== consumerId)
-        : [...selectedIds, consumerId],
-    );
+    onChange(toggleElement(selectedIds, consumerId));
   }
 
   return (

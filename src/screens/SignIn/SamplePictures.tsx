@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
-import { findCatalogTask } from '../../catalog/catalogTasks';
 import { Card } from '../../components/Card/Card';
 import { TaskPicture } from '../../components/TaskPicture/TaskPicture';
-import { getCatalogRef } from '../../domain/tasks';
+import { getCatalogEntry } from '../../domain/library';
 import { useContentLayout, useIsCompact } from '../../hooks/useContentLayout';
 import { useScreenShape } from '../../hooks/useScreenShape';
 import { useStyles } from './SamplePictures.styles';
@@ -21,19 +20,13 @@ function SamplePicture({
   style: StyleProp<ViewStyle>;
 }): ReactNode {
   const styles = useStyles();
-  const task = findCatalogTask(taskKey);
   return (
-    task && (
-      <Card style={[styles.frame, style]}>
-        <TaskPicture
-          task={{
-            image_ref: getCatalogRef(task.image),
-            category: task.category,
-          }}
-          style={{ width: size, height: size }}
-        />
-      </Card>
-    )
+    <Card style={[styles.frame, style]}>
+      <TaskPicture
+        task={getCatalogEntry(taskKey)}
+        style={{ width: size, height: size }}
+      />
+    </Card>
   );
 }
 

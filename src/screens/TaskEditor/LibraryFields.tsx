@@ -7,6 +7,7 @@ import { ChipField } from '../../components/ChipField/ChipField';
 import { Field } from '../../components/Field/Field';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { AGE_BAND_OPTIONS, SETTING_OPTIONS } from '../../constants/options';
+import { toggleElement } from '../../domain/arrays';
 import type { TaskForm } from './useTaskForm';
 import { useStyles } from './TaskEditorScreen.styles';
 
@@ -21,11 +22,7 @@ export function LibraryFields({
   const setting = useController({ control, name: 'task.setting' }).field;
 
   function toggleAgeBand(ageBand: AgeBand): void {
-    ageBands.onChange(
-      ageBands.value.includes(ageBand)
-        ? ageBands.value.filter(value => value !== ageBand)
-        : [...ageBands.value, ageBand],
-    );
+    ageBands.onChange(toggleElement(ageBands.value, ageBand));
   }
 
   return (

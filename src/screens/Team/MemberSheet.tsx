@@ -16,6 +16,7 @@ import { getTeamNoun } from '../../domain/teams';
 import type { AssignableRole, Membership } from '../../domain/types';
 import { useTeamRequest } from '../../hooks/useTeamRequest';
 import { useAppSelector } from '../../redux/hooks';
+import { transferOwnership } from '../../services/session/teamActions';
 import { removeMember, selectPhoneUserNames } from './members';
 
 interface MemberSheetProps {
@@ -86,12 +87,7 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
           title={`Make ${name} the owner?`}
           message={`You stay in ${team.name} and can still change lists. Only ${name} will be able to change roles, remove members or hand it back.`}
           confirmLabel="Transfer"
-          sendRequest={() =>
-            api.sendRequest('put', '/teams/{team_id}/owner', {
-              path: { team_id },
-              body: { profile_id },
-            })
-          }
+          sendRequest={() => transferOwnership(api, member)}
           onClose={() => setConfirmation(null)}
         />
       )}

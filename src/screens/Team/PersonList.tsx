@@ -9,9 +9,9 @@ import { Icon } from '../../components/Icon/Icon';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { RowGroup } from '../../components/RowGroup/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
-import { listDeviceProblems } from '../../domain/deviceHealth';
 import { formatCount } from '../../domain/formatting';
 import type { Consumer } from '../../domain/types';
+import { useDeviceProblems } from '../../hooks/useDeviceProblems';
 import { useAppSelector } from '../../redux/hooks';
 import { selectConsumerRows } from '../../redux/selectors/rows';
 import {
@@ -24,8 +24,7 @@ function PersonRow({ consumer }: { consumer: Consumer }): ReactNode {
   const devices = useAppSelector(state =>
     selectConsumerRows(state, 'devices', consumer.id),
   );
-  const now = useAppSelector(state => state.runtime.minute);
-  const [problem] = listDeviceProblems(consumer, devices, now);
+  const [problem] = useDeviceProblems(consumer);
   return (
     <ListRow
       leading={<Avatar name={consumer.display_name} size={44} />}

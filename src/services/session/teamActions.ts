@@ -1,4 +1,6 @@
+import type { Membership } from '../../domain/types';
 import { setActiveTeam } from '../../redux/slices/sessionSlice';
+import type { ApiClient } from '../api/apiClient';
 import type { CoreServices } from '../coreServices';
 import { pullChanges } from '../sync/pullChanges';
 import { handleSyncError } from '../sync/syncErrors';
@@ -15,4 +17,14 @@ export async function openTeam(
 ): Promise<void> {
   await refreshLocalCopy(services);
   services.store.dispatch(setActiveTeam(teamId));
+}
+
+export function transferOwnership(
+  api: ApiClient,
+  { team_id, profile_id }: Membership,
+): Promise<void> {
+  return api.sendRequest('put', '/teams/{team_id}/owner', {
+    path: { team_id },
+    body: { profile_id },
+  });
 }
