@@ -83,7 +83,7 @@ test('the order does not change while items are selected', async () => {
   expect(listCardNames()).toEqual(['Tom', 'Maya', 'Amir', 'Rosa']);
 });
 
-test('an item that another coach moves leaves the selection', async () => {
+test('an item that another coach moves is deselected', async () => {
   const { server } = await renderBoard();
   await pressButton(/Maya/);
   await pressButton('Select all left');

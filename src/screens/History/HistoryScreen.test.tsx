@@ -111,7 +111,7 @@ test('an item marked done for an earlier day gets its due time', async () => {
   ]);
 });
 
-test('a time that has not come yet is refused', async () => {
+test('a future time is refused', async () => {
   await openHistory();
   await pressButton('Mark something done');
   await pressButton(/^Brush teeth/);
@@ -155,7 +155,7 @@ test('the removal question names the time of the completion', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a removed completion that is older than the local copy stays gone', async () => {
+test('a removed completion that is older than the local copy does not reappear', async () => {
   await openHistoryWithOldCompletion();
 
   await removeFirstEntry();

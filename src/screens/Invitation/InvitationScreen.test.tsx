@@ -51,7 +51,7 @@ function findCrewHome() {
   return screen.findByRole('button', { name: 'Night crew, switch team' });
 }
 
-test('an invitee without an account types a name and lands in the team', async () => {
+test('an invitee without an account types a name and joins the team', async () => {
   await openInvitation(await renderNewPhone());
 
   await typeText('Your name', 'Priya');

@@ -33,7 +33,7 @@ test('a new time starts at the next full hour', async () => {
   expect(screen.getByText('10:00 AM')).toBeOnTheScreen();
 });
 
-test('a time that has passed offers to leave today out', async () => {
+test('a time that has passed offers to exclude today', async () => {
   const server = await renderList([buildListItem()]);
   await pressButton(/Brush teeth/);
   await pressButton('Set a time');
@@ -121,7 +121,7 @@ describe('an item whose date has passed', () => {
   });
 });
 
-test('a paired phone does not call a moved item skipped', async () => {
+test('a paired phone does not label a moved item as skipped', async () => {
   const item = buildListItem({
     recent_moves: [{ id: 'move', is_overridden: false }],
   });

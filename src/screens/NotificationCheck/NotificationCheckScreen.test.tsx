@@ -46,7 +46,7 @@ test.each([
     'openPowerManagerSettings',
   ],
 ])(
-  '"%s" opens its fix',
+  '"%s" calls its adapter method',
   async (label, permissions, restrictions, expectedMethod) => {
     const { adapters } = await openNotificationCheck(permissions, restrictions);
 
@@ -69,7 +69,7 @@ test("a denied request leads to the system's settings", async () => {
   );
 });
 
-test('a restriction that was lifted disappears when the app returns to the foreground', async () => {
+test('a restriction that was removed disappears when the app returns to the foreground', async () => {
   const { adapters } = await openNotificationCheck(
     {},
     { isBatteryOptimized: true },

@@ -33,7 +33,7 @@ test('a phone shows every one of its problems', async () => {
   expect(screen.getByText('Phone last synced 3 days ago')).toBeOnTheScreen();
 });
 
-test('a disconnected phone leaves the screen', async () => {
+test('a disconnected phone is removed from the screen', async () => {
   await renderPersonScreen({ devices: [buildDevice({ name: 'iPad' })] });
 
   await pressButton('Disconnect iPad');

@@ -1,39 +1,15 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   buildConsumer,
   buildCompletion,
   buildDevice,
   buildMembership,
-  START_TIME,
 } from '../../../test/factories';
-import {
-  advanceTime,
-  pressButton,
-  pressControl,
-  renderCaregiverApp,
-  restartApp,
-} from '../../../test/renderApp';
-import {
-  addReportRoutes,
-  buildReportWeek,
-  REPORT_ITEM,
-} from '../../../test/reportFixtures';
+import { advanceTime, pressButton } from '../../../test/renderApp';
+import { buildReportWeek, REPORT_ITEM } from '../../../test/reportFixtures';
+import { openReports } from '../../../test/reportsScreen';
 import { generateId } from '../../domain/ids';
-import { DAY_MS } from '../../domain/time';
 import { REFRESH_DELAY_MS } from '../../hooks/useRefreshOnSync';
-import { endSession } from '../../services/session/sessionActions';
-
-async function openReports({ rows = {}, ...responses } = {}) {
-  const app = await renderCaregiverApp({ list_items: [REPORT_ITEM], ...rows });
-  addReportRoutes(app.server, responses);
-  await pressControl('tab', 'Reports');
-  await screen.findByText(/^Updated/);
-  return app;
-}
-
-function listSavedReports({ storage }) {
-  return [...storage.values.keys()].filter(key => key.startsWith('reports/'));
-}
 
 test("a row of Everyone opens that person's report", async () => {
   const ben = buildConsumer({ id: generateId(), display_name: 'Ben' });
@@ -54,7 +30,7 @@ test("a person's report says that their phone has not synced lately", async () =
   expect(screen.getByText(/^More may be done/)).toBeOnTheScreen();
 });
 
-test('a table row says its arrows in words', async () => {
+test('a table row has a text equivalent of its arrows', async () => {
   const changes = {
     completion_percent: 6,
     average_prompts: -0.5,
@@ -134,87 +110,4 @@ test('the report reloads when a completion arrives', async () => {
   await advanceTime(REFRESH_DELAY_MS);
 
   expect(server.routes['get /reports/person']).toHaveBeenCalledTimes(2);
-});
-
-test('after an offline restart, the last loaded report shows with its date', async () => {
-  const { server, adapters } = await openReports();
-  await pressButton('Choose the weeks');
-  await pressControl('radio', 'Last 26 weeks');
-  server.switches.isOffline = true;
-  jest.setSystemTime(Date.now() + DAY_MS);
-
-  await restartApp(adapters);
-  await pressControl('tab', 'Reports');
-
-  expect(
-    await screen.findByText(/26-week report from Jan 12 at 9:00 AM/),
-  ).toBeOnTheScreen();
-  expect(screen.getByLabelText('Completed 80%')).toBeOnTheScreen();
-});
-
-test('signing out deletes the saved reports', async () => {
-  const app = await openReports();
-  expect(listSavedReports(app.adapters)).toHaveLength(1);
-
-  await act(() => endSession(app));
-  await advanceTime(0);
-
-  expect(listSavedReports(app.adapters)).toEqual([]);
-});
-
-test('a report that arrives after signing out is not saved', async () => {
-  const app = await openReports();
-  app.server.switches.delayMs = 5000;
-  await pressButton(/^This week so far/);
-
-  await act(() => endSession(app));
-  await advanceTime(5000);
-
-  expect(listSavedReports(app.adapters)).toEqual([]);
-});
-
-test('losing access to the team deletes its saved reports', async () => {
-  const { server, adapters } = await openReports();
-
-  server.putRows('memberships', [
-    { ...server.listLiveRows('memberships')[0], deleted_at: START_TIME },
-  ]);
-  await advanceTime(1000);
-
-  expect(listSavedReports(adapters)).toEqual([]);
-});
-
-test('sharing hands the PDF to the share dialog', async () => {
-  const { adapters } = await openReports();
-  await pressButton('Share the report');
-
-  await pressButton(/^PDF/);
-
-  expect(adapters.sharing.shareFile).toHaveBeenCalledWith({
-    fileName: '8 weeks.pdf',
-    mimeType: 'application/pdf',
-    source: { bytes: new Uint8Array([0, 128, 255]) },
-  });
-});
-
-test('sharing offline names the cause', async () => {
-  const { server } = await openReports();
-  await pressButton('Share the report');
-  server.switches.isOffline = true;
-
-  await pressButton(/^PDF/);
-
-  expect(await screen.findByText(/^Can't reach Steplark/)).toBeOnTheScreen();
-});
-
-test('closing the sheet cancels a slow export', async () => {
-  const { server, adapters } = await openReports();
-  server.switches.delayMs = 5000;
-  await pressButton('Share the report');
-  await pressButton(/^PDF/);
-
-  await pressButton('Close');
-  await advanceTime(5000);
-
-  expect(adapters.sharing.shareFile).not.toHaveBeenCalled();
 });

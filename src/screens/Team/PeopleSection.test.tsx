@@ -1,17 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import {
-  buildConsumer,
-  buildDevice,
-  buildMembership,
-  buildTeam,
-  TEAM_ID,
-} from '../../../test/factories';
-import { putInvitation } from '../../../test/inMemoryServer/teamRoutes';
+import { screen } from '@testing-library/react-native';
+import { buildDevice } from '../../../test/factories';
+import { DANA, renderPeopleSection } from '../../../test/peopleSection';
 import {
   pressButton,
   pressControl,
   renderApp,
-  renderCaregiverApp,
   typeText,
 } from '../../../test/renderApp';
 import {
@@ -19,72 +12,6 @@ import {
   createTestServer,
 } from '../../../test/testPhones';
 import { enterCaregiverMode } from '../../redux/slices/modeSlice';
-
-const DANA = buildMembership({
-  profile_id: 'dana',
-  display_name: 'Dana',
-  email: 'dana@example.com',
-  role: 'coach',
-});
-
-async function openPeopleSection() {
-  await pressControl('tab', 'Team');
-  await pressControl('radio', 'People');
-}
-
-async function renderPeopleSection(role = 'owner', rows = {}) {
-  const app = await renderCaregiverApp({
-    memberships: [buildMembership({ role }), DANA],
-    ...rows,
-  });
-  await openPeopleSection();
-  return app;
-}
-
-async function renderSentInvitation(fields = {}) {
-  const { server } = await renderCaregiverApp();
-  putInvitation(server, {
-    team_id: TEAM_ID,
-    email: 'priya@example.com',
-    ...fields,
-  });
-  await openPeopleSection();
-}
-
-test('a sent invitation is listed with its role', async () => {
-  await renderPeopleSection();
-
-  await pressButton('Invite someone');
-  await typeText('Their e-mail address', 'priya@example.com');
-  await pressControl('radio', /^Viewer/);
-  await pressButton('Send invitation');
-
-  expect(
-    await screen.findByText('Viewer · Expires in 7 days'),
-  ).toBeOnTheScreen();
-});
-
-test('an expired invitation can be sent again', async () => {
-  await renderSentInvitation({ expires_at: '2027-01-01T00:00:00.000Z' });
-
-  await pressButton(/Expired/);
-  await pressButton('Send again');
-
-  expect(
-    await screen.findByText('Coach · Expires in 7 days'),
-  ).toBeOnTheScreen();
-});
-
-test('a cancelled invitation leaves the list', async () => {
-  await renderSentInvitation();
-
-  await pressButton(/priya@example.com/);
-  await pressButton('Cancel invitation');
-
-  await waitFor(() =>
-    expect(screen.queryByText('priya@example.com')).toBeNull(),
-  );
-});
 
 test("the owner changes a member's role", async () => {
   const { server } = await renderPeopleSection();
@@ -189,37 +116,5 @@ test("a paired device says that the team is on a caregiver's phone", async () =>
 
   expect(
     screen.getByText("This is on a caregiver's own phone"),
-  ).toBeOnTheScreen();
-});
-
-test("switching teams shows only the other team's people", async () => {
-  await renderPeopleSection('owner', {
-    teams: [buildTeam(), buildTeam({ id: 'crew', name: 'Night crew' })],
-    memberships: [buildMembership(), buildMembership({ team_id: 'crew' })],
-    consumers: [
-      buildConsumer(),
-      buildConsumer({ id: 'rosa', team_id: 'crew', display_name: 'Rosa' }),
-    ],
-  });
-
-  await pressButton('Test team, switch team');
-  await pressControl('radio', /Night crew/);
-
-  expect(screen.getByText('Rosa')).toBeOnTheScreen();
-  expect(
-    screen.queryByText('Maya', { includeHiddenElements: true }),
-  ).toBeNull();
-});
-
-test('creating another team closes the form and opens that team', async () => {
-  await renderCaregiverApp();
-
-  await pressButton('Test team, switch team');
-  await pressButton('New team');
-  await typeText('Team name', 'Night crew');
-  await pressButton('Create team');
-
-  expect(
-    await screen.findByRole('button', { name: 'Night crew, switch team' }),
   ).toBeOnTheScreen();
 });
