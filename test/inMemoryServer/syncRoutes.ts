@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { SYNCED_MESSAGE_COUNT } from '../../src/constants/limits';
 import { applyOutboxEntries } from '../../src/domain/outboxOverlay';
 import { SECOND_MS } from '../../src/domain/time';
+import { waitForEvent } from '../../src/services/waiting';
 import { addMessageColumns, listTeamMessages } from './messageRoutes';
 import { findMoveErrorCode, prepareMove } from './moves';
 
@@ -102,11 +103,11 @@ export const SYNC_ROUTES = {
   // Any change is answered with a snapshot.
   async 'get /sync'(server, { caller, query, signal }) {
     if (query.timeout_seconds && query.since === String(server.version)) {
-      await new Promise(resolve => {
-        server.changeListeners.push(resolve);
-        signal?.addEventListener('abort', resolve);
-        setTimeout(resolve, query.timeout_seconds * SECOND_MS);
-      });
+      await waitForEvent(listener => {
+        server.changeListeners.push(listener);
+        const timer = setTimeout(listener, query.timeout_seconds * SECOND_MS);
+        return () => clearTimeout(timer);
+      }, signal ?? new AbortController().signal);
     }
     const isSnapshot = query.since !== String(server.version);
     const tables = isSnapshot ? Object.keys(server.tables) : [];
