@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { buildCompletion, buildListItem } from '../../../test/factories';
+import {
+  buildCompletion,
+  buildConsumer,
+  buildListItem,
+} from '../../../test/factories';
 import {
   advanceTime,
   pressButton,
@@ -106,4 +110,16 @@ test('the list rolls over at midnight with the app open', async () => {
   await advanceTime(MINUTE_MS);
 
   expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+});
+
+test('an item that becomes due comes first in the one-at-a-time view', async () => {
+  await renderConsumerApp({
+    consumers: [buildConsumer({ list_layout: 'one_at_a_time' })],
+    list_items: [brushItem, medicineItem],
+  });
+
+  await advanceTime(MINUTE_MS);
+
+  expect(screen.getByLabelText("It's time: Take medicine")).toBeOnTheScreen();
+  expect(screen.getByLabelText('Then, Brush teeth')).toBeOnTheScreen();
 });
