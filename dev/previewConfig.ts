@@ -76,6 +76,8 @@ export function createPreviewConfig({
         '/inbox': inboxUrl,
       },
     },
+    // Chromium discards the bytecode cache of a script that it revalidates. An installed app keeps its bytecode.
+    preview: { headers: { 'Cache-Control': 'max-age=3600' } },
     build: {
       assetsInlineLimit: 0,
       reportCompressedSize: false,
