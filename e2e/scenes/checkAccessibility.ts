@@ -1,6 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { findHorizontalOverflow, findSmallTargets } from './layoutChecks';
+import {
+  findHiddenMainAction,
+  findHorizontalOverflow,
+  findSmallTargets,
+} from './layoutChecks';
 import { applyVariant } from './variants';
 
 const MIN_TARGET_SIZES = { caregiver: 48, consumer: 64 };
@@ -46,6 +50,7 @@ async function findViolations(page, audience, variantName) {
     })),
     ...(await findSmallTargets(root, MIN_TARGET_SIZES[audience])),
     ...(await findHorizontalOverflow(root)),
+    ...(await findHiddenMainAction(root)),
   ];
 }
 

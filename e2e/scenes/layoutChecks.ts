@@ -1,3 +1,9 @@
+import { COLORS } from '../../src/constants/tokens';
+
+const ACTION_COLORS = Object.values(COLORS).flatMap(({ light, dark }) => [
+  light.action,
+  dark.action,
+]);
 const CONTROL_ROLES = ['button', 'checkbox', 'link', 'radio', 'switch', 'tab'];
 const CONTROL_SELECTOR = [
   'a[href], button, input, textarea',
@@ -61,4 +67,25 @@ export async function findHorizontalOverflow(root) {
         .map(element => element.ariaLabel ?? element.textContent);
     });
   return names.map(name => `"${name}" overflows the window horizontally`);
+}
+
+/** A screen that has primary buttons must show one of them without scrolling. */
+export function findHiddenMainAction(root) {
+  return root.locator('button:visible').evaluateAll((buttons, actionColors) => {
+    // A style declaration converts each color to the notation of computed styles.
+    const { style } = document.createElement('div');
+    const computedColors = actionColors.map(
+      color => Object.assign(style, { color }).color,
+    );
+    const primaryButtons = buttons.filter(button =>
+      computedColors.includes(getComputedStyle(button).backgroundColor),
+    );
+    return primaryButtons.some(
+      button => button.getBoundingClientRect().bottom <= window.innerHeight,
+    )
+      ? []
+      : primaryButtons.map(
+          button => `main action "${button.textContent}" is below the window`,
+        );
+  }, ACTION_COLORS);
 }

@@ -58,10 +58,17 @@ test('messages', async ({ openSignedInPhone }) => {
 
   await pressButton(page, 'Remove photo.jpg');
   await setSwitches(page, { isOffline: true });
+  await pressButton(page, /^Open video/);
+  await page.getByText("Couldn't download this").waitFor();
+  await captureScreen(page, 'messages-viewer-error');
+  await pressButton(page, 'Back');
   await sendMessage(page, 'I can drive on Friday.');
   await captureScreen(page, 'messages-offline');
   await pressButton(page, /^You, Waiting/);
   await captureScreen(page, 'messages-options');
+  await pressButton(page, 'Delete message');
+  await captureScreen(page, 'messages-delete');
+  await pressButton(page, 'Cancel');
   await page.keyboard.press('Escape');
   await setMemberRole(team, elena, 'viewer');
   await setSwitches(page, { isOffline: false });
@@ -85,6 +92,9 @@ test('resources', async ({ openSignedInPhone }) => {
   await captureScreen(page, 'resources-list');
   await pressButton(page, "Options for Maya's support plan");
   await captureScreen(page, 'resources-options');
+  await pressButton(page, 'Delete resource');
+  await captureScreen(page, 'resources-delete');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Edit');
   await captureScreen(page, 'resources-editor');
 });

@@ -1,5 +1,5 @@
 import { pressButton, setSwitches } from '../support/actions';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { generateEmail } from '../support/teams';
 import { captureScreen } from './captureScreen';
 
@@ -9,6 +9,9 @@ test('setting up for oneself', async ({ openSignedInPhone }) => {
   await pressButton(page, 'Continue');
   await captureScreen(page, 'self-setup-errors');
   await page.getByLabel('Name').fill('Sam');
+  await pressButton(page, 'Continue');
+  // Focus scrolls the field into view on a small screen.
+  await expect(page.getByLabel('Your PIN')).toBeFocused();
   await page.getByLabel('Your PIN').fill('2580');
   await pressButton(page, 'Continue');
   await setSwitches(page, { deniesNotifications: true });

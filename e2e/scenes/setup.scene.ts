@@ -21,6 +21,9 @@ test('signing in and pairing', async ({ openPhone }) => {
   await pressButton(page, 'Send me a sign-in link');
   await expect(page.getByText('Check your e-mail')).toBeVisible();
   await captureScreen(page, 'setup-check-email');
+  await page.getByLabel('Code from the e-mail').fill('123');
+  await pressButton(page, 'Sign in');
+  await captureScreen(page, 'setup-check-email-error');
   const message = await fetchLatestMessage(environment.inboxUrl, email);
   await page
     .getByLabel('Code from the e-mail')
@@ -74,4 +77,16 @@ test('the first sync and alert permissions', async ({ openPhone }) => {
   await captureScreen(page, 'setup-alerts-exact');
   await pressButton(page, 'Open settings');
   await captureScreen(page, 'setup-alerts-ready');
+});
+
+test('storage that cannot be read', async ({ openPhone }) => {
+  const page = await openPhone();
+  await page.addInitScript(() => {
+    IDBDatabase.prototype.transaction = () => {
+      throw new Error('injected storage error');
+    };
+  });
+  await page.reload();
+  await page.getByText("Steplark couldn't open").waitFor();
+  await captureScreen(page, 'startup-error');
 });

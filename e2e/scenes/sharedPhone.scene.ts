@@ -5,7 +5,7 @@ import {
   pressButton,
   tapButton,
 } from '../support/actions';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { createTestPerson, createTestTeam } from '../support/teams';
 import { captureConsumerScreen, captureScreen } from './captureScreen';
 
@@ -38,5 +38,6 @@ test('a phone that two people use', async ({ openSignedInPhone }) => {
     path: { team_id: team.id },
   });
   await page.getByText("Your list isn't on this phone any more").waitFor();
+  expect(await page.getByText(/no longer in/).count()).toBe(0);
   await captureScreen(page, 'shared-phone-list-removed');
 });

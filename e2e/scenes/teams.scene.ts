@@ -97,6 +97,9 @@ test('joining', async ({ openPhone, openSignedInPhone, openPairedPhone }) => {
   const signedInPhone = await openSignedInPhone(email);
   await getButton(signedInPhone, 'Join').waitFor();
   await captureScreen(signedInPhone, 'join-received');
+  await pressButton(signedInPhone, 'Decline');
+  await captureScreen(signedInPhone, 'join-decline');
+  await signedInPhone.keyboard.press('Escape');
   await pressButton(signedInPhone, 'Join');
   await getButton(signedInPhone, /switch team$/).waitFor();
   await openMessageLink(signedInPhone, message);

@@ -42,7 +42,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   title: { flex: 1 },
-  closeButton: { margin: -11 },
+  closeButton: { alignSelf: 'flex-start', margin: -11 },
   footer: {
     gap: SPACING.small,
     paddingHorizontal: SPACING.page,

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, type Ref } from 'react';
+import { type TextInput, View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
 import { AppText } from '../AppText/AppText';
 import { useStyles } from './DigitField.styles';
 
 interface DigitFieldProps {
+  ref?: Ref<TextInput>;
   label: string;
   digitCount: number;
   value: string;
@@ -16,6 +17,7 @@ interface DigitFieldProps {
 }
 
 export function DigitField({
+  ref,
   label,
   digitCount,
   value,
@@ -27,6 +29,7 @@ export function DigitField({
   const styles = useStyles();
   return (
     <CodeField
+      ref={ref}
       aria-label={label}
       cellCount={digitCount}
       maxLength={undefined}

@@ -42,6 +42,7 @@ export function NewPinField({
     >
       <View style={styles.digits}>
         <DigitField
+          ref={field.ref}
           label={label}
           digitCount={PIN_DIGITS}
           value={pin}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { RowGroup } from '../../components/RowGroup/RowGroup';
+import { Card } from '../../components/Card/Card';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { ScreenList } from '../../components/ScreenList/ScreenList';
@@ -7,12 +7,14 @@ import { useTheme } from '../../context/ThemeContext';
 import type { ScreenProps } from '../../navigation/stack';
 import { CreditRow } from './CreditRow';
 import credits from './credits.generated.json';
+import { useStyles } from './LicensesScreen.styles';
 
 const MIN_CARD_WIDTH = 310;
 
 export function LicensesScreen({
   navigation,
 }: ScreenProps<'Licenses'>): ReactNode {
+  const styles = useStyles();
   const { textScale } = useTheme();
   return (
     <Screen
@@ -27,9 +29,9 @@ export function LicensesScreen({
         minColumnWidth={MIN_CARD_WIDTH * textScale}
         keyExtractor={credit => credit.name}
         renderItem={({ item }) => (
-          <RowGroup>
+          <Card style={styles.card}>
             <CreditRow credit={item} />
-          </RowGroup>
+          </Card>
         )}
       />
     </Screen>

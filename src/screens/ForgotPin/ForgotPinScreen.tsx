@@ -14,6 +14,7 @@ import { CaregiverScope } from '../../context/CaregiverScope';
 import { useConsumer } from '../../context/ConsumerContext';
 import { useServices } from '../../context/ServicesContext';
 import { useIsSelf } from '../../hooks/useIsSelf';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import type { ScreenProps } from '../../navigation/stack';
 import { useAppDispatch } from '../../redux/hooks';
 import { enterCaregiverMode } from '../../redux/slices/modeSlice';
@@ -25,13 +26,14 @@ export function ForgotPinScreen({
   const { adapters, api } = useServices();
   const consumer = useConsumer();
   const isSelf = useIsSelf(consumer);
+  const { isLandscapePhone } = useScreenShape();
   const [email, setEmail] = useState<string | null>(null);
   const [isVerified, setIsVerified] = useState(false);
 
   return (
     <CaregiverScope>
       <Screen
-        width={isSelf ? 'narrow' : 'wide'}
+        width={isLandscapePhone ? 'wide' : 'narrow'}
         header={
           <ScreenHeader title="Forgot the PIN?" onBack={navigation.goBack} />
         }

@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { useConsumer } from '../../context/ConsumerContext';
 import { useServices } from '../../context/ServicesContext';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import type { ScreenProps } from '../../navigation/stack';
 import { useAppSelector } from '../../redux/hooks';
 import { selectConsumerRows } from '../../redux/selectors/rows';
@@ -48,6 +49,7 @@ export function PairingCodeScreen({
   navigation,
 }: ScreenProps<'PairingCode'>): ReactNode {
   const consumer = useConsumer();
+  const { isLandscapePhone } = useScreenShape();
   const devices = useAppSelector(state =>
     selectConsumerRows(state, 'devices', consumer.id),
   );
@@ -57,7 +59,7 @@ export function PairingCodeScreen({
   );
   return (
     <Screen
-      width="wide"
+      width={isLandscapePhone ? 'wide' : 'narrow'}
       header={<ScreenHeader title="Pair a phone" onBack={navigation.goBack} />}
     >
       {isPaired ? (

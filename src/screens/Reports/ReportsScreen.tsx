@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
 import reportsIllustration from '../../../assets/illustrations/reports.png';
@@ -8,7 +10,10 @@ import { OptionSheet } from '../../components/OptionSheet/OptionSheet';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { useAppSelector } from '../../redux/hooks';
-import { selectTeamConsumers } from '../../redux/selectors/session';
+import {
+  selectCanManagePeople,
+  selectTeamConsumers,
+} from '../../redux/selectors/session';
 import { PersonChips } from './PersonChips';
 import { PersonReport } from './PersonReport';
 import { ReportScrollView } from './ReportScrollView';
@@ -22,6 +27,8 @@ const RANGE_OPTIONS = [4, 8, 26, 52].map(value => ({
 }));
 
 export function ReportsScreen(): ReactNode {
+  const navigation = useNavigation();
+  const canAddPeople = useAppSelector(selectCanManagePeople);
   const consumers = useAppSelector(selectTeamConsumers);
   const [selectedId, setSelectedId] = useState<string>();
   const [weekCount, setWeekCount] = useState(DEFAULT_WEEK_COUNT);
@@ -38,6 +45,15 @@ export function ReportsScreen(): ReactNode {
           illustration={reportsIllustration}
           title="No reports yet"
           message="Once someone has a list, their progress shows here week by week."
+          action={
+            canAddPeople
+              ? {
+                  label: 'Add person',
+                  icon: Plus,
+                  onPress: () => navigation.navigate('AddPerson'),
+                }
+              : undefined
+          }
         />
       </Screen>
     );

@@ -8,11 +8,22 @@ import { useScreenShape } from '../../hooks/useScreenShape';
 import type { MediaSource } from '../../platform/adapters';
 import { useStyles } from './RoleCard.styles';
 
+const ILLUSTRATION_SIZES = { compact: 64, regular: 130, tablet: 260 };
+
 interface RoleCardProps {
   illustration: MediaSource;
   title: string;
   description: string;
   onPress(): void;
+}
+
+function useIllustrationSize(): number {
+  const { isShort, isWide } = useScreenShape();
+  const isCompact = useIsCompact();
+  if (isShort || isCompact) {
+    return ILLUSTRATION_SIZES.compact;
+  }
+  return isWide ? ILLUSTRATION_SIZES.tablet : ILLUSTRATION_SIZES.regular;
 }
 
 export function RoleCard({
@@ -22,15 +33,11 @@ export function RoleCard({
   onPress,
 }: RoleCardProps): ReactNode {
   const styles = useStyles();
-  const { isShort } = useScreenShape();
-  const isCompact = useIsCompact();
+  const illustrationSize = useIllustrationSize();
   return (
     <Touchable onPress={onPress} style={styles.container}>
       <Card style={styles.card}>
-        <Illustration
-          source={illustration}
-          size={isShort || isCompact ? 64 : 130}
-        />
+        <Illustration source={illustration} size={illustrationSize} />
         <AppText variant="section" isCentered>
           {title}
         </AppText>
