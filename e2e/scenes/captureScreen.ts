@@ -1,6 +1,8 @@
 import { test } from '@playwright/test';
 import { checkAccessibility } from './checkAccessibility';
-import { applyVariant, SETTLE_DELAY_MS, VARIANTS } from './variants';
+import { applyVariant, VARIANTS } from './variants';
+
+const SETTLE_DELAY_MS = 350;
 
 /** Writes screenshots/<variant>/<name>.png. VARIANTS=phone-light,small-dark limits the variants. */
 async function saveScreenshots(page, name) {

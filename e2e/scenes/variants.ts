@@ -2,7 +2,6 @@ const PHONE = { width: 390, height: 844 };
 const LANDSCAPE_PHONE = { width: 844, height: 390 };
 const SMALL_PHONE = { width: 320, height: 568 };
 const TABLET = { width: 1024, height: 768 };
-export const SETTLE_DELAY_MS = 350;
 
 export const VARIANTS = {
   'phone-light': { viewport: PHONE },
@@ -20,9 +19,17 @@ async function setColorScheme(page, colorScheme) {
   if (await page.evaluate(media => matchMedia(media).matches, query)) {
     return;
   }
+  const listener = await page.evaluateHandle(
+    media => ({
+      changeEvent: new Promise(resolve =>
+        matchMedia(media).addEventListener('change', resolve, { once: true }),
+      ),
+    }),
+    query,
+  );
   await page.emulateMedia({ colorScheme });
-  // Chromium skips the media query's change event when a render reads the query before the next frame.
-  await page.waitForTimeout(SETTLE_DELAY_MS);
+  // Chromium skips the app's change event when a render reads the query first, so no resize may precede it.
+  await listener.evaluate(({ changeEvent }) => changeEvent);
 }
 
 export async function applyVariant(page, variantName) {

@@ -18,6 +18,7 @@ export const useStyles = createStylesHook(({ colors, textScale }) => ({
   message: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: 0,
     flexBasis: 110 * textScale,
     paddingVertical: SPACING.card,
   },
