@@ -66,7 +66,7 @@ test('a new user goes from sign-in to a completion in History on the preview pag
       .fill(getTimeFromNow(2));
     await pressButton(caregiverPhone, 'Save');
     await expect(getCard(personPhone, 'Brush teeth')).toContainText(
-      /\d:\d\d [AP]M/,
+      /\d:\d\d\s[AP]M/,
     );
   });
 
@@ -82,5 +82,7 @@ test('a new user goes from sign-in to a completion in History on the preview pag
   });
 
   await pressButton(caregiverPhone, 'History');
-  await expect(getVisibleText(caregiverPhone, /^\d+:\d\d [AP]M/)).toBeVisible();
+  await expect(
+    getVisibleText(caregiverPhone, /^\d+:\d\d\s[AP]M/),
+  ).toBeVisible();
 });

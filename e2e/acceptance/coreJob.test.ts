@@ -158,6 +158,6 @@ test('acceptance check 7: an offline completion syncs and shows once', async ({
 async function expectOneHistoryEntry(page, title) {
   await openList(page, 'Maya');
   await pressButton(page, 'History');
-  await expect(getVisibleText(page, /^\d+:\d\d [AP]M/)).toHaveCount(1);
+  await expect(getVisibleText(page, /^\d+:\d\d\s[AP]M/)).toHaveCount(1);
   await expect(getVisibleText(page, title)).toHaveCount(1);
 }

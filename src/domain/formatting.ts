@@ -169,5 +169,5 @@ export function formatNames(people: { display_name: string }[]): string {
 
 /** Keeps each time in `text` on one line with its AM or PM. */
 export function preventTimeWrapping(text: string): string {
-  return text.replace(/(\d) ([AP]M)/g, '$1\u00A0$2');
+  return text.replace(/(\d) ([AP]M)\b/g, '$1\u00A0$2');
 }

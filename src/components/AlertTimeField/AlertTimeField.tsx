@@ -1,5 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import { type ReactNode, useState } from 'react';
 import { useConsumer } from '../../context/ConsumerContext';
 import { useServices } from '../../context/ServicesContext';
@@ -59,7 +59,7 @@ export function AlertTimeField({
             {value && (
               <IconButton
                 variant="plain"
-                icon={BellOff}
+                icon={CircleX}
                 label="Remove the alert time"
                 onPress={clearTime}
               />

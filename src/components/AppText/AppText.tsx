@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import {
   type ColorName,
@@ -6,6 +6,7 @@ import {
   type TextVariant,
 } from '../../constants/tokens';
 import { useTheme } from '../../context/ThemeContext';
+import { preventTimeWrapping } from '../../domain/formatting';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -30,12 +31,22 @@ export function getTextStyle(
   };
 }
 
+function joinTimeParts(children: ReactNode): ReactNode {
+  if (Array.isArray(children)) {
+    return Children.map(children, joinTimeParts);
+  }
+  return typeof children === 'string'
+    ? preventTimeWrapping(children)
+    : children;
+}
+
 export function AppText({
   variant = 'body',
   color = 'text',
   isCentered,
   maxScale = Infinity,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactNode {
   const { colors, textScale } = useTheme();
@@ -49,6 +60,8 @@ export function AppText({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {joinTimeParts(children)}
+    </Text>
   );
 }

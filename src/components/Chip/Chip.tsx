@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import { useIsCompact } from '../../hooks/useContentLayout';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import { AppText } from '../AppText/AppText';
 import { Icon } from '../Icon/Icon';
 import { Touchable } from '../Touchable/Touchable';
@@ -24,7 +24,7 @@ export function Chip({
   const styles = useStyles();
   const { maxWidth, onLayout } = useChipBar(isSelected);
   const fillsRow =
-    useIsCompact() && maxWidth === undefined && role !== 'button';
+    useScreenShape().isNarrow && maxWidth === undefined && role !== 'button';
   const color = isSelected ? 'onAction' : 'text';
   return (
     <Touchable

@@ -4,7 +4,6 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useConsumer } from '../../context/ConsumerContext';
 import { useServices } from '../../context/ServicesContext';
-import { preventTimeWrapping } from '../../domain/formatting';
 import { MINUTE_MS } from '../../domain/time';
 import { useAppStore } from '../../redux/hooks';
 import type { DayItem } from '../../redux/selectors/day';
@@ -75,7 +74,7 @@ export function DoneButton({
       />
       {earlyMessage && (
         <BottomSheet
-          title={preventTimeWrapping(earlyMessage)}
+          title={earlyMessage}
           leading={<TaskPicture task={task} size={96} />}
           onClose={closeSheet}
           footer={

@@ -41,7 +41,7 @@ export const useStyles = createStylesHook(({ colors, isDark }) => ({
     paddingVertical: 3,
   },
   tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  landscapeTab: { flexDirection: 'row', gap: 6, borderRadius: 25 },
+  landscapeTab: { flexDirection: 'row', gap: SPACING.small, borderRadius: 25 },
   icon: {
     width: 50,
     height: 30,

@@ -10,11 +10,7 @@ import { Pill } from '../../components/Pill/Pill';
 import { ProgressRing } from '../../components/ProgressRing/ProgressRing';
 import { TalkingPicturesButton } from '../../components/TalkingPicturesButton/TalkingPicturesButton';
 import { Touchable } from '../../components/Touchable/Touchable';
-import {
-  formatAbsences,
-  formatTime,
-  preventTimeWrapping,
-} from '../../domain/formatting';
+import { formatAbsences, formatTime } from '../../domain/formatting';
 import type { Consumer } from '../../domain/types';
 import { useIsCompact } from '../../hooks/useContentLayout';
 import { useScreenShape } from '../../hooks/useScreenShape';
@@ -45,7 +41,7 @@ function describeDay(dayItems: DayItem[], zoneSuffix: string): string {
   }
   const { item, task, isOverdue } = nextItem;
   return item.daily_time && !isOverdue
-    ? `Next: ${task.title} at ${preventTimeWrapping(formatTime(item.daily_time))}${zoneSuffix}`
+    ? `Next: ${task.title} at ${formatTime(item.daily_time)}${zoneSuffix}`
     : `Next: ${task.title}`;
 }
 

@@ -63,6 +63,7 @@ export function HistoryList({
         </>
       )}
       ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.listHeader}
       ListEmptyComponent={emptyState}
       ListFooterComponent={
         isLoading && entries.length > 0 ? (

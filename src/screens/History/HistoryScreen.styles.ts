@@ -2,6 +2,8 @@ import { SPACING } from '../../constants/tokens';
 import { createStylesHook } from '../../hooks/createStylesHook';
 
 export const useStyles = createStylesHook(() => ({
+  // The list adds its gap after the header even when that is empty.
+  listHeader: { marginBottom: -SPACING.small },
   date: { paddingTop: SPACING.tiny, paddingBottom: SPACING.small },
   gridRow: { flexDirection: 'row', gap: SPACING.gap },
   card: {

@@ -62,7 +62,7 @@ export function ChoiceCard({
           {isAdded && (
             <View style={styles.badge}>
               <Icon icon={Check} color="onAction" size={18} />
-              <AppText variant="largeLabel" color="onAction">
+              <AppText variant="largeLabel" color="onAction" maxScale={1.3}>
                 {completion ? 'Done' : 'Added'}
               </AppText>
             </View>
