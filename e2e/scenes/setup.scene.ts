@@ -82,8 +82,13 @@ test('the first sync and alert permissions', async ({ openPhone }) => {
 test('storage that cannot be read', async ({ openPhone }) => {
   const page = await openPhone();
   await page.addInitScript(() => {
-    IDBDatabase.prototype.transaction = () => {
-      throw new Error('injected storage error');
+    const { transaction } = IDBDatabase.prototype;
+    IDBDatabase.prototype.transaction = function (...parameters) {
+      // The preview itself needs its file database.
+      if (!this.name.endsWith('-files')) {
+        throw new Error('injected storage error');
+      }
+      return transaction.apply(this, parameters);
     };
   });
   await page.reload();

@@ -36,7 +36,9 @@ const BRAND_HEADER = `<table role="presentation" style="margin:0 0 20px;border-s
 </tr></table>`;
 
 function renderParagraph(text: string): string {
-  return `<p style="margin:12px 0 0;font-size:17px;line-height:26px">${escapeHtml(text)}</p>`;
+  // A time such as "8:00 AM" stays on one line.
+  const html = escapeHtml(text).replace(/(?<=\d) (?=[AP]M\b)/g, '&nbsp;');
+  return `<p style="margin:12px 0 0;font-size:17px;line-height:26px">${html}</p>`;
 }
 
 function renderButton({

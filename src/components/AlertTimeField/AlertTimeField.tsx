@@ -6,6 +6,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { formatTime } from '../../domain/formatting';
 import { getNextHour } from '../../domain/time';
+import { useIsCompact } from '../../hooks/useContentLayout';
 import { useAppSelector } from '../../redux/hooks';
 import {
   selectLocalDateTime,
@@ -26,6 +27,7 @@ export function AlertTimeField({
 }): ReactNode {
   const { DateTimePicker } = useServices().adapters;
   const { isDark } = useTheme();
+  const isCompact = useIsCompact();
   const consumer = useConsumer();
   const localTime = useAppSelector(
     state => selectLocalDateTime(state, consumer.timezone).time,
@@ -46,7 +48,7 @@ export function AlertTimeField({
   return (
     <>
       <ListRow
-        leading={<Icon icon={Bell} />}
+        leading={!isCompact && <Icon icon={Bell} />}
         title="Alert time"
         trailing={
           <>

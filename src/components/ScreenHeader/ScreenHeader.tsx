@@ -2,7 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useIsCompact } from '../../hooks/useContentLayout';
+import { useContentLayout, useIsCompact } from '../../hooks/useContentLayout';
 import { useScreenShape } from '../../hooks/useScreenShape';
 import { AppText } from '../AppText/AppText';
 import { Icon } from '../Icon/Icon';
@@ -10,6 +10,9 @@ import { IconButton } from '../IconButton/IconButton';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './ScreenHeader.styles';
 
+// Below these content widths, the regular title would wrap or be truncated.
+const MIN_REGULAR_WIDTH = 340;
+const WIDTH_PER_CHARACTER = 13;
 const TITLE_VARIANTS = {
   regular: { root: 'title', nested: 'section' },
   small: { root: 'section', nested: 'largeLabel' },
@@ -38,10 +41,13 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactNode {
   const styles = useStyles();
   const isCompact = useIsCompact();
-  const { isNarrow, isShort, isWide } = useScreenShape();
+  const { isShort, isWide } = useScreenShape();
   const isSingleRow = isShort && isWide;
+  const isTitleTight =
+    useContentLayout().width <
+    Math.max(MIN_REGULAR_WIDTH, title.length * WIDTH_PER_CHARACTER);
   const titleVariants =
-    TITLE_VARIANTS[isNarrow || isSingleRow ? 'small' : 'regular'];
+    TITLE_VARIANTS[isTitleTight || isSingleRow ? 'small' : 'regular'];
   const titlesStyle = [
     styles.titles,
     isSingleRow && Boolean(toolbar) && styles.titlesBesideToolbar,

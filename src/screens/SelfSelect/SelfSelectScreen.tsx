@@ -14,7 +14,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectDayChoices } from '../../redux/selectors/day';
 import { ChoiceCard } from './ChoiceCard';
 
-const MIN_CARD_WIDTHS = { short: 130, regular: 160, tablet: 220 };
+const MIN_CARD_WIDTHS = { short: 130, regular: 150, tablet: 220 };
 
 function useMinCardWidth(): number {
   const { isShort, isWide } = useScreenShape();

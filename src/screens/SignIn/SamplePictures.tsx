@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Card } from '../../components/Card/Card';
 import { TaskPicture } from '../../components/TaskPicture/TaskPicture';
+import { useTheme } from '../../context/ThemeContext';
 import { getCatalogEntry } from '../../domain/library';
 import { useContentLayout, useIsCompact } from '../../hooks/useContentLayout';
 import { useScreenShape } from '../../hooks/useScreenShape';
 import { useStyles } from './SamplePictures.styles';
 
+const MAX_TEXT_SCALE = 1.5;
 const COMPACT_WIDTH = 190;
 const PANE_WIDTH_RATIO = 0.4;
 
@@ -32,11 +34,16 @@ function SamplePicture({
 
 export function SamplePictures(): ReactNode {
   const styles = useStyles();
-  const { isWide } = useScreenShape();
+  const { isLandscapePhone, isWide } = useScreenShape();
+  const { textScale } = useTheme();
   const isCompact = useIsCompact();
   const availableWidth =
     useContentLayout().width * (isWide ? PANE_WIDTH_RATIO : 1);
   const width = isCompact ? COMPACT_WIDTH : availableWidth;
+  // The form needs the whole height.
+  if ((isLandscapePhone && !isWide) || textScale > MAX_TEXT_SCALE) {
+    return null;
+  }
   return (
     <View style={[styles.row, isCompact && styles.compactRow]}>
       <SamplePicture

@@ -25,7 +25,7 @@ import { useStyles } from './SignInScreen.styles';
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const styles = useStyles();
   const services = useServices();
-  const { isLandscapePhone, isNarrow, isWide } = useScreenShape();
+  const { isNarrow, isWide } = useScreenShape();
   const isSigningInAgain = useAppSelector(
     state => state.session.identity !== null,
   );
@@ -65,7 +65,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
       <RevocationBanner />
       <View style={isWide ? styles.panes : styles.stack}>
         <View style={isWide ? styles.pane : styles.introduction}>
-          {(isWide || !isLandscapePhone) && <SamplePictures />}
+          <SamplePictures />
           <AppText
             role="heading"
             variant={isNarrow ? 'cardTitle' : 'step'}
