@@ -98,6 +98,11 @@ test('adding and pairing several people', async ({
   await pressButton(page, 'Save, add another');
   await captureScreen(page, 'crew-add-another');
   await page.getByLabel('Name').fill('Rosa');
+  // Rosa reaches the server only after the pairing screen has opened.
+  await page.route(/\/outbox$/, async route => {
+    await page.getByRole('heading', { name: 'Pair a phone' }).waitFor();
+    await route.continue();
+  });
   await pressButton(page, 'Save');
   await pressButton(page, 'Pair a phone');
   const personPhone = await openPhone();

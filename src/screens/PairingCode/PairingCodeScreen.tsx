@@ -11,6 +11,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useScreenShape } from '../../hooks/useScreenShape';
 import type { ScreenProps } from '../../navigation/stack';
 import { useAppSelector } from '../../redux/hooks';
+import { selectUnsentEntries } from '../../redux/selectors/outbox';
 import { selectConsumerRows } from '../../redux/selectors/rows';
 import { PairingInstructions } from './PairingInstructions';
 import { UnpairedPeople } from './UnpairedPeople';
@@ -18,7 +19,14 @@ import { UnpairedPeople } from './UnpairedPeople';
 function PairingCode(): ReactNode {
   const { adapters, api } = useServices();
   const consumer = useConsumer();
-  const { data, error, isFetching, refetch } = useQuery({
+  // The server refuses a code for a person who is still in the Outbox.
+  const isSendingConsumer = useAppSelector(
+    state =>
+      !state.runtime.syncErrorCode &&
+      selectUnsentEntries(state).some(({ row_id }) => row_id === consumer.id),
+  );
+  const { data, error, isFetching, isPending, refetch } = useQuery({
+    enabled: !isSendingConsumer,
     queryKey: ['pairing-code', consumer.id],
     // A code works once, so the next visit must not show this one.
     gcTime: 0,
@@ -34,7 +42,7 @@ function PairingCode(): ReactNode {
     },
   });
 
-  if (isFetching) {
+  if (isPending || isFetching) {
     return <LoadingState label="Getting a code…" />;
   }
   if (error || !data) {
