@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import {
   findHiddenMainAction,
   findHorizontalOverflow,
+  findRawText,
   findSmallTargets,
 } from './layoutChecks';
 import { applyVariant } from './variants';
@@ -51,6 +52,7 @@ async function findViolations(page, audience, variantName) {
     ...(await findSmallTargets(root, MIN_TARGET_SIZES[audience])),
     ...(await findHorizontalOverflow(root)),
     ...(await findHiddenMainAction(root)),
+    ...(await findRawText(root)),
   ];
 }
 

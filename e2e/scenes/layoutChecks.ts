@@ -89,3 +89,15 @@ export function findHiddenMainAction(root) {
         );
   }, ACTION_COLORS);
 }
+
+/** A string outside a Text is an error on a phone. The preview gives each Text a `dir` attribute. */
+export function findRawText(root) {
+  return root.evaluate(rootElement =>
+    // E-mails and landing pages have no `phone`.
+    [...(window.phone ? rootElement.querySelectorAll('div, button') : [])]
+      .filter(element => !element.closest('[dir="auto"]'))
+      .flatMap(element => [...element.childNodes])
+      .filter(node => node.nodeType === Node.TEXT_NODE && node.data !== '')
+      .map(node => `"${node.data}" is outside a Text`),
+  );
+}
