@@ -60,7 +60,7 @@ test('a deleted row stays deleted when the app ends before its key is removed', 
 
 test('data of a newer format is refused and left unchanged', async () => {
   const { services, storage } = await createSavedPhone();
-  storage.values.set('format/version', '[["version",99]]');
+  storage.values.set('format/version', '{"ids":["version"],"records":[99]}');
   const storedValues = new Map(storage.values);
 
   await expect(launchServices(services.adapters)).rejects.toThrow(

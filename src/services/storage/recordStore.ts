@@ -1,11 +1,20 @@
 import type { StorageAdapter } from '../../platform/adapters';
 import { type Collections, getBucketPrefixLength } from './storageFormat';
 
-// Only setMany is atomic, so a bucket is first written empty and then removed.
-const EMPTY_BUCKET = '[]';
-
 type Records = Record<string, unknown>;
-type Bucket = [id: string, record: unknown][];
+
+interface Bucket {
+  ids: string[];
+  records: unknown[];
+}
+
+function serializeBucket(ids: string[], records: Records): string {
+  const bucket: Bucket = { ids, records: ids.map(id => records[id]) };
+  return JSON.stringify(bucket);
+}
+
+// Only setMany is atomic, so a bucket is first written empty and then removed.
+const EMPTY_BUCKET = serializeBucket([], {});
 
 export async function readCollections(
   storage: StorageAdapter,
@@ -14,30 +23,38 @@ export async function readCollections(
   const collections: Collections = {};
   for (const [key, value] of Object.entries(values)) {
     const records = (collections[key.slice(0, key.indexOf('/'))] ??= {});
-    for (const [id, record] of JSON.parse(value ?? EMPTY_BUCKET) as Bucket) {
-      records[id] = record;
-    }
+    const bucket: Bucket = JSON.parse(value ?? EMPTY_BUCKET);
+    bucket.ids.forEach((id, index) => {
+      records[id] = bucket.records[index];
+    });
   }
   return collections;
 }
 
-/** Returns, by id prefix, the content of each bucket that has an added, replaced or deleted record. */
-function buildChangedBuckets(
+/** Returns, by prefix, the current ids of each bucket that has an added, replaced or deleted record. */
+function listChangedBuckets(
   storedRecords: Records,
   records: Records,
   prefixLength: number,
-): Map<string, Bucket> {
-  const ids = Object.keys(records);
-  const buckets = new Map<string, Bucket>();
-  for (const id of ids.concat(Object.keys(storedRecords))) {
+): [prefix: string, ids: string[]][] {
+  const idsByPrefix: Record<string, string[]> = {};
+  const changedPrefixes = new Set<string>();
+  for (const id of Object.keys(records)) {
+    const prefix = id.slice(0, prefixLength);
+    (idsByPrefix[prefix] ??= []).push(id);
     if (records[id] !== storedRecords[id]) {
-      buckets.set(id.slice(0, prefixLength), []);
+      changedPrefixes.add(prefix);
     }
   }
-  for (const id of ids) {
-    buckets.get(id.slice(0, prefixLength))?.push([id, records[id]]);
+  for (const id of Object.keys(storedRecords)) {
+    if (!(id in records)) {
+      changedPrefixes.add(id.slice(0, prefixLength));
+    }
   }
-  return buckets;
+  return [...changedPrefixes].map(prefix => [
+    prefix,
+    idsByPrefix[prefix] ?? [],
+  ]);
 }
 
 /** Writes, atomically, the records whose identity differs between `stored` and `current`. */
@@ -51,13 +68,13 @@ export async function writeChangedRecords(
     if (records === stored[name]) {
       continue;
     }
-    const buckets = buildChangedBuckets(
+    const buckets = listChangedBuckets(
       stored[name] ?? {},
       records,
       getBucketPrefixLength(name),
     );
-    for (const [prefix, bucket] of buckets) {
-      changedValues[`${name}/${prefix}`] = JSON.stringify(bucket);
+    for (const [prefix, ids] of buckets) {
+      changedValues[`${name}/${prefix}`] = serializeBucket(ids, records);
     }
   }
 

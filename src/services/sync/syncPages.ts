@@ -11,16 +11,14 @@ export interface PageOptions {
 }
 
 function convertToRows(columns: Record<string, unknown[]>): object[] {
-  // Copies of one object are filled faster than empty ones.
-  const rows: Record<string, unknown>[] = (columns.id ?? []).map(() => ({
-    ...columns,
-  }));
-  for (const [name, values] of Object.entries(columns)) {
-    rows.forEach((row, index) => {
-      row[name] = values[index];
-    });
-  }
-  return rows;
+  return (columns.id ?? []).map((_id, index) => {
+    // A copy that has every key is filled faster than an empty object.
+    const row: Record<string, unknown> = { ...columns };
+    for (const name in row) {
+      row[name] = (row[name] as unknown[])[index];
+    }
+    return row;
+  });
 }
 
 /** Returns the page that follows `cursor`, or the first page of a snapshot. */
