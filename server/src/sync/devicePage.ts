@@ -14,23 +14,23 @@ export async function readDevicePage(
   cursor: SyncCursor | undefined,
   now: Date,
 ): Promise<SyncPage> {
-  const { epoch, sync_version, scope_hash } = await selectDeviceHead(
-    database,
-    caller,
-    now,
-  );
-  const hasSameScope = cursor?.epoch === epoch && cursor.hash === scope_hash;
-  const fromVersion = hasSameScope ? (cursor.versions[caller.teamId] ?? 0) : 0;
+  const fromVersion = cursor?.versions[caller.teamId] ?? 0;
+  const [{ epoch, sync_version, scope_hash }, changes] = await Promise.all([
+    selectDeviceHead(database, caller, now),
+    selectDeviceRows(database, caller, fromVersion, now),
+  ]);
+  const isCursorObsolete =
+    cursor !== undefined &&
+    (cursor.epoch !== epoch || cursor.hash !== scope_hash);
   const versions = { [caller.teamId]: sync_version };
   return {
     cursor: encodeCursor({ epoch, versions, hash: scope_hash }),
     has_more: false,
-    is_snapshot: fromVersion === 0,
+    is_snapshot: fromVersion === 0 || isCursorObsolete,
     team_versions: versions,
     revoked_team_ids: [],
-    tables:
-      fromVersion === sync_version
-        ? {}
-        : await selectDeviceRows(database, caller, fromVersion, now),
+    tables: isCursorObsolete
+      ? await selectDeviceRows(database, caller, 0, now)
+      : changes,
   };
 }
