@@ -1,10 +1,11 @@
 import { createVideoTask } from '../../dev/demo/videoTask';
 import { buildTask } from '../../test/factories';
-import { tapButton } from '../support/actions';
+import { getButton, tapButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { createCustomItem } from '../support/media';
 import { createTestPerson, createTestTeam } from '../support/teams';
 import { captureConsumerScreen } from './captureScreen';
+import { applyVariant } from './variants';
 
 test('video steps', async ({ openPairedPhone }) => {
   const team = await createTestTeam();
@@ -35,4 +36,12 @@ test('the longest title and step', async ({ openPairedPhone }) => {
   await captureConsumerScreen(page, 'player-long-title');
   await tapButton(page, 'Steps');
   await captureConsumerScreen(page, 'player-long-step');
+  for (const variantName of [
+    'small-light',
+    'phone-landscape',
+    'phone-large-text',
+  ]) {
+    await applyVariant(page, variantName);
+    await expect(getButton(page, 'Say it again')).toBeInViewport({ ratio: 1 });
+  }
 });

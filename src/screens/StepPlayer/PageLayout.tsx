@@ -12,6 +12,8 @@ interface PageLayoutProps {
   picture: Pick<Task, 'image_ref' | 'category'>;
   text: string;
   textVariant: TextVariant;
+  /** The text may not fit with the picture and `children`. It then follows them, so that only text scrolls out of view. */
+  mayOverflow?: boolean;
   clipId: string;
   /** Covers the picture. */
   video?: ReactNode;
@@ -24,6 +26,7 @@ export function PageLayout({
   picture,
   text,
   textVariant,
+  mayOverflow = false,
   clipId,
   video,
   onPressPicture,
@@ -31,7 +34,8 @@ export function PageLayout({
 }: PageLayoutProps): ReactNode {
   const styles = useStyles();
   const { height } = useSafeAreaFrame();
-  const { isLandscape, isLandscapePhone } = useScreenShape();
+  const { isShort, isLandscape, isLandscapePhone } = useScreenShape();
+  const hasSmallPicture = mayOverflow && isShort && !video;
   return (
     <View style={[styles.page, isLandscape && styles.landscapePage]}>
       <SpeakingPicture
@@ -40,6 +44,7 @@ export function PageLayout({
         clipId={clipId}
         style={[
           styles.picture,
+          hasSmallPicture && styles.smallPicture,
           isLandscape && styles.column,
           // Long words scroll, but the picture and its speaker stay above the footer.
           isLandscapePhone && { maxHeight: height * 0.46 },
@@ -48,7 +53,14 @@ export function PageLayout({
       >
         {video}
       </SpeakingPicture>
-      <View style={[styles.details, isLandscape && styles.column]}>
+      <View
+        style={[
+          styles.details,
+          isLandscape && styles.column,
+          isLandscape && hasSmallPicture && styles.wideColumn,
+        ]}
+      >
+        {mayOverflow && children}
         {/* The minimum height keeps the picture one size for most steps. */}
         <View style={[styles.words, { minHeight: height * 0.13 }]}>
           {/* The picture's label has these words. */}
@@ -56,7 +68,7 @@ export function PageLayout({
             {text}
           </AppText>
         </View>
-        {children}
+        {!mayOverflow && children}
       </View>
     </View>
   );

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import type { TextVariant } from '../../constants/tokens';
 import { useServices } from '../../context/ServicesContext';
+import { useTheme } from '../../context/ThemeContext';
 import { getSpokenText } from '../../domain/tasks';
 import {
   getPromptClipId,
@@ -41,6 +42,7 @@ export function PromptPage({
   const [hasSpoken, setHasSpoken] = useState(false);
   const video = usePromptVideo(prompt, { mayAutoplay: hasSpoken });
   const { isShort } = useScreenShape();
+  const { textScale } = useTheme();
   const { task, step } = prompt;
   const text = step?.text ?? getSpokenText(task);
   const clipId = getPromptClipId(prompt);
@@ -70,6 +72,9 @@ export function PromptPage({
       }}
       text={text}
       textVariant={getTextVariant(text, isShort)}
+      mayOverflow={
+        text.length > MAX_SHORT_TEXT_LENGTH && (isShort || textScale > 1)
+      }
       clipId={clipId}
       video={
         video.uri && (
