@@ -4,4 +4,5 @@ import { createStylesHook } from '../../hooks/createStylesHook';
 export const useStyles = createStylesHook(() => ({
   content: { flexGrow: 1, gap: SPACING.gap, paddingTop: SPACING.small },
   row: { gap: SPACING.gap },
+  wrappingRow: { flexWrap: 'wrap' },
 }));

@@ -1,6 +1,8 @@
 import { SPACING } from '../../constants/tokens';
 import { createStylesHook } from '../../hooks/createStylesHook';
 
+export const MIN_CARD_WIDTH = 320;
+
 export const useStyles = createStylesHook(({ colors }) => ({
   listHeader: { gap: SPACING.gap },
   pills: {
@@ -18,6 +20,22 @@ export const useStyles = createStylesHook(({ colors }) => ({
     paddingTop: SPACING.tiny,
     borderTopWidth: 1,
     borderTopColor: colors.outline,
+  },
+  itemGrid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: 6,
+    marginHorizontal: -SPACING.tiny,
+  },
+  itemCell: { paddingHorizontal: SPACING.tiny },
+  // The outline separates a row's checkbox from the picture in the next column.
+  outlinedItem: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: SPACING.small,
+    borderWidth: 1,
+    borderRadius: 16,
+    borderColor: colors.outline,
   },
   groupHeader: {
     flexDirection: 'row',

@@ -13,15 +13,15 @@ import { SearchField } from '../../components/SearchField/SearchField';
 import { SyncBanner } from '../../components/SyncBanner/SyncBanner';
 import { useTheme } from '../../context/ThemeContext';
 import { normalizeSearchText } from '../../domain/searchText';
+import type { Consumer } from '../../domain/types';
 import { useAppSelector } from '../../redux/hooks';
 import { selectCanEdit } from '../../redux/selectors/session';
 import { BoardCard } from './BoardCard';
 import { BoardSummary } from './BoardSummary';
 import { SelectionBar } from './SelectionBar';
 import { type Selection, useBoardState } from './useBoardState';
-import { useStyles } from './CrewBoard.styles';
+import { MIN_CARD_WIDTH, useStyles } from './CrewBoard.styles';
 
-const MIN_CARD_WIDTH = 320;
 // The cards of a team of up to this size start expanded.
 const MAX_EXPANDED_TEAM_SIZE = 3;
 const MIN_SEARCHABLE_TEAM_SIZE = 8;
@@ -39,6 +39,8 @@ export function CrewBoard({ header }: { header: ReactNode }): ReactNode {
   const { consumers, selectedItems } = board;
   const dayOffConsumer = consumers.find(({ id }) => id === dayOffConsumerId);
   const startsExpanded = consumers.length <= MAX_EXPANDED_TEAM_SIZE;
+  const isExpanded = ({ id }: Consumer): boolean =>
+    startsExpanded !== board.toggledIds.includes(id);
   const searchText = normalizeSearchText(query);
   const visibleConsumers =
     searchText === ''
@@ -78,24 +80,21 @@ export function CrewBoard({ header }: { header: ReactNode }): ReactNode {
         data={visibleConsumers}
         keyExtractor={consumer => consumer.id}
         minColumnWidth={MIN_CARD_WIDTH * textScale}
+        isFullWidth={isExpanded}
         initialNumToRender={6}
         windowSize={5}
-        renderItem={({ item: consumer }) => {
-          const isExpanded =
-            startsExpanded !== board.toggledIds.includes(consumer.id);
-          return (
-            <BoardCard
-              consumer={consumer}
-              isExpanded={isExpanded}
-              selection={
-                board.selectionsByConsumer[consumer.id] ?? EMPTY_SELECTION
-              }
-              onToggle={board.toggleCard}
-              onSelect={board.setItemsSelected}
-              onOpenDayOff={setDayOffConsumerId}
-            />
-          );
-        }}
+        renderItem={({ item: consumer }) => (
+          <BoardCard
+            consumer={consumer}
+            isExpanded={isExpanded(consumer)}
+            selection={
+              board.selectionsByConsumer[consumer.id] ?? EMPTY_SELECTION
+            }
+            onToggle={board.toggleCard}
+            onSelect={board.setItemsSelected}
+            onOpenDayOff={setDayOffConsumerId}
+          />
+        )}
         ListHeaderComponentStyle={styles.listHeader}
         ListHeaderComponent={
           <>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { AppText } from '../../components/AppText/AppText';
@@ -16,6 +16,7 @@ import {
 } from '../../redux/selectors/session';
 import { BoardItemRow } from './BoardItemRow';
 import { getSelectionKey } from './boardSelectors';
+import { ItemGrid } from './ItemGrid';
 import { MovedItemRow } from './MovedItemRow';
 import type { Selection } from './useBoardState';
 import { useStyles } from './CrewBoard.styles';
@@ -60,7 +61,7 @@ export function PersonItems({
   const finishedItems = dayItems.filter(({ completion }) => completion);
   const isAllSelected = unfinishedItems.every(isSelected);
 
-  function renderRow(dayItem: DayItem): ReactNode {
+  function renderRow(dayItem: DayItem): ReactElement {
     return (
       <BoardItemRow
         key={dayItem.item.id}
@@ -91,13 +92,15 @@ export function PersonItems({
           )}
         </View>
       )}
-      {unfinishedItems.map(renderRow)}
+      <ItemGrid>{unfinishedItems.map(renderRow)}</ItemGrid>
       {finishedItems.length > 0 && <GroupTitle title="Finished" />}
-      {finishedItems.map(renderRow)}
+      <ItemGrid>{finishedItems.map(renderRow)}</ItemGrid>
       {movedOccurrences.length > 0 && <GroupTitle title="With others" />}
-      {movedOccurrences.map(occurrence => (
-        <MovedItemRow key={occurrence.list_item_id} occurrence={occurrence} />
-      ))}
+      <ItemGrid>
+        {movedOccurrences.map(occurrence => (
+          <MovedItemRow key={occurrence.list_item_id} occurrence={occurrence} />
+        ))}
+      </ItemGrid>
       <View style={styles.actions}>
         <ButtonRow>
           {canEdit && (
