@@ -1,11 +1,8 @@
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactNode, useState } from 'react';
 import { AppText } from '../../components/AppText/AppText';
-import { Card } from '../../components/Card/Card';
 import { Column, Columns } from '../../components/Columns/Columns';
 import { EmailForm } from '../../components/EmailForm/EmailForm';
 import { EmailProofForm } from '../../components/EmailProofForm/EmailProofForm';
-import { ListRow } from '../../components/ListRow/ListRow';
 import { NewPinSheet } from '../../components/NewPinSheet/NewPinSheet';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
@@ -18,6 +15,7 @@ import { useScreenShape } from '../../hooks/useScreenShape';
 import type { ScreenProps } from '../../navigation/stack';
 import { useAppDispatch } from '../../redux/hooks';
 import { enterCaregiverMode } from '../../redux/slices/modeSlice';
+import { RemoteResetCard } from './RemoteResetCard';
 
 export function ForgotPinScreen({
   navigation,
@@ -41,13 +39,7 @@ export function ForgotPinScreen({
         <Columns>
           {!isSelf && (
             <Column>
-              <Card>
-                <ListRow
-                  icon={Smartphone}
-                  title="On a caregiver's own phone"
-                  description={`Open ${consumer.display_name}'s settings and tap “Change PIN”. The new PIN works here once this phone is online.`}
-                />
-              </Card>
+              <RemoteResetCard name={consumer.display_name} />
             </Column>
           )}
           <Column>
