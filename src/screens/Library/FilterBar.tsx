@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import { Chip } from '../../components/Chip/Chip';
 import { ChipBar } from '../../components/ChipBar/ChipBar';
-import { SelectChip } from '../../components/SelectChip/SelectChip';
-import { AGE_BAND_OPTIONS, SETTING_OPTIONS } from '../../constants/options';
+import {
+  AGE_BAND_OPTIONS,
+  getOptionLabel,
+  SETTING_OPTIONS,
+} from '../../constants/options';
 import type { LibraryFilters } from '../../domain/library';
 
-const AGE_FILTER_OPTIONS = [
+export const AGE_FILTER_OPTIONS = [
   { value: null, label: 'All ages' },
   ...AGE_BAND_OPTIONS,
 ];
@@ -13,17 +16,19 @@ const AGE_FILTER_OPTIONS = [
 export function FilterBar({
   filters,
   onChange,
+  onOpenAgeSheet,
 }: {
   filters: LibraryFilters;
   onChange(filters: LibraryFilters): void;
+  onOpenAgeSheet(): void;
 }): ReactNode {
   return (
     <ChipBar>
-      <SelectChip
-        title="Age"
-        options={AGE_FILTER_OPTIONS}
-        value={filters.ageBand}
-        onChange={ageBand => onChange({ ...filters, ageBand })}
+      <Chip
+        role="button"
+        label={getOptionLabel(AGE_FILTER_OPTIONS, filters.ageBand)}
+        isSelected={filters.ageBand !== null}
+        onPress={onOpenAgeSheet}
       />
       {SETTING_OPTIONS.map(({ value, label }) => (
         <Chip

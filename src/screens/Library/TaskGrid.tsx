@@ -9,6 +9,7 @@ import {
 import type { FlatList } from 'react-native';
 import type { Routine } from '../../catalog/types';
 import { Column, Columns } from '../../components/Columns/Columns';
+import { OptionSheet } from '../../components/OptionSheet/OptionSheet';
 import { ScreenList } from '../../components/ScreenList/ScreenList';
 import { TaskDraftBanners } from '../../components/TaskDraftBanners/TaskDraftBanners';
 import { useTheme } from '../../context/ThemeContext';
@@ -16,7 +17,7 @@ import { type LibraryEntry, NO_FILTERS } from '../../domain/library';
 import type { Consumer } from '../../domain/types';
 import { BrowseBar } from './BrowseBar';
 import { CategorySheet } from './CategorySheet';
-import { FilterBar } from './FilterBar';
+import { AGE_FILTER_OPTIONS, FilterBar } from './FilterBar';
 import { getLibraryResults } from './libraryResults';
 import {
   CreateTaskBanner,
@@ -55,7 +56,9 @@ export const TaskGrid = memo(function TaskGrid({
     ...NO_FILTERS,
     ageBand: consumer?.age_band ?? null,
   });
-  const [sheet, setSheet] = useState<'categories' | 'routines' | null>(null);
+  const [sheet, setSheet] = useState<'age' | 'categories' | 'routines' | null>(
+    null,
+  );
   const [previewRoutine, setPreviewRoutine] = useState<Routine | null>(null);
   const results = useMemo(
     () => getLibraryResults(entries, { query, categoryKey, ...filters }),
@@ -99,7 +102,11 @@ export const TaskGrid = memo(function TaskGrid({
             <TaskDraftBanners />
             <Columns>
               <Column>
-                <FilterBar filters={filters} onChange={setFilters} />
+                <FilterBar
+                  filters={filters}
+                  onChange={setFilters}
+                  onOpenAgeSheet={() => setSheet('age')}
+                />
               </Column>
               {query === '' && (
                 <Column>
@@ -132,6 +139,16 @@ export const TaskGrid = memo(function TaskGrid({
           ) : undefined
         }
       />
+      {/* The sheets are outside ScreenList, which remounts when a rotation changes its column count. */}
+      {sheet === 'age' && (
+        <OptionSheet
+          title="Age"
+          options={AGE_FILTER_OPTIONS}
+          value={filters.ageBand}
+          onChange={ageBand => setFilters({ ...filters, ageBand })}
+          onClose={() => setSheet(null)}
+        />
+      )}
       {sheet === 'categories' && (
         <CategorySheet
           entries={entries}
