@@ -59,6 +59,10 @@ export function ReportTaskScreen({
             <EmptyState
               illustration={reportsIllustration}
               title="Not on the list in these weeks"
+              action={{
+                label: 'Back to the report',
+                onPress: navigation.goBack,
+              }}
             />
           )
         }
