@@ -5,11 +5,12 @@ import { applyVariant, VARIANTS } from './variants';
 const SETTLE_DELAY_MS = 350;
 
 /** Writes screenshots/<variant>/<name>.png. VARIANTS=phone-light,small-dark limits the variants. */
-async function saveScreenshots(page, name) {
+async function saveScreenshots(page, name, scrollTarget) {
   for (const variantName of process.env.VARIANTS?.split(',') ??
     Object.keys(VARIANTS)) {
     await applyVariant(page, variantName);
     await page.waitForTimeout(SETTLE_DELAY_MS);
+    await scrollTarget?.evaluate(element => element.scrollIntoView());
     await page.screenshot({
       path: `screenshots/${variantName}/${name}.png`,
       // Scenes press Escape, after which the browser draws a focus ring that a phone does not.
@@ -19,16 +20,19 @@ async function saveScreenshots(page, name) {
   await applyVariant(page, 'phone-light');
 }
 
-/** Records one state: as screenshots, or as an accessibility check in the project of that name. */
+/**
+ * Records one state: as screenshots, or as an accessibility check in the project of that name.
+ * Each screenshot scrolls to the locator `scrollTarget`.
+ */
 export async function captureScreen(
   page,
   name,
-  { audience = 'caregiver' } = {},
+  { audience = 'caregiver', scrollTarget = null } = {},
 ) {
   await page.waitForTimeout(SETTLE_DELAY_MS);
   return test.info().project.name === 'accessibility'
     ? checkAccessibility(page, name, audience)
-    : saveScreenshots(page, name);
+    : saveScreenshots(page, name, scrollTarget);
 }
 
 export function captureConsumerScreen(page, name) {

@@ -26,7 +26,7 @@ test('the crew board', async ({ openSignedInPhone }) => {
   await pressButton(card, /^Daniel/);
   await card.getByRole('checkbox', { name: /Mop the floor/ }).click();
   await card.getByRole('checkbox', { name: /Empty the trash/ }).click();
-  await captureScreen(page, 'crew-selection');
+  await captureScreen(page, 'crew-selection', { scrollTarget: card });
   // The changes stay on this phone, so that other scenes find the demo data unchanged.
   await setSwitches(page, { isOffline: true });
   await pressButton(page, 'Copy');

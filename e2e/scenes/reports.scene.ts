@@ -6,6 +6,7 @@ import {
   setSwitches,
 } from '../support/actions';
 import { test } from '../support/fixtures';
+import { createPersonSince } from '../support/reports';
 import { createTestPerson, createTestTeam } from '../support/teams';
 import { captureScreen } from './captureScreen';
 
@@ -72,6 +73,22 @@ test('reports without data', async ({ openSignedInPhone }) => {
   await setSwitches(page, { isOffline: true });
   await page.getByRole('radio', { name: /^Maximiliana/ }).click();
   await captureScreen(page, 'report-states-error');
+});
+
+test('a task that leaves the report', async ({ openSignedInPhone }) => {
+  const { team, completeItems } = await createPersonSince(2);
+  await completeItems(1, [2]);
+  const page = await openSignedInPhone(team.email);
+  await openTab(page, 'Reports');
+  await pressButton(page, /^Clock in/);
+  await page.route(/\/reports\/person/, async route => {
+    const response = await route.fetch();
+    await route.fulfill({ json: { ...(await response.json()), tasks: [] } });
+  });
+  // A synced change makes the screen refetch the report.
+  await completeItems(1, [1]);
+  await getVisibleText(page, 'Not on the list in these weeks').waitFor();
+  await captureScreen(page, 'report-states-task-missing');
 });
 
 test('correcting the history', async ({ openSignedInPhone }) => {

@@ -87,6 +87,22 @@ test('settings of a paired phone', async ({ openPairedPhone }) => {
   await captureTarget(page, 'Disconnect', 'paired-disconnect');
 });
 
+test('automatic crash recovery', async ({ openPairedPhone }) => {
+  const page = await openPairedPhone(
+    await createTestPerson(await createTestTeam(), [{ key: 'brush-teeth' }]),
+  );
+  await failStepPlayerRender(page);
+  // Disables the reset timer. A paused clock would also stop the short timers that axe needs.
+  await page.evaluate(() => {
+    const scheduleTimer = window.setTimeout;
+    window.setTimeout = (callback, delayMs, ...parameters) =>
+      delayMs >= 3000 ? 0 : scheduleTimer(callback, delayMs, ...parameters);
+  });
+  await tapButton(page, 'Steps');
+  await page.getByText('One moment').waitFor();
+  await captureConsumerScreen(page, 'crash-recovery');
+});
+
 test('a render error', async ({ openPairedPhone }) => {
   const page = await openPairedPhone(
     await createTestPerson(await createTestTeam(), [{ key: 'brush-teeth' }]),

@@ -1,5 +1,6 @@
 import { DEMO_LOGINS } from '../../dev/demo/demoLogins';
 import {
+  enterCaregiverMode,
   getButton,
   getCard,
   getVisibleText,
@@ -11,6 +12,7 @@ import {
 import { fillTitle, openNewTask } from '../support/editor';
 import { test } from '../support/fixtures';
 import { createCustomItem, uploadFixture } from '../support/media';
+import { createNamedMember } from '../support/messages';
 import { createTestPerson, createTestTeam } from '../support/teams';
 import { captureScreen } from './captureScreen';
 
@@ -59,6 +61,27 @@ test('a new team', async ({ openSignedInPhone }) => {
   await pressButton(page, "Maya's settings");
   await pressButton(page, /there now$/);
   await captureScreen(page, 'person-time-zone');
+});
+
+test('a viewer of an empty team', async ({ openSignedInPhone }) => {
+  const viewer = await createNamedMember(
+    await createTestTeam(),
+    'Ruth',
+    'viewer',
+  );
+  const page = await openSignedInPhone(viewer.email);
+  await getVisibleText(page, 'No people yet').waitFor();
+  await captureScreen(page, 'empty-home-viewer');
+});
+
+test('Messages on a paired phone', async ({ openPairedPhone }) => {
+  const page = await openPairedPhone(
+    await createTestPerson(await createTestTeam()),
+  );
+  await enterCaregiverMode(page);
+  await openTab(page, 'Messages');
+  await getVisibleText(page, "This is on a caregiver's own phone").waitFor();
+  await captureScreen(page, 'messages-paired');
 });
 
 test('long names', async ({ openSignedInPhone }) => {

@@ -62,6 +62,11 @@ export function enterPin(page, pin = DEMO_PIN) {
   return page.getByLabel('PIN', { exact: true }).fill(pin);
 }
 
+export async function enterCaregiverMode(page) {
+  await openPinSheet(page);
+  await enterPin(page);
+}
+
 export function readStorage(page) {
   return page.evaluate(async () => {
     const { storage } = window.phone.services.adapters;
