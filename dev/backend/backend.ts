@@ -99,7 +99,8 @@ export async function startBackend({
     [...watchFlags, '--import=tsx', entryPoint],
     processOptions,
   );
-  process.on('exit', () => serverProcess.kill());
+  const killServer = (): boolean => serverProcess.kill();
+  process.on('exit', killServer);
   await waitUntilHealthy(apiUrl, serverProcess);
 
   return {
@@ -107,7 +108,8 @@ export async function startBackend({
     inboxUrl,
     serverProcessId: Number(serverProcess.pid),
     async stopBackend() {
-      serverProcess.kill();
+      process.off('exit', killServer);
+      killServer();
       await once(serverProcess, 'exit');
       stopInbox();
     },
