@@ -37,6 +37,9 @@ export async function updateListVersions(
   write: TeamWrite,
   consumerIds: string[],
 ): Promise<void> {
+  if (consumerIds.length === 0) {
+    return;
+  }
   await write.database.query(
     prepareStatement(
       'UPDATE consumers SET list_version = $3, sync_version = $3 WHERE team_id = $1 AND id = ANY($2)',
