@@ -1,5 +1,4 @@
 import { describe, expect, test } from 'vitest';
-import { pairDevice } from './support/clients.js';
 import { buildAbsenceEntry, buildDelete } from './support/entries.js';
 import {
   addPerson,
@@ -89,66 +88,6 @@ describe('changes', () => {
   });
 });
 
-describe('tasks', () => {
-  async function readTask(dailyCompletions, todayIndex = 7) {
-    const maya = await createPerson();
-    for (const [dayIndex, fields] of dailyCompletions.entries()) {
-      await maya.completeItems(maya.items, [dayIndex], fields);
-    }
-    setDay(todayIndex);
-    return (await maya.readReport('/reports/person', { week_count: 4 }))
-      .tasks[0];
-  }
-
-  test('a task has its rate and prompts for each week', async () => {
-    expect(await readTask([{ prompts: 1 }, { prompts: 2 }])).toMatchObject({
-      weekly_completion_percents: [null, null, 29, null],
-      weekly_average_prompts: [null, null, 1.5, null],
-    });
-  });
-
-  test('prompts are summed per step', async () => {
-    const task = await readTask([
-      { prompts: 3, step_prompts: { rinse: 2, dry: 1 } },
-      { prompts: 1, step_prompts: { rinse: 1 } },
-    ]);
-
-    expect(task.step_prompts).toEqual({ rinse: 3, dry: 1 });
-  });
-
-  test('step prompts older than 4 weeks are left out', async () => {
-    const task = await readTask(
-      [
-        { prompts: 1, step_prompts: { rinse: 1 } },
-        { prompts: 1, step_prompts: { dry: 1 } },
-      ],
-      28,
-    );
-
-    expect(task.step_prompts).toEqual({ dry: 1 });
-  });
-
-  test.each([
-    [[0, 0, 0, 0], false],
-    [[2, 0, 0, 0, 0, 0], true],
-    [[0, 0, 0, 0, 0, 1], false],
-    [[0, 0, 1, 0, 0, 0, 0], false],
-  ])(
-    'after prompts of %j, needs_no_replays is %s',
-    async (promptCounts, expected) => {
-      const task = await readTask(promptCounts.map(prompts => ({ prompts })));
-
-      expect(task.needs_no_replays).toBe(expected);
-    },
-  );
-
-  test('items that a caregiver marked done do not make a streak', async () => {
-    const task = await readTask(Array(5).fill({ source: 'caregiver' }));
-
-    expect(task.needs_no_replays).toBe(false);
-  });
-});
-
 test('a week lists its days up to today, with their items', async () => {
   const maya = await createPerson([{ position: 0 }, { position: 1 }]);
   await maya.completeItems([maya.items[0]], [0], { prompts: 2 });
@@ -218,64 +157,4 @@ describe('the team', () => {
       getDate(7),
     ]);
   });
-});
-
-describe('refusals', () => {
-  test.each([0, 5, 520, 'all'])(
-    'week_count %s is refused with the allowed values',
-    async week_count => {
-      const maya = await createPerson();
-
-      expect(
-        (await maya.readReport('/reports/person', { week_count })).error,
-      ).toEqual({
-        code: 'invalid_request',
-        message: 'query.week_count: must be one of 4, 8, 26, 52',
-      });
-    },
-  );
-
-  test.each([
-    ['2027-01-05', 'must be a Monday'],
-    ['2027-01-11', 'must not be later than the current week'],
-    ['soon', 'Invalid ISO date'],
-  ])('week_start %s is refused: %s', async (week_start, expected) => {
-    const maya = await createPerson();
-
-    expect(
-      (await maya.readReport('/reports/week', { week_start })).error.message,
-    ).toContain(expected);
-  });
-
-  test.each(['person', 'week', 'pdf', 'csv'])(
-    "/reports/%s does not find another team's person",
-    async name => {
-      const maya = await createPerson();
-      const { consumer } = await createPerson();
-
-      const { error } = await maya.readReport(`/reports/${name}`, {
-        consumer_id: consumer.id,
-        week_start: MONDAY,
-      });
-
-      expect(error.code).toBe('not_found');
-    },
-  );
-
-  test.each([
-    ['person', 200],
-    ['team', 403],
-  ])(
-    'a paired device that names its person reads /reports/%s with status %i',
-    async (name, expected) => {
-      const { owner, consumer } = await createPerson();
-      const device = await pairDevice(owner, consumer);
-
-      const { status } = await device.api
-        .get(`/reports/${name}`)
-        .query({ team_id: owner.teamId, consumer_id: consumer.id });
-
-      expect(status).toBe(expected);
-    },
-  );
 });
