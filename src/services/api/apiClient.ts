@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import axios from 'axios';
 import type { ServerConfig } from '../../platform/adapters';
 import { convertToRequestError, RequestError } from './requestError';
@@ -30,7 +31,7 @@ type ResponseBody<Operation> = Operation extends {
   : void;
 
 interface UntypedOptions {
-  body?: unknown;
+  body?: object;
   query?: unknown;
   path?: Record<string, string>;
   signal?: AbortSignal;
@@ -46,6 +47,11 @@ export interface ApiClient {
   ): Promise<ResponseBody<paths[Path][M]>>;
 }
 
+/** Memoized, so that a caller can check the size of a large body at no cost. */
+export const serializeBody = weakMapMemoize((body: object) =>
+  JSON.stringify(body),
+);
+
 export function createApiClient(
   server: ServerConfig,
   readToken: () => Promise<string | null>,
@@ -53,6 +59,8 @@ export function createApiClient(
   const client = axios.create({
     baseURL: server.url,
     adapter: server.transport,
+    transformRequest: [],
+    headers: { 'Content-Type': 'application/json' },
   });
 
   async function sendRequest(
@@ -68,7 +76,7 @@ export function createApiClient(
           encodeURIComponent(options.path?.[name] ?? ''),
         ),
         params: options.query,
-        data: options.body,
+        data: options.body && serializeBody(options.body),
         headers: token ? { Authorization: `Bearer ${token}` } : {},
         signal: options.signal,
         timeout: options.timeoutMs ?? DEFAULT_TIMEOUT_MS,

@@ -2,6 +2,7 @@ import { MAX_BATCH_ENTRIES } from '../../constants/limits';
 import type { OutboxEntry } from '../../domain/types';
 import { selectSendableEntries } from '../../redux/selectors/media';
 import { applyOutboxResponse } from '../../redux/slices/outboxSlice';
+import { serializeBody } from '../api/apiClient';
 import type { CoreServices } from '../coreServices';
 import { reserveFiles } from '../media/uploads';
 
@@ -9,17 +10,18 @@ import { reserveFiles } from '../media/uploads';
 const MAX_BATCH_CHARACTERS = 680_000;
 const PUSH_TIMEOUT_MS = 60_000;
 
-function buildBatch(entries: OutboxEntry[]): OutboxEntry[] {
-  const batch: OutboxEntry[] = [];
-  let characterCount = 0;
-  for (const entry of entries.slice(0, MAX_BATCH_ENTRIES)) {
-    characterCount += JSON.stringify(entry).length;
-    if (characterCount > MAX_BATCH_CHARACTERS && batch.length > 0) {
-      break;
-    }
-    batch.push(entry);
-  }
-  return batch;
+function buildBatch(
+  installationId: string,
+  entries: OutboxEntry[],
+): { installation_id: string; entries: OutboxEntry[] } {
+  const batch = { installation_id: installationId, entries };
+  return entries.length > 1 &&
+    serializeBody(batch).length > MAX_BATCH_CHARACTERS
+    ? buildBatch(
+        installationId,
+        entries.slice(0, Math.ceil(entries.length / 2)),
+      )
+    : batch;
 }
 
 /**
@@ -32,18 +34,18 @@ export async function pushOutbox(
 ): Promise<void> {
   const { api, store } = services;
   while (selectSendableEntries(store.getState()).length > 0) {
-    const batch = buildBatch(selectSendableEntries(store.getState()));
-    await reserveFiles(services, batch, signal);
-    // The reservation can return files to the upload queue.
-    const state = store.getState();
-    const sendableIds = new Set(
-      selectSendableEntries(state).map(({ id }) => id),
+    const batch = buildBatch(
+      store.getState().installation.id,
+      selectSendableEntries(store.getState()).slice(0, MAX_BATCH_ENTRIES),
     );
+    await reserveFiles(services, batch.entries, signal);
+    // The reservation can return files to the upload queue.
+    const sendableEntries = new Set(selectSendableEntries(store.getState()));
+    if (batch.entries.some(entry => !sendableEntries.has(entry))) {
+      continue;
+    }
     const response = await api.sendRequest('post', '/outbox', {
-      body: {
-        installation_id: state.installation.id,
-        entries: batch.filter(({ id }) => sendableIds.has(id)),
-      },
+      body: batch,
       timeoutMs: PUSH_TIMEOUT_MS,
       signal,
     });
