@@ -3,12 +3,8 @@ import { updateRuntime } from '../../redux/slices/runtimeSlice';
 import { type AppStore, restoreState } from '../../redux/store';
 import { watchState } from '../../redux/watchState';
 import { createSerialTask } from '../serialTask';
-import { readCollections, writeChangedRecords } from './recordStore';
-import {
-  type Collections,
-  convertToCollections,
-  convertToState,
-} from './storageFormat';
+import { RecordStore } from './recordStore';
+import { convertToCollections, convertToState } from './storageFormat';
 
 export interface Persistence {
   /** Loads the stored state into the store, then stores every later change. */
@@ -24,13 +20,12 @@ export function createPersistence(
     crashReporter,
   }: Pick<PlatformAdapters, 'storage' | 'crashReporter'>,
 ): Persistence {
-  let storedCollections: Collections = {};
+  const recordStore = new RecordStore(storage);
 
   const saveState = createSerialTask(async () => {
     const collections = convertToCollections(store.getState());
     try {
-      await writeChangedRecords(storage, storedCollections, collections);
-      storedCollections = collections;
+      await recordStore.writeCollections(collections);
       store.dispatch(updateRuntime({ hasStorageError: false }));
     } catch (error) {
       crashReporter.reportError(error);
@@ -39,10 +34,8 @@ export function createPersistence(
   });
 
   async function loadState(): Promise<void> {
-    storedCollections = await readCollections(storage);
-    store.dispatch(
-      restoreState(convertToState(storedCollections, store.getState())),
-    );
+    const collections = await recordStore.readCollections();
+    store.dispatch(restoreState(convertToState(collections, store.getState())));
     watchState(store, state => state, saveState);
   }
 

@@ -1,91 +1,85 @@
 import type { StorageAdapter } from '../../platform/adapters';
-import { type Collections, getBucketPrefixLength } from './storageFormat';
-
-type Records = Record<string, unknown>;
-
-interface Bucket {
-  ids: string[];
-  records: unknown[];
-}
-
-function serializeBucket(ids: string[], records: Records): string {
-  const bucket: Bucket = { ids, records: ids.map(id => records[id]) };
-  return JSON.stringify(bucket);
-}
+import { createArrayEquality } from '../../redux/equality';
+import {
+  type Bucket,
+  groupIntoBuckets,
+  parseBucket,
+  serializeBucket,
+} from './buckets';
+import type { Collections } from './storageFormat';
 
 // Only setMany is atomic, so a bucket is first written empty and then removed.
-const EMPTY_BUCKET = serializeBucket([], {});
+const EMPTY_BUCKET = JSON.stringify({ ids: [], records: [] } satisfies Bucket);
 
-export async function readCollections(
-  storage: StorageAdapter,
-): Promise<Collections> {
-  const values = await storage.getMany(await storage.getAllKeys());
-  const collections: Collections = {};
-  for (const [key, value] of Object.entries(values)) {
-    const records = (collections[key.slice(0, key.indexOf('/'))] ??= {});
-    const bucket: Bucket = JSON.parse(value ?? EMPTY_BUCKET);
-    bucket.ids.forEach((id, index) => {
-      records[id] = bucket.records[index];
-    });
-  }
-  return collections;
-}
+const areArraysEqual = createArrayEquality(Object.is);
 
-/** Returns, by prefix, the current ids of each bucket that has an added, replaced or deleted record. */
-function listChangedBuckets(
-  storedRecords: Records,
-  records: Records,
-  prefixLength: number,
-): [prefix: string, ids: string[]][] {
-  const idsByPrefix: Record<string, string[]> = {};
-  const changedPrefixes = new Set<string>();
-  for (const id of Object.keys(records)) {
-    const prefix = id.slice(0, prefixLength);
-    (idsByPrefix[prefix] ??= []).push(id);
-    if (records[id] !== storedRecords[id]) {
-      changedPrefixes.add(prefix);
-    }
-  }
-  for (const id of Object.keys(storedRecords)) {
-    if (!(id in records)) {
-      changedPrefixes.add(id.slice(0, prefixLength));
-    }
-  }
-  return [...changedPrefixes].map(prefix => [
-    prefix,
-    idsByPrefix[prefix] ?? [],
-  ]);
-}
-
-/** Writes, atomically, the records whose identity differs between `stored` and `current`. */
-export async function writeChangedRecords(
-  storage: StorageAdapter,
-  stored: Collections,
-  current: Collections,
-): Promise<void> {
-  const changedValues: Record<string, string> = {};
-  for (const [name, records = {}] of Object.entries(current)) {
-    if (records === stored[name]) {
-      continue;
-    }
-    const buckets = listChangedBuckets(
-      stored[name] ?? {},
-      records,
-      getBucketPrefixLength(name),
-    );
-    for (const [prefix, ids] of buckets) {
-      changedValues[`${name}/${prefix}`] = serializeBucket(ids, records);
-    }
-  }
-
-  const changedKeys = Object.keys(changedValues);
-  if (changedKeys.length > 0) {
-    await storage.setMany(changedValues);
-  }
-  const emptyKeys = changedKeys.filter(
-    key => changedValues[key] === EMPTY_BUCKET,
+function areBucketsEqual(first: Bucket, second: Bucket | undefined): boolean {
+  return (
+    second !== undefined &&
+    areArraysEqual(first.ids, second.ids) &&
+    areArraysEqual(first.records, second.records)
   );
-  if (emptyKeys.length > 0) {
-    await storage.removeMany(emptyKeys);
+}
+
+/** Remembers what it has read or written, so that a write stores only the difference. */
+export class RecordStore {
+  private collections: Collections = {};
+  private bucketsByCollection: Record<string, Map<string, Bucket>> = {};
+
+  constructor(private readonly storage: StorageAdapter) {}
+
+  async readCollections(): Promise<Collections> {
+    const values = await this.storage.getMany(await this.storage.getAllKeys());
+    this.collections = {};
+    this.bucketsByCollection = {};
+    for (const [key, value] of Object.entries(values)) {
+      const name = key.slice(0, key.indexOf('/'));
+      const bucket = parseBucket(value ?? EMPTY_BUCKET);
+      const buckets = (this.bucketsByCollection[name] ??= new Map());
+      buckets.set(key.slice(`${name}/`.length), bucket);
+      const records = (this.collections[name] ??= {});
+      bucket.ids.forEach((id, index) => {
+        records[id] = bucket.records[index];
+      });
+    }
+    return this.collections;
+  }
+
+  /** Writes, atomically, each bucket in which a record was added, replaced or deleted. */
+  async writeCollections(collections: Collections): Promise<void> {
+    const bucketsByCollection = { ...this.bucketsByCollection };
+    const changedValues: Record<string, string> = {};
+    const emptyKeys: string[] = [];
+    for (const [name, records = {}] of Object.entries(collections)) {
+      if (records === this.collections[name]) {
+        continue;
+      }
+      const storedBuckets = bucketsByCollection[name];
+      const buckets = groupIntoBuckets(name, records);
+      for (const [bucketName, bucket] of buckets) {
+        if (!areBucketsEqual(bucket, storedBuckets?.get(bucketName))) {
+          changedValues[`${name}/${bucketName}`] = serializeBucket(
+            name,
+            bucket,
+          );
+        }
+      }
+      for (const bucketName of storedBuckets?.keys() ?? []) {
+        if (!buckets.has(bucketName)) {
+          changedValues[`${name}/${bucketName}`] = EMPTY_BUCKET;
+          emptyKeys.push(`${name}/${bucketName}`);
+        }
+      }
+      bucketsByCollection[name] = buckets;
+    }
+
+    if (Object.keys(changedValues).length > 0) {
+      await this.storage.setMany(changedValues);
+    }
+    this.collections = collections;
+    this.bucketsByCollection = bucketsByCollection;
+    if (emptyKeys.length > 0) {
+      await this.storage.removeMany(emptyKeys);
+    }
   }
 }

@@ -9,17 +9,6 @@ const FORMAT_VERSION = 1;
  */
 export type Collections = Record<string, Record<string, unknown> | undefined>;
 
-const LARGE_COLLECTIONS: string[] = [...TABLE_NAMES, 'outbox'];
-
-/**
- * The records whose ids share a prefix are one bucket: a JSON value under `<collection>/<prefix>`.
- * A key costs more to read or write than a row, so a collection with thousands of UUIDs has 256
- * buckets. Any other record has its own.
- */
-export function getBucketPrefixLength(collectionName: string): number {
-  return LARGE_COLLECTIONS.includes(collectionName) ? 2 : Infinity;
-}
-
 export function convertToCollections(state: RootState): Collections {
   const { localCopy, outbox, drafts, mediaFiles, reports, runtime, ...slices } =
     state;
