@@ -38,7 +38,13 @@ export function createApp(services: Services): Express {
       // A response with a few changed rows is sent sooner without compression.
       threshold: '4kb',
       level: 3,
-      brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
+      brotli: {
+        params: {
+          [zlibConstants.BROTLI_PARAM_QUALITY]: 1,
+          // The encoder sends nothing until it has compressed one window.
+          [zlibConstants.BROTLI_PARAM_LGWIN]: 18,
+        },
+      },
     }),
   );
   for (const route of ROUTES) {

@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { pino } from 'pino';
 import { createApp } from './app.js';
 import { parseConfig } from './config.js';
-import { createPool } from './database/pool.js';
+import { createLookupPool, createPool } from './database/pool.js';
 import { closeHttpServer, createHttpServer } from './http/server.js';
 import { JOBS } from './jobs.js';
 import { startJobs } from './jobs/scheduler.js';
@@ -16,12 +16,14 @@ export async function runServer(clock: Clock): Promise<void> {
   const config = parseConfig(process.env);
   const logger = pino({ level: config.LOG_LEVEL });
   const pool = createPool(config.DATABASE_URL, logger);
+  const lookupPool = createLookupPool(config.DATABASE_URL, logger);
   const changeListener = new ChangeListener(config.DATABASE_URL, logger);
   await changeListener.connect();
 
   const services = {
     config,
     pool,
+    lookupPool,
     logger,
     changeListener,
     mailer: createSmtpMailer(config),
@@ -40,5 +42,5 @@ export async function runServer(clock: Clock): Promise<void> {
     changeListener.close(),
     stopJobs(),
   ]);
-  await pool.end();
+  await Promise.all([pool.end(), lookupPool.end()]);
 }

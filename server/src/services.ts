@@ -12,6 +12,7 @@ export interface Clock {
 export interface Services {
   config: Config;
   pool: Pool;
+  lookupPool: Pool;
   mailer: Mailer;
   clock: Clock;
   logger: Logger;

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { holdLock, waitForBlockedQueries } from './faults/locks.js';
 import {
   createConsumer,
   createPairedTeam,
@@ -69,6 +70,24 @@ test('a page ends at the end of a version', async () => {
     900,
     false,
   ]);
+});
+
+test('a row that changes while its page is read is on the next page', async () => {
+  const { owner, item } = await createPairedTeam();
+  const releaseLock = await holdLock(`
+    LOCK list_items;
+    UPDATE teams SET sync_version = sync_version + 1;
+    UPDATE list_items SET sync_version = teams.sync_version FROM teams WHERE teams.id = team_id`);
+  const firstPage = owner.readPage();
+  await waitForBlockedQueries(1);
+
+  await releaseLock('COMMIT');
+
+  const { has_more, cursor } = await firstPage;
+  expect(has_more).toBe(true);
+  expect(
+    (await owner.readPage({ since: cursor })).rows.list_items,
+  ).toMatchObject([{ id: item.id }]);
 });
 
 test('a reader misses no row of concurrent writers', async () => {

@@ -7,3 +7,8 @@ export function toggleElement<Element>(
     ? elements.filter(other => other !== element)
     : [...elements, element];
 }
+
+/** On long arrays, concat is many times faster than flat and flatMap. */
+export function concatArrays<Element>(arrays: Element[][]): Element[] {
+  return ([] as Element[]).concat(...arrays);
+}

@@ -1,3 +1,4 @@
+import { concatArrays } from './arrays';
 import { retainRecentMessages } from './messages';
 import { addDays } from './time';
 import type { Row, RowsById, SyncPage, TableName, Tables } from './types';
@@ -65,7 +66,9 @@ function mergeTable(
   retention: Retention,
 ): RowsById {
   const isSnapshot = pages[0]?.is_snapshot;
-  const receivedRows = pages.flatMap<Row>(page => page.rows[table] ?? []);
+  const receivedRows = concatArrays<Row>(
+    pages.map(page => page.rows[table] ?? []),
+  );
   if (
     !isSnapshot &&
     receivedRows.length === 0 &&

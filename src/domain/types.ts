@@ -21,15 +21,17 @@ export type Step = ApiSchemas['Step'];
 export type Task = Row<'tasks'>;
 export type Team = Row<'teams'>;
 
-type ColumnsByTable = Required<ApiSchemas['SyncPage']['tables']>;
+type BlocksByTable = Required<ApiSchemas['SyncPage']['tables']>;
 type RowOfColumns<Columns> = {
   [Name in keyof Columns]: Columns[Name] extends (infer Value)[]
     ? Value
     : never;
 };
-type RowByTable = { [Table in TableName]: RowOfColumns<ColumnsByTable[Table]> };
+type RowByTable = {
+  [Table in TableName]: RowOfColumns<BlocksByTable[Table][number]>;
+};
 
-export type TableName = keyof ColumnsByTable;
+export type TableName = keyof BlocksByTable;
 export type Row<Table extends TableName = TableName> = RowByTable[Table];
 /** A response of `GET /sync`, with its columns converted to rows. */
 export type SyncPage = Omit<ApiSchemas['SyncPage'], 'tables'> & {

@@ -1,3 +1,4 @@
+import { convertToColumns } from '../../src/domain/columns';
 import { isDeepStrictEqual } from 'node:util';
 import { SYNCED_MESSAGE_COUNT } from '../../src/constants/limits';
 import { applyOutboxEntries } from '../../src/domain/outboxOverlay';
@@ -92,13 +93,6 @@ function getTeamVersions(server, caller) {
   );
 }
 
-function convertToColumns(rows) {
-  const names = [...new Set(rows.flatMap(Object.keys))];
-  return Object.fromEntries(
-    names.map(name => [name, rows.map(row => row[name])]),
-  );
-}
-
 export const SYNC_ROUTES = {
   // Any change is answered with a snapshot.
   async 'get /sync'(server, { caller, query, signal }) {
@@ -120,7 +114,7 @@ export const SYNC_ROUTES = {
       tables: Object.fromEntries(
         tables.map(table => [
           table,
-          convertToColumns(listVisibleRows(server, caller, table)),
+          [convertToColumns(listVisibleRows(server, caller, table))],
         ]),
       ),
     };

@@ -1,4 +1,4 @@
-import type { Database } from '../database/pool.js';
+import type { Transaction } from '../database/transaction.js';
 import { eraseMessages, listAuthorTeamIds } from '../messages/queries.js';
 import { notifyChange } from '../sync/changeListener.js';
 import { beginAccountWrites, removeMember } from '../teams/members.js';
@@ -7,7 +7,7 @@ import { revokeCredentials, revokeTeamAccess } from './queries.js';
 
 /** Revokes everyone's access to the teams that the account owns, and removes it and its messages from the others. */
 export async function revokeAccountAccess(
-  database: Database,
+  database: Transaction,
   profileId: string,
   now: Date,
 ): Promise<void> {
@@ -27,5 +27,5 @@ export async function revokeAccountAccess(
     }
   }
   await revokeCredentials(database, profileId);
-  await notifyChange(database, profileId);
+  notifyChange(database, profileId);
 }

@@ -2,6 +2,7 @@ import type { Request } from 'express';
 import { ApiError } from '../http/errors.js';
 import { getBearerToken } from '../http/tokens.js';
 import type { Services } from '../services.js';
+import type { Role } from '../teams/schemas.js';
 import { findTokenRecords, isTokenRevoked } from './queries.js';
 import { hashSecret } from './secrets.js';
 import { renewSession } from './sessions.js';
@@ -10,6 +11,7 @@ export interface AccountCaller {
   kind: 'account';
   profileId: string;
   tokenHash: string;
+  rolesByTeamId: Record<string, Role>;
 }
 
 export interface DeviceCaller {
@@ -24,7 +26,7 @@ export type Caller = AccountCaller | DeviceCaller;
 /** Accepts a session token or a paired device's token. */
 export async function authenticateCaller(
   request: Request,
-  { pool, clock }: Services,
+  { pool, lookupPool, clock }: Services,
 ): Promise<Caller> {
   const token = getBearerToken(request);
   if (!token) {
@@ -36,7 +38,11 @@ export async function authenticateCaller(
   const tokenHash = hashSecret(token);
   const now = clock.getTime();
 
-  const { device, session } = await findTokenRecords(pool, tokenHash, now);
+  const { device, session, roles } = await findTokenRecords(
+    lookupPool,
+    tokenHash,
+    now,
+  );
   if (device?.deleted_at) {
     throw new ApiError('access_revoked', `device ${device.id} is revoked`);
   }
@@ -50,7 +56,12 @@ export async function authenticateCaller(
   }
   if (session) {
     await renewSession(pool, session, now);
-    return { kind: 'account', profileId: session.profile_id, tokenHash };
+    return {
+      kind: 'account',
+      profileId: session.profile_id,
+      tokenHash,
+      rolesByTeamId: roles ?? {},
+    };
   }
   if (await isTokenRevoked(pool, tokenHash)) {
     throw new ApiError(

@@ -1,6 +1,7 @@
 import type { Database } from '../database/pool.js';
 import { getSingleRow } from '../database/results.js';
 import { prepareStatement } from '../database/statements.js';
+import type { Role } from '../teams/schemas.js';
 import type { Profile } from './schemas.js';
 
 export interface SignInLink {
@@ -159,8 +160,10 @@ export interface Session {
   expires_at: string;
 }
 
-/** At most one is not null. */
+/** At most one of session and device is not null. */
 interface TokenRecords {
+  /** A session's role in each of its teams. */
+  roles: Record<string, Role> | null;
   session: Session | null;
   device: {
     id: string;
@@ -179,7 +182,9 @@ export async function findTokenRecords(
     await database.query<TokenRecords>(
       prepareStatement(`SELECT
         (SELECT to_json(sessions) FROM sessions WHERE token_hash = $1 AND expires_at > $2) AS session,
-        (SELECT to_json(devices) FROM devices WHERE token_hash = $1) AS device`),
+        (SELECT to_json(devices) FROM devices WHERE token_hash = $1) AS device,
+        (SELECT json_object_agg(team_id, role) FROM sessions JOIN memberships USING (profile_id)
+         WHERE token_hash = $1 AND deleted_at IS NULL) AS roles`),
       [tokenHash, now],
     ),
   );

@@ -1,10 +1,18 @@
-import type { DatabaseError, Pool } from 'pg';
+import type { DatabaseError, Pool, QueryConfig } from 'pg';
 import type { Database } from './pool.js';
 
 const DEADLOCK_ERROR_CODE = '40P01';
 const MAX_ATTEMPTS = 3;
 
-type TransactionCallback<Result> = (database: Database) => Promise<Result>;
+export interface Transaction extends Database {
+  /**
+   * Sends a statement without waiting for its result, which saves a round trip. Later statements
+   * see its effects. If it fails, the transaction fails with its error.
+   */
+  sendStatement(statement: string | QueryConfig, values: unknown[]): void;
+}
+
+type TransactionCallback<Result> = (database: Transaction) => Promise<Result>;
 
 /** For a callback that sends mail or changes files, which a rollback cannot undo. */
 export async function runTransactionOnce<Result>(
@@ -12,14 +20,26 @@ export async function runTransactionOnce<Result>(
   callback: TransactionCallback<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
+  let statementError: unknown;
   try {
     await client.query('BEGIN');
-    const result = await callback(client);
+    const result = await callback({
+      query: client.query.bind(client),
+      sendStatement(statement, values) {
+        client.query(statement, values).catch(error => {
+          statementError ??= error;
+        });
+      },
+    });
+    // After a failed statement, COMMIT rolls back without an error.
     await client.query('COMMIT');
+    if (statementError) {
+      throw statementError;
+    }
     return result;
   } catch (error) {
     await client.query('ROLLBACK');
-    throw error;
+    throw statementError ?? error;
   } finally {
     client.release();
   }
@@ -50,7 +70,7 @@ export async function runTransaction<Result>(
 /** Every query of `callback` reads the same database snapshot. Neither BEGIN nor ROLLBACK delays the result. */
 export async function runReadTransaction<Result>(
   pool: Pool,
-  callback: TransactionCallback<Result>,
+  callback: (database: Database) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
   try {

@@ -40,7 +40,7 @@ function runStatusWrite(
     );
     if (write) {
       await writeDevices(write);
-      await publishToAffectedConsumers(write);
+      publishToAffectedConsumers(write);
     }
   });
 }

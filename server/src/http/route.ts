@@ -1,3 +1,4 @@
+import { promisify } from 'node:util';
 import express, { type Express, type Request, type Response } from 'express';
 import type { z } from 'zod';
 import { MAX_BODY_BYTES } from '../limits.js';
@@ -11,6 +12,11 @@ interface RouteInput<Caller, Params, Query, Body> {
   body: Body;
   request: Request;
   response: Response;
+}
+
+/** A result that is already JSON text. */
+export class SerializedJson {
+  constructor(readonly text: string) {}
 }
 
 /** One definition serves Express, request validation and openapi.json. */
@@ -39,7 +45,7 @@ export interface Route<
   handle(
     input: RouteInput<Caller, Params, Query, Body>,
     services: Services,
-  ): Promise<NoInfer<Result>>;
+  ): Promise<NoInfer<Result> | SerializedJson>;
 }
 
 /** Infers the handler's types from the route's schemas. */
@@ -70,13 +76,15 @@ export function mountRoute(
   route: Route,
   services: Services,
 ): void {
-  const bodyParsers = route.body
-    ? [express.json({ limit: MAX_BODY_BYTES })]
-    : [];
-  app[route.method](route.path, ...bodyParsers, async (request, response) => {
+  const readJsonBody = promisify(express.json({ limit: MAX_BODY_BYTES }));
+  app[route.method](route.path, async (request, response) => {
     response.set('Cache-Control', 'no-store');
+    const [caller] = await Promise.all([
+      route.authenticate?.(request, services),
+      route.body && readJsonBody(request, response),
+    ]);
     const input = {
-      caller: await route.authenticate?.(request, services),
+      caller,
       params: parseInput(request, route, 'params'),
       query: parseInput(request, route, 'query'),
       body: parseInput(request, route, 'body'),
@@ -84,7 +92,9 @@ export function mountRoute(
       response,
     };
     const result = await route.handle(input, services);
-    if (route.result) {
+    if (result instanceof SerializedJson) {
+      response.type('json').send(result.text);
+    } else if (route.result) {
       response.json(result);
     } else if (!route.responseContentType) {
       response.status(204).end();

@@ -25,7 +25,7 @@ export const mediaRoutes = [
     hasBinaryBody: true,
     result: mediaMetadataSchema,
     async handle({ caller, query, request }, services) {
-      if (!(await canWriteTeam(services.pool, caller, query.team_id))) {
+      if (!canWriteTeam(caller, query.team_id)) {
         throw new ApiError(
           'forbidden',
           `caller may not edit team ${query.team_id}`,

@@ -1,11 +1,11 @@
 import type { Caller } from '../auth/callers.js';
-import type { Database } from '../database/pool.js';
+import type { Transaction } from '../database/transaction.js';
 import {
   publishToAffectedConsumers,
   publishToTeam,
 } from '../sync/teamWrites.js';
 import { lockWritableTeam } from '../teams/access.js';
-import { applyEntries } from './entries.js';
+import { applyEntries, isNewCompletion } from './entries.js';
 import type { OutboxWrite } from './outboxWrite.js';
 import {
   insertReceipts,
@@ -27,6 +27,19 @@ function isConsumerScoped({ table, operation }: OutboxEntry): boolean {
   );
 }
 
+/** A completion holds the ids of the entries that wrote it, so those need no receipt. */
+function omitAppliedCompletions(
+  results: EntryResult[],
+  entries: OutboxEntry[],
+): EntryResult[] {
+  const entryIds = new Set(
+    entries.filter(isNewCompletion).map(entry => entry.id),
+  );
+  return results.filter(
+    result => result.status !== 'applied' || !entryIds.has(result.entry_id),
+  );
+}
+
 async function applyTeamEntries(
   write: OutboxWrite,
   entries: OutboxEntry[],
@@ -40,19 +53,18 @@ async function applyTeamEntries(
     write,
     entries.filter(entry => !replayedIds.has(entry.id)),
   );
-  const publishWrite = entries.every(isConsumerScoped)
-    ? publishToAffectedConsumers
-    : publishToTeam;
-  await Promise.all([
-    insertReceipts(write, results),
-    updateListVersions(write, [...write.changedConsumerIds]),
-    publishWrite(write),
-  ]);
+  insertReceipts(write, omitAppliedCompletions(results, entries));
+  updateListVersions(write, [...write.changedConsumerIds]);
+  if (entries.every(isConsumerScoped)) {
+    publishToAffectedConsumers(write);
+  } else {
+    publishToTeam(write);
+  }
   return [...replayResults, ...results];
 }
 
 export async function applyBatch(
-  database: Database,
+  database: Transaction,
   caller: Caller,
   batch: OutboxBatch,
   now: Date,

@@ -19,7 +19,7 @@ import { writeTask } from './writers/tasks.js';
 type NewCompletion = EntryOf<'completions', 'create'>;
 type SingleEntry = Exclude<OutboxEntry, NewCompletion>;
 
-function isNewCompletion(entry: OutboxEntry): entry is NewCompletion {
+export function isNewCompletion(entry: OutboxEntry): entry is NewCompletion {
   return entry.table === 'completions' && entry.operation === 'create';
 }
 
@@ -67,7 +67,7 @@ async function applyEntry(
   }
 }
 
-/** Applies `entries` in order. Consecutive new completions share one statement. */
+/** Applies `entries` in order. Consecutive new completions are inserted together. */
 export async function applyEntries(
   write: OutboxWrite,
   entries: OutboxEntry[],

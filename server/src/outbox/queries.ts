@@ -20,11 +20,11 @@ export async function renewReceipts(
   }));
 }
 
-export async function insertReceipts(
+export function insertReceipts(
   write: OutboxWrite,
   results: EntryResult[],
-): Promise<void> {
-  await write.database.query(
+): void {
+  write.database.sendStatement(
     prepareStatement(`INSERT INTO outbox_receipts (team_id, entry_id, status, error_code, installation_id, received_at)
      SELECT $1, entry_id, status, error_code, $3, $4
      FROM json_to_recordset($2) AS results (entry_id uuid, status text, error_code text)
@@ -33,14 +33,14 @@ export async function insertReceipts(
   );
 }
 
-export async function updateListVersions(
+export function updateListVersions(
   write: TeamWrite,
   consumerIds: string[],
-): Promise<void> {
+): void {
   if (consumerIds.length === 0) {
     return;
   }
-  await write.database.query(
+  write.database.sendStatement(
     prepareStatement(
       'UPDATE consumers SET list_version = $3, sync_version = $3 WHERE team_id = $1 AND id = ANY($2)',
     ),

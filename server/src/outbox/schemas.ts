@@ -143,13 +143,17 @@ const malformedEntrySchema = z
     'Any other entry is rejected with invalid_request, without failing the batch',
   );
 
-export const outboxBatchSchema = z.object({
-  installation_id: idSchema,
-  // readonly() keeps OutboxEntry a named component: the generator flattens a bare nested union.
-  entries: z
-    .array(z.union([outboxEntrySchema.readonly(), malformedEntrySchema]))
-    .max(MAX_BATCH_ENTRIES),
-});
+// Compiled, because a batch can have 10,000 fields.
+export const outboxBatchSchema = z.compile(
+  z.object({
+    installation_id: idSchema,
+    // readonly() keeps OutboxEntry a named component: the generator flattens a bare nested union.
+    entries: z
+      .array(z.union([outboxEntrySchema.readonly(), malformedEntrySchema]))
+      .max(MAX_BATCH_ENTRIES),
+  }),
+  { strict: true },
+);
 
 const entryResultSchema = z
   .object({

@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import type { Database } from '../database/pool.js';
+import type { Transaction } from '../database/transaction.js';
 
 export const CHANNEL = 'sync_changes';
 const ALL_KEYS = '*';
@@ -13,11 +13,8 @@ export function getMembersKey(teamId: string): string {
 }
 
 /** Signals a change to the profile or team `key` when the transaction commits. */
-export async function notifyChange(
-  database: Database,
-  key: string,
-): Promise<void> {
-  await database.query('SELECT pg_notify($1, $2)', [CHANNEL, key]);
+export function notifyChange(database: Transaction, key: string): void {
+  database.sendStatement('SELECT pg_notify($1, $2)', [CHANNEL, key]);
 }
 
 /** Delivers PostgreSQL notifications to the long polls of this process, over one connection. */

@@ -11,7 +11,8 @@ export function listColumns(table: TableName): string {
 
 function formatColumn(column: string): string {
   if (column.endsWith('_at')) {
-    return `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS ${column}`;
+    // The name 'UTC' would be looked up for each row.
+    return `to_char(${column} AT TIME ZONE INTERVAL '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS ${column}`;
   }
   return column.endsWith('_time')
     ? `to_char(${column}, 'HH24:MI') AS ${column}`

@@ -3,41 +3,40 @@ import type { Database } from '../database/pool.js';
 import { getSingleRow } from '../database/results.js';
 import { prepareStatement } from '../database/statements.js';
 import { listColumns } from './columns.js';
-import { createSmallResultReader, getFirstRetainedDate } from './rowQueries.js';
+import {
+  buildTablesJoin,
+  getFirstRetainedDate,
+  type TableBlock,
+} from './rowQueries.js';
 import type { Row } from './rows.js';
-import type { ColumnsByTable } from './schemas.js';
 
-interface DeviceHead {
+interface DevicePage {
   epoch: string;
   sync_version: number;
   /** Changes with the team's row, and when an item, a task or a phone becomes visible or invisible. */
   scope_hash: string;
+  blocks: TableBlock[];
 }
 
-// $1 is the team, $2 the consumer, $3 the device, and $4 the first retained date.
-const OWN_AND_RECENT = 'consumer_id = $2 AND local_date >= $4';
-const VISIBLE_DEVICES = 'devices WHERE consumer_id = $2 AND deleted_at IS NULL';
-const VISIBLE_ITEMS = `list_items WHERE deleted_at IS NULL AND (consumer_id = $2 OR id = ANY(ARRAY(
+const WITH_PAGE = `WITH page AS NOT MATERIALIZED (
+  SELECT $1::uuid AS team_id, $2::uuid AS consumer_id, $3::uuid AS device_id,
+    $4::date AS first_date, $5::bigint AS from_version, true AS includes_pin_hashes
+)`;
+
+const OWN = 'consumer_id = page.consumer_id';
+const OWN_AND_RECENT = `${OWN} AND local_date >= page.first_date`;
+const VISIBLE_DEVICES = `devices WHERE ${OWN} AND deleted_at IS NULL`;
+const VISIBLE_ITEMS = `list_items WHERE deleted_at IS NULL AND (${OWN} OR id = ANY(ARRAY(
   SELECT list_item_id FROM schedule_exceptions
   WHERE ${OWN_AND_RECENT} AND kind = 'include' AND deleted_at IS NULL
 )))`;
-const VISIBLE_TASKS = `tasks WHERE team_id = $1 AND deleted_at IS NULL
-  AND (created_by_device_id = $3 OR id = ANY(ARRAY(SELECT task_id FROM ${VISIBLE_ITEMS})))`;
+const VISIBLE_TASKS = `tasks WHERE team_id = page.team_id AND deleted_at IS NULL
+  AND (created_by_device_id = page.device_id OR id = ANY(ARRAY(SELECT task_id FROM ${VISIBLE_ITEMS})))`;
 
-const SELECT_HEAD = `
-  SELECT (SELECT epoch FROM sync_epoch), sync_version, encode(sha256(convert_to(concat(
-    ROW(${listColumns('teams')}),
-    ARRAY(SELECT id FROM ${VISIBLE_DEVICES} ORDER BY id),
-    ARRAY(SELECT id FROM ${VISIBLE_ITEMS} ORDER BY id),
-    ARRAY(SELECT id FROM ${VISIBLE_TASKS} ORDER BY id)
-  ), 'UTF8')), 'base64') AS scope_hash
-  FROM teams WHERE id = $1`;
-
-// $5 is the version that the device has, or 0 for a snapshot.
-const CHANGED = 'sync_version > $5';
-const readDeviceRows = createSmallResultReader({
-  teams: 'teams WHERE id = $1 AND $5::bigint = 0',
-  consumers: `consumers WHERE id = $2 AND ${CHANGED}`,
+const CHANGED = 'sync_version > page.from_version';
+const TABLES_JOIN = buildTablesJoin({
+  teams: 'teams WHERE id = page.team_id AND page.from_version = 0',
+  consumers: `consumers WHERE id = page.consumer_id AND ${CHANGED}`,
   devices: `${VISIBLE_DEVICES} AND ${CHANGED}`,
   tasks: `${VISIBLE_TASKS} AND ${CHANGED}`,
   list_items: `${VISIBLE_ITEMS} AND ${CHANGED}`,
@@ -46,39 +45,43 @@ const readDeviceRows = createSmallResultReader({
   completions: `completions WHERE ${OWN_AND_RECENT} AND ${CHANGED}`,
 });
 
-function listScopeValues(device: DeviceCaller, now: Date): unknown[] {
+const SELECT_PAGE = `${WITH_PAGE}, head AS MATERIALIZED (
+    SELECT (SELECT epoch FROM sync_epoch), sync_version, encode(sha256(convert_to(concat(
+      ROW(${listColumns('teams')}),
+      ARRAY(SELECT id FROM ${VISIBLE_DEVICES} ORDER BY id),
+      ARRAY(SELECT id FROM ${VISIBLE_ITEMS} ORDER BY id),
+      ARRAY(SELECT id FROM ${VISIBLE_TASKS} ORDER BY id)
+    ), 'UTF8')), 'base64') AS scope_hash
+    FROM page JOIN teams ON teams.id = page.team_id
+  )
+  SELECT epoch, sync_version, scope_hash, table_name, columns_json FROM head, page ${TABLES_JOIN}`;
+
+function listPageValues(
+  device: DeviceCaller,
+  fromVersion: number,
+  now: Date,
+): unknown[] {
   return [
     device.teamId,
     device.consumerId,
     device.deviceId,
     getFirstRetainedDate(now),
+    fromVersion,
   ];
 }
 
-export async function selectDeviceHead(
-  database: Database,
-  device: DeviceCaller,
-  now: Date,
-): Promise<DeviceHead> {
-  return getSingleRow(
-    await database.query<DeviceHead>(
-      prepareStatement(SELECT_HEAD),
-      listScopeValues(device, now),
-    ),
-  );
-}
-
 /** Returns the visible rows with sync_version > fromVersion. */
-export function selectDeviceRows(
+export async function selectDevicePage(
   database: Database,
   device: DeviceCaller,
   fromVersion: number,
   now: Date,
-): Promise<ColumnsByTable> {
-  return readDeviceRows(database, [
-    ...listScopeValues(device, now),
-    fromVersion,
-  ]);
+): Promise<DevicePage> {
+  const result = await database.query(
+    prepareStatement(SELECT_PAGE),
+    listPageValues(device, fromVersion, now),
+  );
+  return { ...getSingleRow(result), blocks: result.rows };
 }
 
 export async function selectDeviceTasks(
@@ -87,8 +90,9 @@ export async function selectDeviceTasks(
   now: Date,
 ): Promise<Row<'tasks'>[]> {
   const { rows } = await database.query<Row<'tasks'>>(
-    `SELECT ${listColumns('tasks')} FROM ${VISIBLE_TASKS}`,
-    listScopeValues(device, now),
+    `${WITH_PAGE} SELECT visible.*
+     FROM page, LATERAL (SELECT ${listColumns('tasks')} FROM ${VISIBLE_TASKS}) AS visible`,
+    listPageValues(device, 0, now),
   );
   return rows;
 }

@@ -1,5 +1,5 @@
 import type { ChangeListener } from './changeListener.js';
-import type { SyncPage } from './schemas.js';
+import { hasChanges, type Page } from './pages.js';
 
 interface LongPollOptions {
   changeListener: ChangeListener;
@@ -7,17 +7,9 @@ interface LongPollOptions {
   keys: string[];
   /** Aborts on timeout or when the client disconnects. */
   signal: AbortSignal;
-  readPage(): Promise<SyncPage>;
+  readPage(): Promise<Page>;
   /** Called with each read after a wait, because the token can be revoked during it. */
   assertAuthenticated(): Promise<unknown>;
-}
-
-function hasChanges(page: SyncPage): boolean {
-  return (
-    page.is_snapshot ||
-    page.revoked_team_ids.length > 0 ||
-    Object.keys(page.tables).length > 0
-  );
 }
 
 /** Returns the first page with changes, or an empty page once `signal` aborts. */
@@ -27,7 +19,7 @@ export async function pollForChanges({
   signal,
   readPage,
   assertAuthenticated,
-}: LongPollOptions): Promise<SyncPage> {
+}: LongPollOptions): Promise<Page> {
   let resumePolling = (): void => {};
   const unsubscribe = changeListener.subscribe(keys, () => resumePolling());
   signal.addEventListener('abort', () => resumePolling());
@@ -37,9 +29,9 @@ export async function pollForChanges({
       const nextChange = new Promise<void>(resolve => {
         resumePolling = resolve;
       });
-      const [, page] = await Promise.all([
-        hasWaited && assertAuthenticated(),
+      const [page] = await Promise.all([
         readPage(),
+        hasWaited && assertAuthenticated(),
       ]);
       if (hasChanges(page) || signal.aborted || changeListener.isClosed) {
         return page;

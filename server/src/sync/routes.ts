@@ -1,5 +1,4 @@
 import { authenticateCaller, type Caller } from '../auth/callers.js';
-import { runReadTransaction } from '../database/transaction.js';
 import { decodeCursor } from '../http/cursors.js';
 import { defineRoute } from '../http/route.js';
 import type { Services } from '../services.js';
@@ -7,10 +6,10 @@ import { readAccountPage } from './accountPage.js';
 import { getMembersKey } from './changeListener.js';
 import { readDevicePage } from './devicePage.js';
 import { pollForChanges } from './longPoll.js';
+import { type Page, serializePage } from './pages.js';
 import {
   type SyncCursor,
   syncCursorSchema,
-  type SyncPage,
   syncPageSchema,
   syncQuerySchema,
 } from './schemas.js';
@@ -27,15 +26,13 @@ function listSubscriptionKeys(
 }
 
 function readPage(
-  { pool, clock }: Services,
+  services: Services,
   caller: Caller,
   cursor: SyncCursor | undefined,
-): Promise<SyncPage> {
-  return runReadTransaction(pool, database =>
-    caller.kind === 'device'
-      ? readDevicePage(database, caller, cursor, clock.getTime())
-      : readAccountPage(database, caller, cursor, clock.getTime()),
-  );
+): Promise<Page> {
+  return caller.kind === 'device'
+    ? readDevicePage(services, caller, cursor)
+    : readAccountPage(services, caller, cursor);
 }
 
 export const syncRoutes = [
@@ -47,12 +44,12 @@ export const syncRoutes = [
     authenticate: authenticateCaller,
     query: syncQuerySchema,
     result: syncPageSchema,
-    handle({ caller, query, request, response }, services) {
+    async handle({ caller, query, request, response }, services) {
       const cursor = query.since
         ? decodeCursor(syncCursorSchema, query.since)
         : undefined;
       if (query.timeout_seconds === 0) {
-        return readPage(services, caller, cursor);
+        return serializePage(await readPage(services, caller, cursor));
       }
 
       const controller = new AbortController();
@@ -64,13 +61,14 @@ export const syncRoutes = [
         clearTimeout(timer);
         controller.abort();
       });
-      return pollForChanges({
+      const page = await pollForChanges({
         changeListener: services.changeListener,
         keys: listSubscriptionKeys(caller, cursor),
         signal: controller.signal,
         readPage: () => readPage(services, caller, cursor),
         assertAuthenticated: () => authenticateCaller(request, services),
       });
+      return serializePage(page);
     },
   }),
 ];

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../http/fields.js';
-import { type Row, ROW_SCHEMAS, type TableName } from './rows.js';
+import { ROW_SCHEMAS } from './rows.js';
 
 const MAX_TIMEOUT_SECONDS = 25;
 
@@ -23,10 +23,6 @@ export const syncCursorSchema = z.object({
   hash: z.string().optional(),
 });
 
-export type ColumnsByTable = {
-  [Table in TableName]?: { [Column in keyof Row<Table>]: Row<Table>[Column][] };
-};
-
 // Compared with an object for each row, this compresses to half the size and parses in half the time.
 function createColumnsSchema(rowSchema: z.ZodObject): z.ZodType {
   const columns = Object.entries(rowSchema.shape).map(([name, schema]) => [
@@ -38,17 +34,17 @@ function createColumnsSchema(rowSchema: z.ZodObject): z.ZodType {
     .meta({ id: `${rowSchema.meta()?.id}Columns` });
 }
 
-const tablesSchema: z.ZodType<ColumnsByTable> = z
+const tablesSchema = z
   .object(
     Object.fromEntries(
       Object.entries(ROW_SCHEMAS).map(([table, rowSchema]) => [
         table,
-        createColumnsSchema(rowSchema).optional(),
+        z.array(createColumnsSchema(rowSchema)).optional(),
       ]),
     ),
   )
   .describe(
-    'Each table that has rows, as one array for each column. The values at one index are a row',
+    'Each table that has rows, in blocks. A block has one array for each column. The values at one index are a row. An array of one value applies to every row',
   );
 
 export const syncPageSchema = z

@@ -1,5 +1,4 @@
-import type { Database } from '../database/pool.js';
-import { runTransaction } from '../database/transaction.js';
+import { runTransaction, type Transaction } from '../database/transaction.js';
 import { prepareStatement } from '../database/statements.js';
 import { ApiError } from '../http/errors.js';
 import type { Services } from '../services.js';
@@ -7,7 +6,7 @@ import { CHANNEL, getMembersKey, notifyChange } from './changeListener.js';
 
 /** A transaction that holds a team's lock. Every synced row that it writes gets `syncVersion`. */
 export interface TeamWrite {
-  database: Database;
+  database: Transaction;
   teamId: string;
   syncVersion: number;
   now: Date;
@@ -19,7 +18,7 @@ export interface TeamWrite {
  * The write must then be published with publishToTeam or publishToAffectedConsumers.
  */
 export async function lockTeam(
-  database: Database,
+  database: Transaction,
   teamId: string,
   now: Date,
 ): Promise<TeamWrite> {
@@ -37,18 +36,16 @@ export async function lockTeam(
 }
 
 /** Wakes every long poll of the team on commit. */
-export function publishToTeam(write: TeamWrite): Promise<void> {
-  return notifyChange(write.database, write.teamId);
+export function publishToTeam(write: TeamWrite): void {
+  notifyChange(write.database, write.teamId);
 }
 
 /**
  * Like publishToTeam, but skips the paired devices of other people. Valid only for a write that
  * changed no team, task, exception or absence, and that stamped the owner of each changed item.
  */
-export async function publishToAffectedConsumers(
-  write: TeamWrite,
-): Promise<void> {
-  await write.database.query(
+export function publishToAffectedConsumers(write: TeamWrite): void {
+  write.database.sendStatement(
     prepareStatement(`WITH affected AS (
        SELECT id FROM consumers WHERE team_id = $1 AND sync_version = $2
        UNION
@@ -67,12 +64,12 @@ export async function publishToAffectedConsumers(
 
 /** Begins a write that may change any synced row of the team. See lockTeam for the lock order. */
 export async function beginTeamWrite(
-  database: Database,
+  database: Transaction,
   teamId: string,
   now: Date,
 ): Promise<TeamWrite> {
   const write = await lockTeam(database, teamId, now);
-  await publishToTeam(write);
+  publishToTeam(write);
   return write;
 }
 

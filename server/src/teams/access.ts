@@ -1,5 +1,6 @@
 import type { AccountCaller, Caller } from '../auth/callers.js';
 import type { Database } from '../database/pool.js';
+import type { Transaction } from '../database/transaction.js';
 import { ApiError } from '../http/errors.js';
 import type { Services } from '../services.js';
 import { lockTeam, runTeamWrite, type TeamWrite } from '../sync/teamWrites.js';
@@ -37,34 +38,36 @@ export async function assertConsumerRole(
   await assertRole(database, caller, teamId, allowedRoles);
 }
 
-export async function canWriteTeam(
-  database: Database,
-  caller: Caller,
-  teamId: string,
-): Promise<boolean> {
-  if (caller.kind === 'device') {
-    return caller.teamId === teamId;
-  }
-  const role = await findRole(database, teamId, caller.profileId);
+function isEditorRole(role: Role | undefined): boolean {
   return role !== undefined && EDITOR_ROLES.includes(role);
+}
+
+/** Uses the caller's role at the start of the request. */
+export function canWriteTeam(caller: Caller, teamId: string): boolean {
+  return caller.kind === 'device'
+    ? caller.teamId === teamId
+    : isEditorRole(caller.rolesByTeamId[teamId]);
 }
 
 /** Returns undefined when the caller may not write the team. See lockTeam for the lock order. */
 export async function lockWritableTeam(
-  database: Database,
+  database: Transaction,
   caller: Caller,
   teamId: string,
   now: Date,
 ): Promise<TeamWrite | undefined> {
-  if (!(await canWriteTeam(database, caller, teamId))) {
+  if (!canWriteTeam(caller, teamId)) {
     return undefined;
   }
+  if (caller.kind === 'device') {
+    return lockTeam(database, teamId, now);
+  }
   // The role can change during the wait for the lock.
-  const [write, canStillWrite] = await Promise.all([
+  const [write, role] = await Promise.all([
     lockTeam(database, teamId, now),
-    canWriteTeam(database, caller, teamId),
+    findRole(database, teamId, caller.profileId),
   ]);
-  return canStillWrite ? write : undefined;
+  return isEditorRole(role) ? write : undefined;
 }
 
 /** A member reads the whole team. A paired device must name its own consumer. */

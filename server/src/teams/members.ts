@@ -1,4 +1,4 @@
-import type { Database } from '../database/pool.js';
+import type { Transaction } from '../database/transaction.js';
 import { deleteAccountDevices } from '../devices/queries.js';
 import { ApiError } from '../http/errors.js';
 import { cancelInvitationsBySender } from '../invitations/queries.js';
@@ -17,7 +17,7 @@ import type { AssignableRole, Role } from './schemas.js';
 
 /** Begins a write in every team of the account and of `otherTeamIds`, in team id order. */
 export async function beginAccountWrites(
-  database: Database,
+  database: Transaction,
   profileId: string,
   now: Date,
   otherTeamIds: string[] = [],
@@ -89,7 +89,7 @@ export async function addMember(
   }
   await setRole(write, profileId, role);
   // The account's open long polls are not subscribed to this team yet.
-  await notifyChange(write.database, profileId);
+  notifyChange(write.database, profileId);
 }
 
 export async function changeRole(

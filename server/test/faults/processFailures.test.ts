@@ -24,11 +24,17 @@ function sendBatchToServer(entries) {
   );
 }
 
-/** Sends a batch that has written its rows, but not committed, when `causeFailure` runs. */
+/** Sends a batch that has written all but one of its completions when `causeFailure` runs. */
 async function interruptBatch(entries, causeFailure) {
+  // Completions are inserted in id order.
+  const lastRowId = entries
+    .map(entry => entry.row_id)
+    .sort()
+    .at(-1);
   const releaseLock = await holdLock(
-    "INSERT INTO outbox_receipts (team_id, entry_id, status) VALUES ($1, $2, 'applied')",
-    [device.teamId, entries.at(-1).id],
+    `INSERT INTO completions
+     SELECT (jsonb_populate_record(completions, $2)).* FROM completions WHERE team_id = $1`,
+    [device.teamId, { id: lastRowId, local_date: '2000-01-01' }],
   );
   const status = sendBatchToServer(entries);
   await waitForBlockedQueries(1);

@@ -10,16 +10,19 @@ import { clock, createApiClient, sentMails } from './testServer.js';
 function convertToRows(columns) {
   return columns.id.map((_id, index) =>
     Object.fromEntries(
-      Object.entries(columns).map(([name, values]) => [name, values[index]]),
+      Object.entries(columns).map(([name, values]) => [
+        name,
+        values[values.length === 1 ? 0 : index],
+      ]),
     ),
   );
 }
 
 /** Returns a `GET /sync` response with `rows` instead of its columns. */
 export function decodePage({ tables, ...page }) {
-  const rows = Object.entries(tables).map(([table, columns]) => [
+  const rows = Object.entries(tables).map(([table, blocks]) => [
     table,
-    convertToRows(columns),
+    blocks.flatMap(convertToRows),
   ]);
   return { ...page, rows: Object.fromEntries(rows) };
 }

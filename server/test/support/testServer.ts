@@ -7,7 +7,7 @@ import supertest from 'supertest';
 import { afterAll, beforeEach, inject } from 'vitest';
 import { createApp } from '../../src/app.js';
 import { parseConfig } from '../../src/config.js';
-import { createPool } from '../../src/database/pool.js';
+import { createLookupPool, createPool } from '../../src/database/pool.js';
 import { ChangeListener } from '../../src/sync/changeListener.js';
 import { createDatabase, dropDatabase, getDatabaseUrl } from './databases.js';
 
@@ -49,6 +49,7 @@ export const services = {
   clock,
   logger,
   pool: createPool(config.DATABASE_URL, logger),
+  lookupPool: createLookupPool(config.DATABASE_URL, logger),
   changeListener: new ChangeListener(config.DATABASE_URL, logger),
   mailer: { sendMail: async mail => sentMails.push(mail) },
 };
@@ -86,6 +87,7 @@ afterAll(async () => {
   await services.changeListener.close();
   server.close();
   await services.pool.end();
+  await services.lookupPool.end();
   await dropDatabase(databaseName);
   await rm(config.MEDIA_DIRECTORY, { recursive: true });
 });

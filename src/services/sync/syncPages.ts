@@ -1,3 +1,5 @@
+import { concatArrays } from '../../domain/arrays';
+import { convertToRows } from '../../domain/columns';
 import { SECOND_MS } from '../../domain/time';
 import type { SyncPage } from '../../domain/types';
 import type { ApiClient } from '../api/apiClient';
@@ -8,17 +10,6 @@ export interface PageOptions {
   /** How long the server waits for a change. */
   timeoutSeconds?: number;
   signal?: AbortSignal;
-}
-
-function convertToRows(columns: Record<string, unknown[]>): object[] {
-  return (columns.id ?? []).map((_id, index) => {
-    // A copy that has every key is filled faster than an empty object.
-    const row: Record<string, unknown> = { ...columns };
-    for (const name in row) {
-      row[name] = (row[name] as unknown[])[index];
-    }
-    return row;
-  });
 }
 
 /** Returns the page that follows `cursor`, or the first page of a snapshot. */
@@ -32,9 +23,9 @@ export async function fetchSyncPage(
     timeoutMs: timeoutSeconds * SECOND_MS + TRANSFER_TIMEOUT_MS,
     signal,
   });
-  const rows = Object.entries(tables).map(([table, columns]) => [
+  const rows = Object.entries(tables).map(([table, blocks]) => [
     table,
-    convertToRows(columns),
+    concatArrays(blocks.map(convertToRows)),
   ]);
   return { ...page, rows: Object.fromEntries(rows) };
 }

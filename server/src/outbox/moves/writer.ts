@@ -2,7 +2,8 @@ import { MAX_RECENT_MOVES } from '../../limits.js';
 import type { Row } from '../../sync/rows.js';
 import { assertAccountCaller, type OutboxWrite } from '../outboxWrite.js';
 import type { EntryOf, EntryStatus } from '../schemas.js';
-import { assertListCapacity, endAssignment } from '../writers/listItems.js';
+import { endAssignment } from '../writers/assignments.js';
+import { assertListCapacity } from '../writers/listItems.js';
 import { getEffectiveDate, openRevision } from '../writers/revisions.js';
 import { clampTimestamp, getLiveRow } from '../writers/rows.js';
 import {
@@ -95,7 +96,7 @@ export async function writeMove(
   );
   if (changesOwner) {
     await endAssignment(write, item, entry.updated_at);
-    await openRevision(
+    openRevision(
       write,
       item.id,
       await getEffectiveDate(write, context.target, entry.updated_at),

@@ -1,9 +1,13 @@
+import { chunk } from 'es-toolkit';
 import { deriveId } from '../derivedIds.js';
 import { assertConsumerAccess, type OutboxWrite } from '../outboxWrite.js';
 import type { EntryOf, EntryResult, EntryStatus } from '../schemas.js';
 import { findRow, saveRow } from './rows.js';
 
 type NewCompletion = EntryOf<'completions', 'create'>;
+
+// PostgreSQL runs one statement while this process prepares the next.
+const ROWS_PER_STATEMENT = 250;
 
 // The item can be deleted or reassigned: work done offline still counts.
 // $4 is a paired device's consumer, who may complete only items that were ever theirs.
@@ -27,23 +31,25 @@ const INSERT_COMPLETIONS = `
   ), written AS (
     INSERT INTO completions (
       id, team_id, list_item_id, consumer_id, task_id, local_date, completed_at, prompts,
-      step_prompts, overdue, device_id, source, recorded_by, updated_at, sync_version
+      step_prompts, overdue, device_id, source, recorded_by, updated_at, sync_version, entry_ids
     )
     SELECT DISTINCT ON (id)
       id, $2, list_item_id, consumer_id, task_id, local_date, completed_at, prompts,
-      step_prompts, overdue, device_id, source, $5::uuid, least(updated_at, $6), $3::bigint
+      step_prompts, overdue, device_id, source, $5::uuid, least(updated_at, $6), $3::bigint, ARRAY[entry_id]
     FROM allowed
+    WHERE NOT EXISTS (SELECT FROM completions WHERE id = allowed.id AND entry_id = ANY(entry_ids))
     ORDER BY id, updated_at
     ON CONFLICT (id) DO UPDATE SET
       task_id = excluded.task_id, completed_at = excluded.completed_at, prompts = excluded.prompts,
       step_prompts = excluded.step_prompts, overdue = excluded.overdue,
       device_id = excluded.device_id, source = excluded.source, recorded_by = excluded.recorded_by,
-      updated_at = excluded.updated_at, sync_version = excluded.sync_version, deleted_at = NULL
+      updated_at = excluded.updated_at, sync_version = excluded.sync_version, deleted_at = NULL,
+      entry_ids = excluded.entry_ids || completions.entry_ids
       WHERE completions.deleted_at IS NOT NULL
-    RETURNING id
+    RETURNING entry_ids[1] AS entry_id
   )
-  SELECT entry_id, CASE WHEN written.id IS NULL THEN 'duplicate' ELSE 'applied' END AS status
-  FROM allowed LEFT JOIN written USING (id)`;
+  SELECT entry_id, CASE WHEN written.entry_id IS NULL THEN 'duplicate' ELSE 'applied' END AS status
+  FROM allowed LEFT JOIN written USING (entry_id)`;
 
 function hasDerivedId({ row_id, payload }: NewCompletion): boolean {
   return (
@@ -52,14 +58,10 @@ function hasDerivedId({ row_id, payload }: NewCompletion): boolean {
   );
 }
 
-/** A new completion revives a removed one and never overwrites a live one. */
-export async function createCompletions(
+async function insertCompletions(
   write: OutboxWrite,
   entries: NewCompletion[],
 ): Promise<EntryResult[]> {
-  if (entries.length === 0) {
-    return [];
-  }
   const { caller } = write;
   const inputRows = entries.filter(hasDerivedId).map(entry => ({
     entry_id: entry.id,
@@ -89,6 +91,19 @@ export async function createCompletions(
           : 'invalid_request',
       },
   );
+}
+
+/** A new completion revives a removed one and never overwrites a live one. A replayed entry changes nothing. */
+export async function createCompletions(
+  write: OutboxWrite,
+  entries: NewCompletion[],
+): Promise<EntryResult[]> {
+  const results = await Promise.all(
+    chunk(entries, ROWS_PER_STATEMENT).map(statementEntries =>
+      insertCompletions(write, statementEntries),
+    ),
+  );
+  return results.flat();
 }
 
 export async function deleteCompletion(

@@ -2,10 +2,9 @@ import { getSingleRow } from '../../database/results.js';
 import { ApiError } from '../../http/errors.js';
 import { MAX_ITEMS_PER_LIST } from '../../limits.js';
 import type { Row } from '../../sync/rows.js';
-import { selectZonedRows } from '../moves/queries.js';
 import { assertConsumerAccess, type OutboxWrite } from '../outboxWrite.js';
 import type { EntryOf, EntryStatus } from '../schemas.js';
-import { closeRevision, getEffectiveDate, openRevision } from './revisions.js';
+import { endAssignment, reviseAssignment } from './assignments.js';
 import { findRow, getLiveRow, saveRow } from './rows.js';
 
 export async function assertListCapacity(
@@ -73,48 +72,6 @@ async function validateItem(
     await assertTaskAccess(write, task_id);
   }
   return consumer;
-}
-
-/** Marks the list of the item's owner, and of everyone who has the item for a day. */
-export async function markListsChanged(
-  write: OutboxWrite,
-  item: Pick<Row<'list_items'>, 'id' | 'consumer_id'>,
-): Promise<void> {
-  const exceptions = await selectZonedRows(
-    write,
-    'schedule_exceptions',
-    item.id,
-  );
-  const inclusions = exceptions.filter(row => row.kind === 'include');
-  for (const { consumer_id } of [item, ...inclusions]) {
-    write.changedConsumerIds.add(consumer_id);
-  }
-}
-
-export async function endAssignment(
-  write: OutboxWrite,
-  item: Row<'list_items'>,
-  updatedAt: string,
-): Promise<void> {
-  const consumer = await getLiveRow(write, 'consumers', item.consumer_id);
-  const endDate = await getEffectiveDate(write, consumer, updatedAt);
-  await Promise.all([
-    closeRevision(write, item.id, endDate),
-    markListsChanged(write, item),
-  ]);
-}
-
-async function reviseAssignment(
-  write: OutboxWrite,
-  { row_id, updated_at }: EntryOf<'list_items'>,
-  consumer: Row<'consumers'>,
-): Promise<void> {
-  const effectiveDate = await getEffectiveDate(write, consumer, updated_at);
-  await Promise.all([
-    closeRevision(write, row_id, effectiveDate),
-    openRevision(write, row_id, effectiveDate),
-    markListsChanged(write, { id: row_id, consumer_id: consumer.id }),
-  ]);
 }
 
 /** Only a move changes an item's consumer, so an item that was moved and removed is restored to its last list. */

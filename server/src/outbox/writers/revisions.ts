@@ -31,12 +31,12 @@ export async function getEffectiveDate(
     : arrivalDate;
 }
 
-export async function closeRevision(
+export function closeRevision(
   write: OutboxWrite,
   itemId: string,
   endDate: string,
-): Promise<void> {
-  await write.database.query(
+): void {
+  write.database.sendStatement(
     prepareStatement(`UPDATE list_item_revisions SET valid_to = greatest(valid_from, $2)
      WHERE list_item_id = $1 AND valid_to IS NULL`),
     [itemId, endDate],
@@ -44,12 +44,12 @@ export async function closeRevision(
 }
 
 /** Copies the item's current values. One person's revisions of an item never overlap. */
-export async function openRevision(
+export function openRevision(
   write: OutboxWrite,
   itemId: string,
   startDate: string,
-): Promise<void> {
-  await write.database.query(
+): void {
+  write.database.sendStatement(
     prepareStatement(`INSERT INTO list_item_revisions
        (list_item_id, consumer_id, task_id, daily_time, weekdays, on_date, choosable, created_at, valid_from)
      SELECT id, consumer_id, task_id, daily_time, weekdays, on_date, choosable, $3,

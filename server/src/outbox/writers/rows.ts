@@ -49,11 +49,11 @@ export function clampTimestamp(write: TeamWrite, timestamp: string): Date {
   return new Date(Math.min(Date.parse(timestamp), write.now.getTime()));
 }
 
-async function insertRow(
+function insertRow(
   write: TeamWrite,
   entry: RowEntry,
   serverColumns: object,
-): Promise<void> {
+): void {
   const row = {
     ...entry.payload,
     ...serverColumns,
@@ -63,14 +63,14 @@ async function insertRow(
     sync_version: write.syncVersion,
   };
   const columns = Object.keys(row).join(', ');
-  await write.database.query(
+  write.database.sendStatement(
     `INSERT INTO ${entry.table} (${columns})
      SELECT ${columns} FROM json_populate_record(NULL::${entry.table}, $1)`,
     [row],
   );
 }
 
-async function updateRow(write: TeamWrite, entry: RowEntry): Promise<void> {
+function updateRow(write: TeamWrite, entry: RowEntry): void {
   const row = {
     ...entry.payload,
     updated_at: clampTimestamp(write, entry.updated_at),
@@ -78,7 +78,7 @@ async function updateRow(write: TeamWrite, entry: RowEntry): Promise<void> {
     sync_version: write.syncVersion,
   };
   const columns = Object.keys(row).join(', ');
-  await write.database.query(
+  write.database.sendStatement(
     prepareStatement(`UPDATE ${entry.table}
      SET (${columns}) = (SELECT ${columns} FROM json_populate_record(NULL::${entry.table}, $2))
      WHERE id = $1`),
@@ -107,12 +107,12 @@ export async function saveRow(
     await assertTeamCapacity(write, entry.table);
   }
   if (!existingRow) {
-    await insertRow(write, entry, serverColumns);
+    insertRow(write, entry, serverColumns);
     return 'applied';
   }
   if (entry.updated_at < existingRow.updated_at) {
     return 'stale';
   }
-  await updateRow(write, entry);
+  updateRow(write, entry);
   return 'applied';
 }

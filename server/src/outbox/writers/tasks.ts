@@ -6,7 +6,7 @@ import type { Row } from '../../sync/rows.js';
 import { assertDerivedId, assertRandomId } from '../derivedIds.js';
 import { assertConsumerAccess, type OutboxWrite } from '../outboxWrite.js';
 import type { EntryOf, EntryStatus } from '../schemas.js';
-import { endAssignment, markListsChanged } from './listItems.js';
+import { endAssignment, markListsChanged } from './assignments.js';
 import { findRow, saveRow } from './rows.js';
 
 function assertTaskEditable({ caller }: OutboxWrite, task: Row<'tasks'>): void {
@@ -110,7 +110,7 @@ export async function writeTask(
     await deleteItemsOfTask(write, entry);
   } else if (status === 'applied' && existingRow) {
     for (const item of await listTaskItems(write, entry.row_id)) {
-      await markListsChanged(write, item);
+      markListsChanged(write, item);
     }
   }
   return status;
