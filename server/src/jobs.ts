@@ -2,13 +2,14 @@ import { accountDeletionJob } from './accountDeletion/job.js';
 import { expiredRecordsJob } from './jobs/expiredRecords.js';
 import { outboxReceiptsJob } from './jobs/outboxReceipts.js';
 import type { Job } from './jobs/scheduler.js';
-import { mediaCleanupJob } from './media/cleanup.js';
+import { expiredFilesJob, unreferencedMediaJob } from './media/cleanup.js';
 import { missedItemsJob } from './missedItems/job.js';
 
 export const JOBS: Job[] = [
   accountDeletionJob,
+  expiredFilesJob,
   expiredRecordsJob,
-  mediaCleanupJob,
   missedItemsJob,
   outboxReceiptsJob,
+  unreferencedMediaJob,
 ];

@@ -1,8 +1,7 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { describe, expect, test } from 'vitest';
-import { accountDeletionJob } from '../src/accountDeletion/job.js';
 import { getMediaPath } from '../src/media/paths.js';
-import { deleteAccount } from './support/accountDeletion.js';
+import { deleteAccount, runDeletionJobs } from './support/accountDeletion.js';
 import { createPairedTeam, issuePairingCode } from './support/clients.js';
 import {
   dumpDatabase,
@@ -61,9 +60,7 @@ test('parallel runs delete every account', async () => {
     await owner.api.delete('/account').expect(204);
   }
 
-  await Promise.all(
-    Array.from({ length: 4 }, () => accountDeletionJob.run(services)),
-  );
+  await Promise.all(Array.from({ length: 4 }, runDeletionJobs));
 
   expect(await readStoredData()).toEqual(expectedData);
 });
@@ -81,7 +78,7 @@ describe('the next run resumes', () => {
     expect(await findDumpedRows([owner.teamId])).not.toEqual([]);
     await services.pool.query('DROP FUNCTION terminate_connection CASCADE');
 
-    await accountDeletionJob.run(services);
+    await runDeletionJobs();
 
     expect(await readStoredData()).toEqual(expectedData);
   });
@@ -97,7 +94,7 @@ describe('the next run resumes', () => {
     await rm(mediaPath, { recursive: true });
     await writeFile(mediaPath, 'picture');
 
-    await accountDeletionJob.run(services);
+    await runDeletionJobs();
 
     expect(await readStoredData()).toEqual(expectedData);
   });

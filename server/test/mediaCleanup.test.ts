@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { beforeEach, expect, test } from 'vitest';
-import { mediaCleanupJob } from '../src/media/cleanup.js';
+import { expiredFilesJob, unreferencedMediaJob } from '../src/media/cleanup.js';
 import { getMediaPath } from '../src/media/paths.js';
 import { createTeamOwner } from './support/clients.js';
 import { buildDelete, buildStep, buildTaskEntry } from './support/entries.js';
@@ -14,11 +14,16 @@ beforeEach(async () => {
   ref = await uploadFixture(owner);
 });
 
-/** Runs the job now and again after `dayCount` days. */
-async function runJobForDays(dayCount) {
-  await mediaCleanupJob.run(services);
+async function runJobs() {
+  await unreferencedMediaJob.run(services);
+  await expiredFilesJob.run(services);
+}
+
+/** Runs the jobs now and again after `dayCount` days. */
+async function runJobsForDays(dayCount) {
+  await runJobs();
   clock.advanceMinutes(dayCount * 24 * 60);
-  await mediaCleanupJob.run(services);
+  await runJobs();
 }
 
 function isFileStored() {
@@ -33,7 +38,7 @@ function reserveFile() {
 }
 
 test('a task that arrives 29 days after its file is accepted', async () => {
-  await runJobForDays(29);
+  await runJobsForDays(29);
 
   const result = await owner.sendEntry(buildTaskEntry({ image_ref: ref }));
 
@@ -44,7 +49,7 @@ test('the file of a step is kept', async () => {
   const step = buildStep({ image_ref: ref });
   await owner.applyEntry(buildTaskEntry({ steps: [step] }));
 
-  await runJobForDays(31);
+  await runJobsForDays(31);
 
   expect(isFileStored()).toBe(true);
 });
@@ -53,22 +58,22 @@ test('the file of a deleted task is removed after 30 days', async () => {
   const task = await owner.applyEntry(buildTaskEntry({ image_ref: ref }));
   await owner.applyEntry(buildDelete('tasks', task.id));
 
-  await runJobForDays(31);
+  await runJobsForDays(31);
 
   expect(isFileStored()).toBe(false);
 });
 
 test('a reservation restarts the grace period', async () => {
-  await runJobForDays(29);
+  await runJobsForDays(29);
 
   await reserveFile();
-  await runJobForDays(29);
+  await runJobsForDays(29);
 
   expect(isFileStored()).toBe(true);
 });
 
 test('a reservation names a file that was removed', async () => {
-  await runJobForDays(31);
+  await runJobsForDays(31);
 
   expect((await reserveFile()).body.missing_refs).toEqual([ref]);
 });
@@ -76,7 +81,7 @@ test('a reservation names a file that was removed', async () => {
 test('the files of a deleted team are removed without a grace period', async () => {
   await services.pool.query('DELETE FROM teams WHERE id = $1', [owner.teamId]);
 
-  await mediaCleanupJob.run(services);
+  await expiredFilesJob.run(services);
 
   expect(isFileStored()).toBe(false);
 });

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { mediaCleanupJob } from '../src/media/cleanup.js';
+import { expiredFilesJob } from '../src/media/cleanup.js';
 import { getMediaPath } from '../src/media/paths.js';
 import { createPairedTeam } from './support/clients.js';
 import { dumpDatabase } from './support/databaseDump.js';
@@ -25,7 +25,7 @@ test("the media cleanup deletes a deleted team's files only", async () => {
   const teams = [await createPopulatedTeam(), await createPopulatedTeam()];
   await deleteTeam(teams[0]);
 
-  await mediaCleanupJob.run(services);
+  await expiredFilesJob.run(services);
 
   expect(
     teams.map(team => existsSync(getMediaPath(services.config, team.mediaRef))),

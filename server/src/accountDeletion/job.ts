@@ -1,6 +1,5 @@
 import { runTransaction } from '../database/transaction.js';
 import type { Job } from '../jobs/scheduler.js';
-import { deleteExpiredFiles } from '../media/cleanup.js';
 import { releaseUploaderMedia } from '../media/queries.js';
 import type { Services } from '../services.js';
 import { MINUTE_MS } from '../time.js';
@@ -25,7 +24,7 @@ function deleteAccountRows(
   });
 }
 
-/** A marked profile and a media row without a team stay until their step commits, so a run resumes after a crash. */
+/** A marked profile stays until its deletion commits, so a run resumes after a crash. expiredFilesJob deletes the files. */
 export const accountDeletionJob: Job = {
   name: 'delete accounts',
   intervalMs: 5 * MINUTE_MS,
@@ -38,7 +37,5 @@ export const accountDeletionJob: Job = {
         ),
       );
     }
-    // Also deletes the files of deleted teams and interrupted uploads, sooner than the hourly cleanup.
-    await deleteExpiredFiles(services);
   },
 };

@@ -30,18 +30,20 @@ function deleteExpiredBatch({
   });
 }
 
-export async function deleteExpiredFiles(services: Services): Promise<void> {
-  let deletedCount;
-  do {
-    deletedCount = await deleteExpiredBatch(services);
-  } while (deletedCount > 0);
-}
-
-export const mediaCleanupJob: Job = {
-  name: 'delete unreferenced media',
+export const unreferencedMediaJob: Job = {
+  name: 'mark unreferenced media',
   intervalMs: 60 * MINUTE_MS,
+  run: ({ pool, clock }) => markUnreferencedMedia(pool, clock.getTime()),
+};
+
+/** Deletes the files of deleted teams, of interrupted uploads, and those past the grace period. */
+export const expiredFilesJob: Job = {
+  name: 'delete expired files',
+  intervalMs: 5 * MINUTE_MS,
   async run(services) {
-    await markUnreferencedMedia(services.pool, services.clock.getTime());
-    await deleteExpiredFiles(services);
+    let deletedCount;
+    do {
+      deletedCount = await deleteExpiredBatch(services);
+    } while (deletedCount > 0);
   },
 };

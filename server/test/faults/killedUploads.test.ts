@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { beforeEach, expect, test, vi } from 'vitest';
-import { mediaCleanupJob } from '../../src/media/cleanup.js';
+import { expiredFilesJob } from '../../src/media/cleanup.js';
 import { createPairedTeam } from '../support/clients.js';
 import {
   generateRef,
@@ -90,7 +90,7 @@ test('an upload that was killed before its commit can be repeated', async () => 
 test("the cleanup keeps the file of another process's running upload", async () => {
   const { ref, result, resumeUpload } = await startUncommittedUpload();
 
-  await mediaCleanupJob.run(services);
+  await expiredFilesJob.run(services);
   await resumeUpload();
   await result;
 
