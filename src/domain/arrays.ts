@@ -12,3 +12,13 @@ export function toggleElement<Element>(
 export function concatArrays<Element>(arrays: Element[][]): Element[] {
   return ([] as Element[]).concat(...arrays);
 }
+
+export function splitIntoChunks<Element>(
+  elements: Element[],
+  chunkSize: number,
+): Element[][] {
+  return Array.from(
+    { length: Math.ceil(elements.length / chunkSize) },
+    (_, index) => elements.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}

@@ -3,6 +3,6 @@ import { createStylesHook } from '../../hooks/createStylesHook';
 
 export const useStyles = createStylesHook(() => ({
   content: { flexGrow: 1, gap: SPACING.gap, paddingTop: SPACING.small },
-  row: { gap: SPACING.gap },
+  row: { flexDirection: 'row', gap: SPACING.gap },
   wrappingRow: { flexWrap: 'wrap' },
 }));

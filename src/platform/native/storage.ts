@@ -1,16 +1,9 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { splitIntoChunks } from '../../domain/arrays';
 import type { StorageAdapter } from '../adapters';
 
 // The library binds one SQL variable per key. SQLite allows 999 before Android 12.
 const MAX_KEYS_PER_CALL = 999;
-
-function splitIntoBatches<Item>(items: Item[]): Item[][] {
-  return Array.from(
-    { length: Math.ceil(items.length / MAX_KEYS_PER_CALL) },
-    (_, index) =>
-      items.slice(index * MAX_KEYS_PER_CALL, (index + 1) * MAX_KEYS_PER_CALL),
-  );
-}
 
 /**
  * A write of more than MAX_KEYS_PER_CALL keys stays atomic through a journal: one call commits it
@@ -43,7 +36,7 @@ export function createStorageAdapter(): StorageAdapter {
     const entries = Object.values(await journal.getMany(keys)).flatMap(record =>
       Object.entries<string>(JSON.parse(record ?? '{}')),
     );
-    for (const batch of splitIntoBatches(entries)) {
+    for (const batch of splitIntoChunks(entries, MAX_KEYS_PER_CALL)) {
       await database.setMany(Object.fromEntries(batch));
     }
     await journal.removeMany(keys);
@@ -58,7 +51,9 @@ export function createStorageAdapter(): StorageAdapter {
     async getMany(keys) {
       await applyJournal();
       const results = await Promise.all(
-        splitIntoBatches(keys).map(batch => database.getMany(batch)),
+        splitIntoChunks(keys, MAX_KEYS_PER_CALL).map(batch =>
+          database.getMany(batch),
+        ),
       );
       return Object.assign({}, ...results);
     },
@@ -75,7 +70,7 @@ export function createStorageAdapter(): StorageAdapter {
 
     async removeMany(keys) {
       await applyJournal();
-      for (const batch of splitIntoBatches(keys)) {
+      for (const batch of splitIntoChunks(keys, MAX_KEYS_PER_CALL)) {
         await database.removeMany(batch);
       }
     },

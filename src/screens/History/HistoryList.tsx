@@ -44,6 +44,7 @@ export function HistoryList({
       // A keyboard must be able to scroll a read-only list.
       tabIndex={0}
       data={buildGridRows(entries, columnCount)}
+      keyExtractor={row => row.key}
       onEndReached={onEndReached}
       windowSize={7}
       renderItem={({ item: row }) => (

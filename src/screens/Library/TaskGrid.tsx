@@ -50,7 +50,7 @@ export const TaskGrid = memo(function TaskGrid({
 }: TaskGridProps): ReactNode {
   const styles = useStyles();
   const { textScale } = useTheme();
-  const listRef = useRef<FlatList<LibraryEntry>>(null);
+  const listRef = useRef<FlatList<LibraryEntry[]>>(null);
   const [categoryKey, setCategoryKey] = useState<string | null>(null);
   const [filters, setFilters] = useState({
     ...NO_FILTERS,
@@ -139,7 +139,6 @@ export const TaskGrid = memo(function TaskGrid({
           ) : undefined
         }
       />
-      {/* The sheets are outside ScreenList, which remounts when a rotation changes its column count. */}
       {sheet === 'age' && (
         <OptionSheet
           title="Age"

@@ -4,17 +4,14 @@ import {
   useCallback,
   useDeferredValue,
   useMemo,
-  useRef,
 } from 'react';
-import type { FlatList } from 'react-native';
 import { LayoutAnimationConfig } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import finishedIllustration from '../../../assets/illustrations/finished.png';
 import restIllustration from '../../../assets/illustrations/rest.png';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { ScreenList } from '../../components/ScreenList/ScreenList';
-import { SPACING } from '../../constants/tokens';
 import { useConsumer } from '../../context/ConsumerContext';
-import { useMotion } from '../../context/MotionContext';
 import { useColumnLayout } from '../../hooks/useContentLayout';
 import { useScreenShape } from '../../hooks/useScreenShape';
 import type { DayItem } from '../../redux/selectors/day';
@@ -24,8 +21,11 @@ import { FinishedSection } from './FinishedSection';
 import { PictureCard } from './PictureCard';
 import { TaskSummary } from './TaskSummary';
 import { useStyles } from './CardList.styles';
+import { useRowScrolling } from './useRowScrolling';
 
 const MIN_CARD_WIDTH = 320;
+// Two rows of cards fill a screen of up to this height.
+const MAX_TWO_ROW_HEIGHT = 900;
 
 /** `children` go between the cards and the Finished section. */
 export const CardList = memo(function CardList({
@@ -39,8 +39,8 @@ export const CardList = memo(function CardList({
   const consumer = useConsumer();
   // Done removes the card first. Its row under Finished renders in a later frame.
   const deferredDayItems = useDeferredValue(dayItems);
-  const listRef = useRef<FlatList<DayItem>>(null);
-  const motion = useMotion();
+  const { listProps, scrollToRow } = useRowScrolling<DayItem[]>();
+  const frame = useSafeAreaFrame();
   const minCardWidth = useScreenShape().isLandscapePhone
     ? Infinity
     : MIN_CARD_WIDTH;
@@ -61,14 +61,6 @@ export const CardList = memo(function CardList({
     : unfinishedItems;
   const nextItem = isOneAtATime ? unfinishedItems[1] : undefined;
 
-  function scrollToItem(itemIndex: number): void {
-    listRef.current?.scrollToIndex({
-      index: Math.floor(itemIndex / columnCount),
-      viewOffset: SPACING.card,
-      animated: !motion.isReduced,
-    });
-  }
-
   const renderCard = useCallback(
     ({ item }: { item: DayItem }) => (
       <PictureCard dayItem={item} isLarge={isOneAtATime} />
@@ -78,22 +70,23 @@ export const CardList = memo(function CardList({
 
   return (
     <LayoutAnimationConfig skipEntering>
-      <DueAnnouncer dayItems={visibleItems} scrollToItem={scrollToItem} />
+      <DueAnnouncer
+        dayItems={visibleItems}
+        scrollToItem={itemIndex =>
+          scrollToRow(Math.floor(itemIndex / columnCount))
+        }
+      />
       <ScreenList
-        ref={listRef}
+        {...listProps}
         data={visibleItems}
         keyExtractor={dayItem => dayItem.item.id}
         renderItem={renderCard}
         CellRendererComponent={AnimatedCell}
         minColumnWidth={minCardWidth}
-        initialNumToRender={3}
+        initialNumToRender={frame.height > MAX_TWO_ROW_HEIGHT ? 3 : 2}
+        // A larger batch delays the first tap after launch.
+        maxToRenderPerBatch={3}
         contentContainerStyle={styles.content}
-        onScrollToIndexFailed={({ index, averageItemLength }) =>
-          listRef.current?.scrollToOffset({
-            offset: index * (averageItemLength + SPACING.card),
-            animated: !motion.isReduced,
-          })
-        }
         ListEmptyComponent={
           dayItems.length === 0 ? (
             <EmptyState
