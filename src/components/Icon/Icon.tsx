@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '../../constants/tokens';
 import { useTheme } from '../../context/ThemeContext';
@@ -10,7 +10,7 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'text',
   size,
@@ -25,4 +25,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStyles } from './ProgressSegments.styles';
 
@@ -11,7 +11,7 @@ interface ProgressSegmentsProps {
   totalCount: number;
 }
 
-export function ProgressSegments({
+export const ProgressSegments = memo(function ProgressSegments({
   label,
   doneCount,
   totalCount,
@@ -50,4 +50,4 @@ export function ProgressSegments({
       )}
     </View>
   );
-}
+});

@@ -10,6 +10,7 @@ export const useStyles = createStylesHook(({ colors, sizes }) => ({
     borderRadius: sizes.cardRadius + 5,
     pointerEvents: 'box-none',
   },
+  hidden: { opacity: 0, pointerEvents: 'none' },
   badge: {
     position: 'absolute',
     top: -10,

@@ -1,6 +1,6 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon/Icon';
 import { useConsumer } from '../../context/ConsumerContext';
@@ -31,16 +31,27 @@ export function StatusRing({
       dayItem => dayItem.item.id === item.id && dayItem.completion,
     ),
   );
-  if (!isDone && !isOverdue) {
+  const isHidden = !isDone && !isOverdue;
+  // A hidden ring mounts after its card, so that Done needs no new view and no layout.
+  const isMounted = useDeferredValue(true, false);
+  if (isHidden && !isMounted) {
     return null;
   }
-  const { label, icon, color } = isDone ? DONE_STATUS : OVERDUE_STATUS;
+  const { label, icon, color } =
+    isOverdue && !isDone ? OVERDUE_STATUS : DONE_STATUS;
   return (
-    <View style={[styles.ring, { borderColor: colors[color] }]}>
+    <View
+      aria-hidden={isHidden}
+      style={[
+        styles.ring,
+        { borderColor: colors[color] },
+        isHidden && styles.hidden,
+      ]}
+    >
       <View
-        accessible
+        accessible={!isHidden}
         role="img"
-        aria-label={`${label}: ${task.title}`}
+        aria-label={isHidden ? undefined : `${label}: ${task.title}`}
         style={[styles.badge, { backgroundColor: colors[color] }]}
       >
         <Icon icon={icon} color="card" />

@@ -22,16 +22,17 @@ export function createSyncService(services: CoreServices): SyncService {
   const handleError = (error: unknown): void =>
     handleSyncError(services, error);
 
-  const pushLoop = new RetryLoop(
-    signal =>
-      selectSendableEntries(store.getState()).length > 0
-        ? pushOutbox(services, signal)
-        : waitForEvent(
-            listener => watchState(store, selectSendableEntries, listener),
-            signal,
-          ),
-    handleError,
-  );
+  const pushLoop = new RetryLoop(async signal => {
+    if (selectSendableEntries(store.getState()).length > 0) {
+      return pushOutbox(services, signal);
+    }
+    await waitForEvent(
+      listener => watchState(store, selectSendableEntries, listener),
+      signal,
+    );
+    // The screen draws the change during the write, before the request is built.
+    await services.persistence.saveState();
+  }, handleError);
 
   // The first request returns at once, so that the sync status is current.
   const pullLoop = new RetryLoop(async (signal, followsSuccess) => {
