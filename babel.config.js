@@ -7,4 +7,11 @@ module.exports = {
     ],
   ],
   plugins: ['react-native-worklets/plugin'],
+  overrides: [
+    {
+      // The navigators use import(), which Metro implements and Jest does not.
+      include: './src/navigation',
+      env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+    },
+  ],
 };

@@ -68,6 +68,8 @@ export function createPreviewConfig({
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
       extensions: EXTENSIONS,
+      // A library's CommonJS build would keep every component of react-native-web in the bundle.
+      mainFields: ['browser', 'module', 'react-native'],
     },
     experimental: { bundledDev: true },
     server: {
@@ -86,6 +88,16 @@ export function createPreviewConfig({
           path.join(ROOT_DIRECTORY, page),
         ),
         moduleTypes: MODULE_TYPES,
+        // Removes the libraries' unused components, which a phone never evaluates.
+        treeshake: {
+          manualPureFunctions: [
+            'StyleSheet.create',
+            'forwardRef',
+            'React.forwardRef',
+            'memo',
+            'React.memo',
+          ],
+        },
       },
     },
   };

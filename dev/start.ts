@@ -31,8 +31,15 @@ async function startDevelopment(): Promise<void> {
   process.on('exit', () => metro.kill());
 
   // Vite must load as an ES module, and tsx compiles a static import to require.
-  const { createServer } = await import('vite');
-  const previewServer = await createServer(createPreviewConfig(backend));
+  const { createServer, mergeConfig } = await import('vite');
+  const previewServer = await createServer(
+    mergeConfig(createPreviewConfig(backend), {
+      // A lazily imported flow would otherwise be compiled when it first opens, which takes seconds.
+      build: {
+        rolldownOptions: { experimental: { devMode: { lazy: false } } },
+      },
+    }),
+  );
   await previewServer.listen(PREVIEW_PORT);
   console.log(
     `\nPreview  ${previewServer.resolvedUrls?.local[0]}\nAPI      ${backend.apiUrl}\nMetro    http://localhost:8081\n`,

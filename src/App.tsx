@@ -1,6 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider } from 'react-redux';
 import { ActivityTracker } from './components/ActivityTracker/ActivityTracker';
@@ -19,22 +18,20 @@ export function App({ services }: { services: AppServices }): ReactNode {
     <ServicesContext value={services}>
       <Provider store={services.store}>
         <QueryClientProvider client={services.queryClient}>
-          <GestureHandlerRootView>
-            <KeyboardProvider>
-              <ThemeProvider audience="caregiver">
-                <MotionProvider>
-                  <ActivityTracker>
-                    <StartupBoundary>
-                      <CrashBoundary>
-                        <RootNavigator />
-                      </CrashBoundary>
-                    </StartupBoundary>
+          <KeyboardProvider>
+            <ThemeProvider audience="caregiver">
+              <MotionProvider>
+                <ActivityTracker>
+                  <StartupBoundary>
+                    <CrashBoundary>
+                      <RootNavigator />
+                    </CrashBoundary>
                     <ToastHost />
-                  </ActivityTracker>
-                </MotionProvider>
-              </ThemeProvider>
-            </KeyboardProvider>
-          </GestureHandlerRootView>
+                  </StartupBoundary>
+                </ActivityTracker>
+              </MotionProvider>
+            </ThemeProvider>
+          </KeyboardProvider>
         </QueryClientProvider>
       </Provider>
     </ServicesContext>

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { TeamContext } from '../context/TeamContext';
 import { useAppSelector } from '../redux/hooks';
 import { selectActiveTeam } from '../redux/selectors/session';
@@ -46,73 +47,79 @@ export function CaregiverStack(): ReactNode {
   }
   return (
     <TeamContext value={team}>
-      <Stack.Navigator screenOptions={stackOptions}>
-        <Stack.Screen name="Tabs" getComponent={() => CaregiverTabs} />
-        <Stack.Screen name="AddPerson" getComponent={() => AddPersonScreen} />
-        <Stack.Screen
-          name="AddTasks"
-          getComponent={() => AddTasksScreen}
-          layout={renderConsumerLayout}
-        />
-        <Stack.Screen
-          name="AttachmentViewer"
-          getComponent={() => AttachmentViewerScreen}
-        />
-        <Stack.Screen
-          name="EditPerson"
-          getComponent={() => EditPersonScreen}
-          layout={renderConsumerLayout}
-        />
-        <Stack.Screen name="History" getComponent={() => HistoryScreen} />
-        <Stack.Screen
-          name="Invite"
-          getComponent={() => InviteScreen}
-          layout={({ route, children }) => (
-            <TeamContext value={route.params?.team ?? team}>
-              {children}
-            </TeamContext>
-          )}
-        />
-        <Stack.Screen
-          name="ListEditor"
-          getComponent={() => ListEditorScreen}
-          layout={renderConsumerLayout}
-        />
-        <Stack.Screen name="NewTeam" getComponent={() => NewTeamScreen} />
-        <Stack.Screen
-          name="PairingCode"
-          getComponent={() => PairingCodeScreen}
-          layout={renderConsumerLayout}
-        />
-        <Stack.Screen
-          name="Person"
-          getComponent={() => PersonScreen}
-          layout={renderConsumerLayout}
-        />
-        <Stack.Screen
-          name="Preview"
-          getComponent={() => PreviewStack}
-          layout={renderConsumerLayout}
-        />
-        <Stack.Screen
-          name="ReportTask"
-          getComponent={() => ReportTaskScreen}
-          layout={renderConsumerLayout}
-        />
-        <Stack.Screen
-          name="ReportWeek"
-          getComponent={() => ReportWeekScreen}
-          layout={renderConsumerLayout}
-        />
-        {SETTINGS_SCREENS}
-        <Stack.Screen name="TaskEditor" getComponent={() => TaskEditorScreen} />
-        <Stack.Screen name="TaskTrial" getComponent={() => TaskTrialScreen} />
-        <Stack.Screen
-          name="ResourceEditor"
-          getComponent={() => ResourceEditorScreen}
-        />
-        {SIGN_IN_SCREENS}
-      </Stack.Navigator>
+      {/* Only caregiver screens have gestures, so a person's start does not load the library. */}
+      <GestureHandlerRootView>
+        <Stack.Navigator screenOptions={stackOptions}>
+          <Stack.Screen name="Tabs" getComponent={() => CaregiverTabs} />
+          <Stack.Screen name="AddPerson" getComponent={() => AddPersonScreen} />
+          <Stack.Screen
+            name="AddTasks"
+            getComponent={() => AddTasksScreen}
+            layout={renderConsumerLayout}
+          />
+          <Stack.Screen
+            name="AttachmentViewer"
+            getComponent={() => AttachmentViewerScreen}
+          />
+          <Stack.Screen
+            name="EditPerson"
+            getComponent={() => EditPersonScreen}
+            layout={renderConsumerLayout}
+          />
+          <Stack.Screen name="History" getComponent={() => HistoryScreen} />
+          <Stack.Screen
+            name="Invite"
+            getComponent={() => InviteScreen}
+            layout={({ route, children }) => (
+              <TeamContext value={route.params?.team ?? team}>
+                {children}
+              </TeamContext>
+            )}
+          />
+          <Stack.Screen
+            name="ListEditor"
+            getComponent={() => ListEditorScreen}
+            layout={renderConsumerLayout}
+          />
+          <Stack.Screen name="NewTeam" getComponent={() => NewTeamScreen} />
+          <Stack.Screen
+            name="PairingCode"
+            getComponent={() => PairingCodeScreen}
+            layout={renderConsumerLayout}
+          />
+          <Stack.Screen
+            name="Person"
+            getComponent={() => PersonScreen}
+            layout={renderConsumerLayout}
+          />
+          <Stack.Screen
+            name="Preview"
+            getComponent={() => PreviewStack}
+            layout={renderConsumerLayout}
+          />
+          <Stack.Screen
+            name="ReportTask"
+            getComponent={() => ReportTaskScreen}
+            layout={renderConsumerLayout}
+          />
+          <Stack.Screen
+            name="ReportWeek"
+            getComponent={() => ReportWeekScreen}
+            layout={renderConsumerLayout}
+          />
+          {SETTINGS_SCREENS}
+          <Stack.Screen
+            name="TaskEditor"
+            getComponent={() => TaskEditorScreen}
+          />
+          <Stack.Screen name="TaskTrial" getComponent={() => TaskTrialScreen} />
+          <Stack.Screen
+            name="ResourceEditor"
+            getComponent={() => ResourceEditorScreen}
+          />
+          {SIGN_IN_SCREENS}
+        </Stack.Navigator>
+      </GestureHandlerRootView>
     </TeamContext>
   );
 }

@@ -1,5 +1,5 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { type ReactNode, useMemo } from 'react';
+import { lazy, type ReactNode, useMemo } from 'react';
 import { useTheme } from '../context/ThemeContext';
 import { useRemovedTeamNotice } from '../hooks/useRemovedTeamNotice';
 import { useAppSelector } from '../redux/hooks';
@@ -13,11 +13,22 @@ import type { RootState } from '../redux/store';
 import { AlertSetupScreen } from '../screens/AlertSetup/AlertSetupScreen';
 import { FirstSyncScreen } from '../screens/FirstSync/FirstSyncScreen';
 import { ListRemovedScreen } from '../screens/ListRemoved/ListRemovedScreen';
-import { CaregiverStack } from './CaregiverStack';
 import { ConsumerMode } from './ConsumerStack';
-import { InvitationStack } from './InvitationStack';
-import { SetupStack } from './SetupStack';
-import { SignInStack } from './SignInStack';
+
+// A person's start loads none of these flows. They have no Suspense boundary, because React shows a
+// fallback for at least 300 ms. Without one, the previous screen stays until the import resolves.
+const CaregiverStack = lazy(async () => ({
+  default: (await import('./CaregiverStack')).CaregiverStack,
+}));
+const InvitationStack = lazy(async () => ({
+  default: (await import('./InvitationStack')).InvitationStack,
+}));
+const SetupStack = lazy(async () => ({
+  default: (await import('./SetupStack')).SetupStack,
+}));
+const SignInStack = lazy(async () => ({
+  default: (await import('./SignInStack')).SignInStack,
+}));
 
 // Metro's inline requires load a module when its export is first read, so only the open flow loads.
 const FLOW_GETTERS = {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
@@ -6,6 +6,8 @@ import Toast, {
   type ToastConfigParams,
 } from 'react-native-toast-message';
 import { useMotion } from '../../context/MotionContext';
+import { useAppSelector } from '../../redux/hooks';
+import { selectModeConsumer } from '../../redux/selectors/session';
 import { AppText } from '../AppText/AppText';
 import { Touchable } from '../Touchable/Touchable';
 import type { ToastAction } from './showToast';
@@ -57,13 +59,20 @@ const TOAST_CONFIG: ToastConfig = { info: params => <ToastCard {...params} /> };
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   const { durationMs } = useMotion();
+  const isConsumerMode = useAppSelector(state =>
+    Boolean(selectModeConsumer(state)),
+  );
+  // A person's screens show no toast, so their list gets the first frame.
+  const isMounted = useDeferredValue(true, !isConsumerMode);
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      type="info"
-      animationConfig={{ type: 'timing', duration: durationMs }}
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-    />
+    isMounted && (
+      <Toast
+        config={TOAST_CONFIG}
+        type="info"
+        animationConfig={{ type: 'timing', duration: durationMs }}
+        position="bottom"
+        bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      />
+    )
   );
 }
