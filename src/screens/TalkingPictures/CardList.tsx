@@ -86,6 +86,7 @@ export const CardList = memo(function CardList({
         initialNumToRender={frame.height > MAX_TWO_ROW_HEIGHT ? 3 : 2}
         // A larger batch delays the first tap after launch.
         maxToRenderPerBatch={3}
+        windowSize={5}
         contentContainerStyle={styles.content}
         ListEmptyComponent={
           dayItems.length === 0 ? (
