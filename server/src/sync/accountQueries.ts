@@ -12,7 +12,7 @@ import {
   type TableBlock,
 } from './rowQueries.js';
 
-/** A block ends with the version in which it reaches this many rows, about 130 kB compressed. */
+/** A block ends with the version in which it reaches this many rows, about 100 kB compressed. */
 const BLOCK_ROW_COUNT = 2500;
 /** Each block of a page is read on its own connection, because formatting the rows is CPU-bound. */
 const MAX_BLOCKS_PER_PAGE = 4;
