@@ -12,7 +12,7 @@ import { selectDueItems } from '../../redux/selectors/dueItems';
 import { updateRuntime } from '../../redux/slices/runtimeSlice';
 import { ALERT_SOUND_DURATION_MS } from '../../services/audio/audioPlayer';
 
-// The list can scroll only after it has measured its cards.
+// The list can scroll only after it has measured its first cards.
 const INITIAL_SCROLL_DELAY_MS = 500;
 
 interface DueAnnouncerProps {
