@@ -30,8 +30,11 @@ export function createSyncService(services: CoreServices): SyncService {
       listener => watchState(store, selectSendableEntries, listener),
       signal,
     );
-    // The screen draws the change during the write, before the request is built.
-    await services.persistence.saveState();
+    const [firstEntry] = selectSendableEntries(store.getState());
+    if (firstEntry?.table === 'completions') {
+      // The check mark is drawn during the write, before the request is built.
+      await services.persistence.saveState();
+    }
   }, handleError);
 
   // The first request returns at once, so that the sync status is current.
