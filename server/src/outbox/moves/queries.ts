@@ -2,7 +2,7 @@ import { prepareStatement } from '../../database/statements.js';
 import { listColumns } from '../../sync/columns.js';
 import type { Row } from '../../sync/rows.js';
 import type { TeamWrite } from '../../sync/teamWrites.js';
-import { getLocalDate } from '../../time.js';
+import { addDays, getLocalDate } from '../../time.js';
 import { deriveId } from '../derivedIds.js';
 
 export interface PersonDay {
@@ -30,7 +30,12 @@ export function omitPastRows<DatedRow extends ZonedRow>(
   return rows.filter(row => row.local_date >= getLocalDate(now, row.timezone));
 }
 
-/** Returns the item's live rows with their consumer's zone, from the earliest date that a move can pair with a current one. */
+/** Returns the earliest date that a move between two time zones can pair with a current one. */
+export function getFirstPairedDate(now: Date): string {
+  return addDays(now.toISOString(), -2);
+}
+
+/** Returns the item's live rows from getFirstPairedDate, with their consumer's zone. */
 export async function selectZonedRows<Table extends DatedTable>(
   write: TeamWrite,
   table: Table,
@@ -39,8 +44,8 @@ export async function selectZonedRows<Table extends DatedTable>(
   const { rows } = await write.database.query(
     prepareStatement(`SELECT ${listZonedColumns(table)} FROM ${table}
      WHERE team_id = $1 AND list_item_id = $2 AND deleted_at IS NULL
-       AND local_date >= $3::date - 2`),
-    [write.teamId, itemId, getLocalDate(write.now, 'UTC')],
+       AND local_date >= $3`),
+    [write.teamId, itemId, getFirstPairedDate(write.now)],
   );
   return rows;
 }

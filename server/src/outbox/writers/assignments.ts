@@ -1,6 +1,6 @@
 import { prepareStatement } from '../../database/statements.js';
 import type { Row } from '../../sync/rows.js';
-import { getLocalDate } from '../../time.js';
+import { getFirstPairedDate } from '../moves/queries.js';
 import type { OutboxWrite } from '../outboxWrite.js';
 import type { EntryOf } from '../schemas.js';
 import { closeRevision, getEffectiveDate, openRevision } from './revisions.js';
@@ -11,18 +11,17 @@ export function markListsChanged(
   write: OutboxWrite,
   item: Pick<Row<'list_items'>, 'id' | 'consumer_id'>,
 ): void {
-  // Two days before today's UTC date cover a move between any two time zones.
   write.database.sendStatement(
     prepareStatement(`UPDATE consumers SET list_version = $1, sync_version = $1
      WHERE id = ANY($2::uuid || ARRAY(
        SELECT consumer_id FROM schedule_exceptions
-       WHERE list_item_id = $3 AND kind = 'include' AND deleted_at IS NULL AND local_date >= $4::date - 2
+       WHERE list_item_id = $3 AND kind = 'include' AND deleted_at IS NULL AND local_date >= $4
      ))`),
     [
       write.syncVersion,
       item.consumer_id,
       item.id,
-      getLocalDate(write.now, 'UTC'),
+      getFirstPairedDate(write.now),
     ],
   );
 }
