@@ -2,9 +2,7 @@ export function createMemoryStorage() {
   const values = new Map();
   return {
     values,
-    getAllKeys: async () => [...values.keys()],
-    getMany: async keys =>
-      Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
+    getAll: async () => Object.fromEntries(values),
     setMany: async entries =>
       Object.entries(entries).forEach(([key, value]) => values.set(key, value)),
     removeMany: async keys => keys.forEach(key => values.delete(key)),

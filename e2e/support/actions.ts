@@ -70,7 +70,7 @@ export async function enterCaregiverMode(page) {
 export function readStorage(page) {
   return page.evaluate(async () => {
     const { storage } = window.phone.services.adapters;
-    return JSON.stringify(await storage.getMany(await storage.getAllKeys()));
+    return JSON.stringify(await storage.getAll());
   });
 }
 

@@ -51,10 +51,10 @@ export function createCustomItem(person, taskFields) {
 export function waitForStoredFiles(page, fileCount) {
   return expect
     .poll(async () => {
-      const keys = await page.evaluate(() =>
-        window.phone.services.adapters.storage.getAllKeys(),
+      const values = await page.evaluate(() =>
+        window.phone.services.adapters.storage.getAll(),
       );
-      return keys.filter(key => key.startsWith('media_files/'));
+      return Object.keys(values).filter(key => key.startsWith('media_files/'));
     })
     .toHaveLength(fileCount);
 }

@@ -1,4 +1,3 @@
-import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 import type { PlannedNotification } from '../domain/notificationSchedule';
@@ -22,11 +21,13 @@ export interface ClockAdapter {
   getTimeZone(): string;
 }
 
-/** `setMany` is atomic. */
-export type StorageAdapter = Pick<
-  AsyncStorage,
-  'getAllKeys' | 'getMany' | 'setMany' | 'removeMany'
->;
+export interface StorageAdapter {
+  /** Returns every value by its key. */
+  getAll(): Promise<Record<string, string>>;
+  /** Writes all of `values` or none. */
+  setMany(values: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+}
 
 export interface KeychainAdapter {
   readToken(): Promise<string | null>;

@@ -33,9 +33,8 @@ function createAndroid11Database() {
   };
 }
 
-async function readAfterRestart() {
-  const restartedStorage = createStorageAdapter();
-  return restartedStorage.getMany(await restartedStorage.getAllKeys());
+function readAfterRestart() {
+  return createStorageAdapter().getAll();
 }
 
 let database;

@@ -43,13 +43,9 @@ export function createStorageAdapter(): StorageAdapter {
   }
 
   return {
-    async getAllKeys() {
+    async getAll() {
       await applyJournal();
-      return database.getAllKeys();
-    },
-
-    async getMany(keys) {
-      await applyJournal();
+      const keys = await database.getAllKeys();
       const results = await Promise.all(
         splitIntoChunks(keys, MAX_KEYS_PER_CALL).map(batch =>
           database.getMany(batch),

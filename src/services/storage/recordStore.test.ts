@@ -16,7 +16,7 @@ function buildRows(rowCount, fields) {
 async function countStoredKeys(collections) {
   const storage = createMemoryStorage();
   await new RecordStore(storage).writeCollections(collections);
-  return (await storage.getAllKeys()).length;
+  return storage.values.size;
 }
 
 test('10,000 tasks are stored under 256 keys', async () => {
@@ -73,7 +73,7 @@ test('a deleted row is removed from the key that it was read from', async () => 
 
   await recordStore.writeCollections({ list_items: {} });
 
-  expect(await storage.getAllKeys()).toEqual([]);
+  expect(await storage.getAll()).toEqual({});
 });
 
 test.each(['list_items', 'outbox', 'drafts'])(

@@ -29,12 +29,12 @@ export class RecordStore {
   constructor(private readonly storage: StorageAdapter) {}
 
   async readCollections(): Promise<Collections> {
-    const values = await this.storage.getMany(await this.storage.getAllKeys());
+    const values = await this.storage.getAll();
     this.collections = {};
     this.bucketsByCollection = {};
     for (const [key, value] of Object.entries(values)) {
       const name = key.slice(0, key.indexOf('/'));
-      const bucket = parseBucket(value ?? EMPTY_BUCKET);
+      const bucket = parseBucket(value);
       const buckets = (this.bucketsByCollection[name] ??= new Map());
       buckets.set(key.slice(`${name}/`.length), bucket);
       const records = (this.collections[name] ??= {});

@@ -1,4 +1,3 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import type { PlatformAdapters } from '../../../../src/platform/adapters';
 import { injectFaults } from '../../../faultInjection';
@@ -16,6 +15,7 @@ import { createNotificationAdapter } from './notifications';
 import { pickerAdapter, resizerAdapter } from './picker';
 import { recorderAdapter } from './recorder';
 import { sharingAdapter } from './sharing';
+import { createStorageAdapter } from './storage';
 import { createTransferAdapter } from './transfer';
 
 /** Each `phoneName` has its own storage, keychain and switches. */
@@ -70,7 +70,7 @@ export function createBrowserAdapters(
     resizer: resizerAdapter,
     sharing: sharingAdapter,
     speech: speechAdapter,
-    storage: createAsyncStorage(`steplark-${phoneName}`),
+    storage: createStorageAdapter(phoneName),
     transfer: createTransferAdapter(phoneName, transport),
     DateTimePicker,
     KeepAwake: () => null,
