@@ -6,6 +6,7 @@ import {
 } from '../../../test/testPhones';
 import { selectRows } from '../../redux/selectors/rows';
 import { updateListItem } from '../../redux/thunks/listItems';
+import { refreshClock } from '../clock';
 import { pullChanges } from '../sync/pullChanges';
 
 const item = buildListItem();
@@ -34,6 +35,18 @@ test('a change writes only its own record', async () => {
   expect(Object.keys(storage.setMany.mock.lastCall[0])).toEqual([
     expect.stringMatching(/^outbox\//),
   ]);
+});
+
+test('a launch writes nothing', async () => {
+  const { services, storage } = await createSavedPhone();
+  services.store.dispatch(refreshClock());
+  await services.persistence.saveState();
+  storage.setMany.mockClear();
+
+  const { persistence } = await launchServices(services.adapters);
+  await persistence.saveState();
+
+  expect(storage.setMany).not.toHaveBeenCalled();
 });
 
 test('a failed write is repeated by the next one', async () => {

@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import { TABLE_NAMES } from '../../domain/localCopy';
 import type { RootState } from '../../redux/store';
 
@@ -25,6 +26,12 @@ export function convertToCollections(state: RootState): Collections {
   };
 }
 
+/** A complete `storedSlice` keeps its identity, so that it is not written again. */
+function applyDefaults(storedSlice: object, defaults: object): object {
+  const slice = { ...defaults, ...storedSlice };
+  return shallowEqual(slice, storedSlice) ? storedSlice : slice;
+}
+
 /** Returns `initialState` with the stored records in it. A field that was not stored keeps its default. */
 export function convertToState(
   collections: Collections,
@@ -38,7 +45,7 @@ export function convertToState(
   }
   const slices = Object.entries(initialState).map(([name, defaults]) => [
     name,
-    { ...defaults, ...(collections.slices?.[name] as object) },
+    applyDefaults(collections.slices?.[name] ?? {}, defaults),
   ]);
   return {
     ...Object.fromEntries(slices),
