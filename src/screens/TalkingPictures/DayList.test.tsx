@@ -8,6 +8,7 @@ import {
 import { MOTION_DURATION_MS } from '../../context/MotionContext';
 import { REPEATED_TAP_INTERVAL_MS } from '../../domain/tapGuard';
 import { DONE_CARD_DURATION_MS } from './DayList';
+import { RENDER_DELAY_MS } from './useDelayedDayItems';
 
 describe('after Done, an overdue card', () => {
   beforeEach(async () => {
@@ -29,6 +30,22 @@ describe('after Done, an overdue card', () => {
     await advanceTime(DONE_CARD_DURATION_MS);
 
     expect(screen.queryByLabelText('Brush teeth')).toBeNull();
+  });
+});
+
+describe('while a done card is still on the list', () => {
+  beforeEach(async () => {
+    await renderConsumerApp({ list_items: [buildListItem()] });
+    await pressButton('Done');
+    await advanceTime(RENDER_DELAY_MS);
+  });
+
+  test('the progress counts it', () => {
+    expect(screen.getByLabelText('1 of 1 done')).toBeOnTheScreen();
+  });
+
+  test('Undo is offered', () => {
+    expect(screen.getByLabelText('Undo Brush teeth')).toBeOnTheScreen();
   });
 });
 

@@ -12,7 +12,7 @@ export const DONE_CARD_DURATION_MS = 300;
 export function DayList({ children }: { children: ReactNode }): ReactNode {
   const consumer = useConsumer();
   const dayItems = useAppSelector(state => selectDayItems(state, consumer));
-  const recentCompletion = useRecentCompletion(DONE_CARD_DURATION_MS);
+  const recentCompletion = useRecentCompletion(dayItems, DONE_CARD_DURATION_MS);
   const [displayedItems, setDisplayedItems] = useState(dayItems);
   if (!recentCompletion && displayedItems !== dayItems) {
     setDisplayedItems(dayItems);

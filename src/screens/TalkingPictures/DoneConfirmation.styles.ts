@@ -2,8 +2,13 @@ import { SPACING } from '../../constants/tokens';
 import { createStylesHook } from '../../hooks/createStylesHook';
 
 export const useStyles = createStylesHook(({ colors }) => ({
-  overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  content: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   scrim: {
     position: 'absolute',
     inset: 0,

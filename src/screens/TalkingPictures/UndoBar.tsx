@@ -1,5 +1,5 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import Animated from 'react-native-reanimated';
 import { AppText } from '../../components/AppText/AppText';
 import { Button } from '../../components/Button/Button';
@@ -11,6 +11,7 @@ import { formatTimestamp } from '../../domain/formatting';
 import { useScreenShape } from '../../hooks/useScreenShape';
 import { useAppDispatch } from '../../redux/hooks';
 import { removeCompletion } from '../../redux/thunks/completions';
+import { useDelayedDayItems } from './useDelayedDayItems';
 import { useRecentCompletion } from './useRecentCompletion';
 import { useStyles } from './UndoBar.styles';
 
@@ -24,11 +25,10 @@ export function UndoBar(): ReactNode {
   const motion = useMotion();
   const { textScale } = useTheme();
   const { isShort } = useScreenShape();
-  const latest = useRecentCompletion(UNDO_TIMEOUT_MS);
-  // The card's own done state gets the first frame.
-  const isVisible = useDeferredValue(latest !== undefined);
+  const dayItems = useDelayedDayItems();
+  const latest = useRecentCompletion(dayItems, UNDO_TIMEOUT_MS);
 
-  if (!latest || !isVisible) {
+  if (!latest) {
     return null;
   }
   return (
