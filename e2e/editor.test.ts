@@ -1,4 +1,4 @@
-import { CATALOG_TASKS } from '../src/catalog/catalogTasks';
+import { listCatalogTasks } from '../src/catalog/catalogTasks';
 import { fetchSyncPage } from '../src/services/sync/syncPages';
 import {
   expectAudio,
@@ -129,8 +129,8 @@ test('the picture chooser renders more pictures as it scrolls', async ({
   await openNewTask(page);
   await pressButton(page, 'Choose picture');
   await pressButton(page, 'Steplark pictures');
-  await getButton(page, CATALOG_TASKS[0].title).hover();
-  const distantPicture = getButton(page, CATALOG_TASKS[90].title);
+  await getButton(page, listCatalogTasks()[0].title).hover();
+  const distantPicture = getButton(page, listCatalogTasks()[90].title);
   await expect(distantPicture).toHaveCount(0);
 
   await expect(async () => {

@@ -1,4 +1,4 @@
-import { CATALOG_TASKS } from '../src/catalog/catalogTasks';
+import { listCatalogTasks } from '../src/catalog/catalogTasks';
 import { completeAlertSetup } from '../src/redux/slices/sessionSlice';
 import { createAppServices } from '../src/services/appServices';
 import {
@@ -17,7 +17,7 @@ import {
 import { createFakeAdapters } from './fakeAdapters';
 import { InMemoryServer } from './inMemoryServer/InMemoryServer';
 
-const BUILTIN_TASKS = CATALOG_TASKS.map(({ key }) => buildTask(key));
+const BUILTIN_TASKS = listCatalogTasks().map(({ key }) => buildTask(key));
 
 /** Returns a server with one team, its owner, Maya, and the given rows by table name. */
 export function createTestServer({

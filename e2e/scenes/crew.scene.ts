@@ -1,5 +1,5 @@
 import { DEMO_LOGINS } from '../../dev/demo/demoLogins';
-import { CATALOG_TASKS } from '../../src/catalog/catalogTasks';
+import { listCatalogTasks } from '../../src/catalog/catalogTasks';
 import { buildEmptyStep } from '../../src/domain/taskDraft';
 import { selectRows } from '../../src/redux/selectors/rows';
 import { reassignItems } from '../../src/redux/thunks/moves';
@@ -145,7 +145,9 @@ test("a step edit that lost to another coach's", async ({
 
 test('a crew of 50 with 20 items each', async ({ openSignedInPhone }) => {
   const team = await createTestTeam('work');
-  const itemPlans = CATALOG_TASKS.slice(0, 20).map(({ key }) => ({ key }));
+  const itemPlans = listCatalogTasks()
+    .slice(0, 20)
+    .map(({ key }) => ({ key }));
   for (let index = 0; index < 50; index += 1) {
     await createTestPerson(team, itemPlans, {
       display_name: `Worker ${index + 10}`,

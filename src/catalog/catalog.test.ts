@@ -4,7 +4,7 @@ import path from 'node:path';
 import releasedKeys from '../../tools/catalog/releasedKeys.json';
 import {
   CATALOG_CATEGORIES,
-  CATALOG_TASKS,
+  listCatalogTasks,
   findCatalogCategory,
   findCatalogTask,
 } from './catalogTasks';
@@ -14,12 +14,14 @@ const MEDIA_DIRECTORY = path.resolve(__dirname, '../../assets/catalog');
 const ASSET_INDEX_PATH = path.join(__dirname, 'assets.generated.ts');
 
 const mediaFiles = readdirSync(MEDIA_DIRECTORY);
-const referencedFiles = CATALOG_TASKS.flatMap(task =>
+const referencedFiles = listCatalogTasks().flatMap(task =>
   [task, ...task.steps].flatMap(({ image, audio }) => [image, audio]),
 );
 
 function findTaskKeys(predicate: (task: CatalogTask) => boolean): string[] {
-  return CATALOG_TASKS.filter(predicate).map(task => task.key);
+  return listCatalogTasks()
+    .filter(predicate)
+    .map(task => task.key);
 }
 
 function findDuplicates(values: string[]): string[] {
@@ -47,7 +49,7 @@ function hasValidLength(text: string, maxLength: number): boolean {
 
 describe('task counts', () => {
   test('the catalog has at least 300 tasks', () => {
-    expect(CATALOG_TASKS.length).toBeGreaterThanOrEqual(300);
+    expect(listCatalogTasks().length).toBeGreaterThanOrEqual(300);
   });
 
   test.each([
@@ -72,7 +74,9 @@ describe('task counts', () => {
 
 describe('keys and categories', () => {
   test('task keys are unique', () => {
-    expect(findDuplicates(CATALOG_TASKS.map(task => task.key))).toEqual([]);
+    expect(findDuplicates(listCatalogTasks().map(task => task.key))).toEqual(
+      [],
+    );
   });
 
   test('every released key still identifies a task', () => {
@@ -86,7 +90,7 @@ describe('keys and categories', () => {
   });
 
   test('no category is empty', () => {
-    const usedKeys = new Set(CATALOG_TASKS.map(task => task.category));
+    const usedKeys = new Set(listCatalogTasks().map(task => task.category));
 
     expect(CATALOG_CATEGORIES.filter(({ key }) => !usedKeys.has(key))).toEqual(
       [],
@@ -96,7 +100,9 @@ describe('keys and categories', () => {
 
 describe('text', () => {
   test('task titles are unique', () => {
-    expect(findDuplicates(CATALOG_TASKS.map(task => task.title))).toEqual([]);
+    expect(findDuplicates(listCatalogTasks().map(task => task.title))).toEqual(
+      [],
+    );
   });
 
   test('a title has 1 to 60 characters', () => {
@@ -110,7 +116,7 @@ describe('text', () => {
   });
 
   test('step text has 1 to 200 characters', () => {
-    const steps = CATALOG_TASKS.flatMap(task => task.steps);
+    const steps = listCatalogTasks().flatMap(task => task.steps);
 
     expect(steps.filter(step => !hasValidLength(step.text, 200))).toEqual([]);
   });
@@ -173,12 +179,12 @@ describe('media', () => {
   });
 
   test('no two tasks share a picture', () => {
-    expect(findDuplicatePictures(CATALOG_TASKS)).toEqual([]);
+    expect(findDuplicatePictures(listCatalogTasks())).toEqual([]);
   });
 
   test('no two steps of one task share a picture', () => {
     expect(
-      CATALOG_TASKS.flatMap(task => findDuplicatePictures(task.steps)),
+      listCatalogTasks().flatMap(task => findDuplicatePictures(task.steps)),
     ).toEqual([]);
   });
 });

@@ -1,14 +1,14 @@
-import catalogJson from './catalog.json';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import categoriesJson from './categories.json';
+import { CATALOG_TASK_KEYS, createCatalogTask } from './tasks.generated';
 import type { CatalogCategory, CatalogTask } from './types';
 
-export const CATALOG_TASKS = catalogJson as CatalogTask[];
 export const CATALOG_CATEGORIES = categoriesJson as CatalogCategory[];
 
-const tasksByKey = new Map(CATALOG_TASKS.map(task => [task.key, task]));
+export const findCatalogTask = weakMapMemoize(createCatalogTask);
 
-export function findCatalogTask(key: string): CatalogTask | undefined {
-  return tasksByKey.get(key);
+export function listCatalogTasks(): CatalogTask[] {
+  return CATALOG_TASK_KEYS.flatMap(key => findCatalogTask(key) ?? []);
 }
 
 export function findCatalogCategory(key: string): CatalogCategory | undefined {

@@ -1,5 +1,5 @@
 import { lruMemoize } from '@reduxjs/toolkit';
-import { CATALOG_TASKS } from '../catalog/catalogTasks';
+import { listCatalogTasks } from '../catalog/catalogTasks';
 import type { CatalogStep, CatalogTask } from '../catalog/types';
 import { getCatalogRef } from './tasks';
 import { createSearch } from './taskSearch';
@@ -19,8 +19,8 @@ function buildPicture(task: CatalogTask, step?: CatalogStep): CatalogPicture {
 }
 
 const listPictures = lruMemoize(() => [
-  ...CATALOG_TASKS.map(task => buildPicture(task)),
-  ...CATALOG_TASKS.flatMap(task =>
+  ...listCatalogTasks().map(task => buildPicture(task)),
+  ...listCatalogTasks().flatMap(task =>
     task.steps.map(step => buildPicture(task, step)),
   ),
 ]);

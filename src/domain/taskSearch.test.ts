@@ -1,9 +1,9 @@
-import { CATALOG_TASKS } from '../catalog/catalogTasks';
+import { listCatalogTasks } from '../catalog/catalogTasks';
 import { ROUTINES } from '../catalog/routines/routines';
 import { buildCatalogEntry } from './library';
 import { createRoutineSearch, createTaskSearch } from './taskSearch';
 
-const searchTasks = createTaskSearch(CATALOG_TASKS.map(buildCatalogEntry));
+const searchTasks = createTaskSearch(listCatalogTasks().map(buildCatalogEntry));
 
 function findTitles(query) {
   return searchTasks(query).items.map(entry => entry.title);
@@ -76,7 +76,7 @@ describe.each(
 });
 
 test('every title ranks its own task first', () => {
-  const titles = CATALOG_TASKS.map(task => task.title);
+  const titles = listCatalogTasks().map(task => task.title);
 
   expect(titles.filter(title => findTitles(title)[0] !== title)).toEqual([]);
 });

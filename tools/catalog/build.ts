@@ -7,12 +7,10 @@ import { OUTPUT_DIRECTORY } from './paths';
 import { buildCatalogTask, listMediaSources } from './records';
 import { readCategories } from './sources';
 import { assertUniqueSpriteNames } from './spriteFiles';
+import { generateTaskIndex } from './taskIndex';
 
-async function writeJson(fileName: string, value: unknown): Promise<void> {
-  await writeFile(
-    path.join(OUTPUT_DIRECTORY, fileName),
-    `${JSON.stringify(value, null, 2)}\n`,
-  );
+function writeOutput(fileName: string, text: string): Promise<void> {
+  return writeFile(path.join(OUTPUT_DIRECTORY, fileName), text);
 }
 
 async function buildCatalog(): Promise<void> {
@@ -26,21 +24,22 @@ async function buildCatalog(): Promise<void> {
   const mediaSources = categories.flatMap(category =>
     category.tasks.flatMap(listMediaSources),
   );
+  const categoryRecords = categories.map(({ key, name, tile, synonyms }) => ({
+    key,
+    name,
+    tile,
+    synonyms,
+  }));
 
   await updateMedia(mediaSources);
   await writeIllustrations();
-  await writeJson('catalog.json', tasks);
-  await writeJson(
+  await writeOutput('tasks.generated.ts', generateTaskIndex(tasks));
+  await writeOutput(
     'categories.json',
-    categories.map(({ key, name, tile, synonyms }) => ({
-      key,
-      name,
-      tile,
-      synonyms,
-    })),
+    `${JSON.stringify(categoryRecords, null, 2)}\n`,
   );
-  await writeFile(
-    path.join(OUTPUT_DIRECTORY, 'assets.generated.ts'),
+  await writeOutput(
+    'assets.generated.ts',
     generateAssetIndex(mediaSources.map(source => source.fileName)),
   );
   console.log(`${tasks.length} tasks in ${categories.length} categories`);

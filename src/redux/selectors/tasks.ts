@@ -1,6 +1,6 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { CATALOG_TASKS, findCatalogTask } from '../../catalog/catalogTasks';
+import { listCatalogTasks, findCatalogTask } from '../../catalog/catalogTasks';
 import {
   buildCatalogEntry,
   buildCustomEntry,
@@ -63,7 +63,7 @@ export const selectLibraryEntries = createSelector(
   [selectCustomTasks, (state: RootState) => selectActiveTeam(state)?.kind],
   (customTasks, teamKind) => [
     ...customTasks.map(task => buildCustomEntryOnce(task)),
-    ...sortByTeamSetting(CATALOG_TASKS, teamKind).map(task =>
+    ...sortByTeamSetting(listCatalogTasks(), teamKind).map(task =>
       buildCatalogEntryOnce(task),
     ),
   ],
@@ -88,9 +88,9 @@ export function selectLibraryTask(
   const teamId = selectActiveTeamId(state);
   return (
     selectTask(state, taskId) ??
-    CATALOG_TASKS.map(task => buildBuiltinTaskOnce(task, teamId)).find(
-      task => task.id === taskId,
-    )
+    listCatalogTasks()
+      .map(task => buildBuiltinTaskOnce(task, teamId))
+      .find(task => task.id === taskId)
   );
 }
 
