@@ -22,8 +22,12 @@ export const useStyles = createStylesHook(({ audience, colors, sizes }) => {
       paddingVertical: SPACING.small,
       borderRadius: sizes.controlRadius,
     },
-    // A row stretches its buttons, so less padding only delays their stacking.
-    inRow: audience === 'caregiver' ? { paddingHorizontal: SPACING.small } : {},
+    inRow: {
+      flexGrow: 1,
+      maxWidth: '100%',
+      // A row stretches its buttons, so less padding only delays their stacking.
+      ...(audience === 'caregiver' && { paddingHorizontal: SPACING.small }),
+    },
     primary: { backgroundColor: colors.action },
     secondary: { backgroundColor: colors.tint },
     outline: outlined,

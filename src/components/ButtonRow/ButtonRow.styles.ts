@@ -3,5 +3,4 @@ import { createStylesHook } from '../../hooks/createStylesHook';
 
 export const useStyles = createStylesHook(() => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
-  cell: { flexGrow: 1, maxWidth: '100%' },
 }));

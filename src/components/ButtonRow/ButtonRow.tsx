@@ -1,4 +1,4 @@
-import { Children, createContext, type ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStyles } from './ButtonRow.styles';
 
@@ -10,12 +10,7 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
     <ButtonRowContext value>
-      <View style={styles.row}>
-        {Children.map(
-          children,
-          child => child && <View style={styles.cell}>{child}</View>,
-        )}
-      </View>
+      <View style={styles.row}>{children}</View>
     </ButtonRowContext>
   );
 }

@@ -11,13 +11,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
     gap: SPACING.small,
     paddingTop: SPACING.small,
     backgroundColor: colors.page,
-  },
-  fade: {
-    position: 'absolute',
-    top: -SPACING.gap,
-    left: 0,
-    right: 0,
-    height: SPACING.gap,
-    pointerEvents: 'none',
+    // Fades the content that scrolls under the footer into the page color.
+    boxShadow: `0 -6px 6px ${colors.page}`,
   },
 }));

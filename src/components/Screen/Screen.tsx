@@ -7,7 +7,6 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/tokens';
 import { ContentLayoutContext } from '../../hooks/useContentLayout';
-import { FooterFade } from './FooterFade';
 import { useStyles } from './Screen.styles';
 import {
   PANE_PADDING,
@@ -98,7 +97,6 @@ export function Screen({
                   { paddingBottom: footerPadding },
                 ]}
               >
-                <FooterFade />
                 {footer}
               </KeyboardStickyView>
             )}
