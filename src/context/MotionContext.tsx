@@ -14,6 +14,7 @@ import {
   FadeOut,
   LinearTransition,
   SlideInDown,
+  useReducedMotion,
   ZoomIn,
 } from 'react-native-reanimated';
 
@@ -51,7 +52,7 @@ export function MotionProvider({
 }: {
   children: ReactNode;
 }): ReactNode {
-  const [isReduced, setIsReduced] = useState(true);
+  const [isReduced, setIsReduced] = useState(useReducedMotion());
 
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);

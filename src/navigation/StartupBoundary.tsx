@@ -16,7 +16,7 @@ export function StartupBoundary({
   const services = useServices();
   const { isDark } = useTheme();
   const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>(
-    'loading',
+    services.isStateInitialized() ? 'ready' : 'loading',
   );
 
   const loadState = useCallback(() => {

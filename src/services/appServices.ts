@@ -29,6 +29,7 @@ export interface AppServices extends CoreServices {
   sync: SyncService;
   /** Loads the stored state once. After a failure, the next call tries again. */
   initializeState(): Promise<void>;
+  isStateInitialized(): boolean;
 }
 
 export function createAppServices(adapters: PlatformAdapters): AppServices {
@@ -39,6 +40,7 @@ export function createAppServices(adapters: PlatformAdapters): AppServices {
   );
   watchLateItems(core);
   let initialization: Promise<void> | undefined;
+  let isInitialized = false;
 
   async function loadState(): Promise<void> {
     await core.persistence.loadState();
@@ -47,6 +49,7 @@ export function createAppServices(adapters: PlatformAdapters): AppServices {
       // The iOS keychain keeps the token of an uninstalled app.
       core.tokenStore.deleteToken().catch(adapters.crashReporter.reportError);
     }
+    isInitialized = true;
   }
 
   return {
@@ -63,6 +66,7 @@ export function createAppServices(adapters: PlatformAdapters): AppServices {
       });
       return initialization;
     },
+    isStateInitialized: () => isInitialized,
   };
 }
 

@@ -7,7 +7,9 @@ const phoneName = parameters.get('name') ?? 'caregiver';
 const adapters = createBrowserAdapters(phoneName);
 
 export const services = createAppServices(adapters);
-export const storedFilesPromise = adapters.files.loadStoredFiles();
+export const storagePromise = Promise.all([
+  services.initializeState().catch(adapters.crashReporter.reportError),
+  adapters.files.loadStoredFiles(),
+]);
 
 window.phone = createPhoneControls(phoneName, services);
-services.initializeState().catch(adapters.crashReporter.reportError);
