@@ -56,12 +56,15 @@ export function createApiClient(
   server: ServerConfig,
   readToken: () => Promise<string | null>,
 ): ApiClient {
-  const client = axios.create({
-    baseURL: server.url,
-    adapter: server.transport,
-    transformRequest: [],
-    headers: { 'Content-Type': 'application/json' },
-  });
+  // The first request creates the client, so that axios loads after the first frame.
+  const getClient = weakMapMemoize(() =>
+    axios.create({
+      baseURL: server.url,
+      adapter: server.transport,
+      transformRequest: [],
+      headers: { 'Content-Type': 'application/json' },
+    }),
+  );
 
   async function sendRequest(
     method: Method,
@@ -70,7 +73,7 @@ export function createApiClient(
   ): Promise<unknown> {
     const token = await readToken();
     try {
-      const { status, data } = await client.request({
+      const { status, data } = await getClient().request({
         method,
         url: path.replace(/{(\w+)}/g, (_match, name) =>
           encodeURIComponent(options.path?.[name] ?? ''),

@@ -23,8 +23,9 @@ export function createBrowserAdapters(
   phoneName: string,
 ): PlatformAdapters & { files: BrowserFileAdapter } {
   const tokenKey = `${phoneName}:token`;
-  const transport = injectFaults(axios.getAdapter('xhr'), () =>
-    readSwitches(phoneName),
+  const transport = injectFaults(
+    config => axios.getAdapter('xhr')(config),
+    () => readSwitches(phoneName),
   );
   return {
     server: { url: '/api', transport },
