@@ -1,7 +1,7 @@
 import path from 'node:path';
-import { transformAsync } from '@babel/core';
-import type { InlineConfig, Plugin } from 'vite';
+import type { InlineConfig } from 'vite';
 import type { BackendUrls } from './demo/apiCaller';
+import { PREVIEW_PLUGINS } from './previewPlugins';
 
 const ROOT_DIRECTORY = path.join(__dirname, 'preview');
 
@@ -19,41 +19,6 @@ const EXTENSIONS = [
 // React Native libraries publish JSX in .js files.
 const MODULE_TYPES = { '.js': 'jsx' } as const;
 
-/** Compiles the worklets of animations and gestures, as babel.config.js does for the phone. */
-const workletsPlugin: Plugin = {
-  name: 'worklets',
-  enforce: 'pre',
-  transform: {
-    filter: {
-      // Reanimated's own worklets run in a browser as they are.
-      id: {
-        include: /\.[jt]sx?$/,
-        exclude: /node_modules\/react-native-(reanimated|worklets)\//,
-      },
-      code: /['"]worklet['"]|use(Animated\w+|DerivedValue)\(/,
-    },
-    async handler(code, filename) {
-      const result = await transformAsync(code, {
-        filename,
-        babelrc: false,
-        configFile: false,
-        parserOpts: {
-          plugins: filename.endsWith('.ts')
-            ? ['typescript']
-            : ['typescript', 'jsx'],
-        },
-        plugins: [
-          [
-            'react-native-worklets/plugin',
-            { omitNativeOnlyData: true, disableSourceMaps: true },
-          ],
-        ],
-      });
-      return result?.code;
-    },
-  },
-};
-
 export function createPreviewConfig({
   apiUrl,
   inboxUrl,
@@ -63,7 +28,7 @@ export function createPreviewConfig({
     root: ROOT_DIRECTORY,
     cacheDir: path.resolve(__dirname, '../.cache/vite'),
     logLevel: 'error',
-    plugins: [workletsPlugin],
+    plugins: PREVIEW_PLUGINS,
     define: { global: 'globalThis', __DEV__: 'false', 'process.env': '{}' },
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
@@ -88,8 +53,14 @@ export function createPreviewConfig({
           path.join(ROOT_DIRECTORY, page),
         ),
         moduleTypes: MODULE_TYPES,
+        experimental: { importDefer: true },
+        // One character above U+00FF doubles the memory that V8 needs for a script.
+        output: { charset: 'ascii' },
         // Removes the libraries' unused components, which a phone never evaluates.
         treeshake: {
+          moduleSideEffects: [
+            { test: /react-native-keyboard-controller/, sideEffects: false },
+          ],
           manualPureFunctions: [
             'StyleSheet.create',
             'forwardRef',
