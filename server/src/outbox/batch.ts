@@ -6,12 +6,9 @@ import {
 } from '../sync/teamWrites.js';
 import { lockWritableTeam } from '../teams/access.js';
 import { applyEntries, isNewCompletion } from './entries.js';
+import { updateListVersions } from './listVersions.js';
 import type { OutboxWrite } from './outboxWrite.js';
-import {
-  insertReceipts,
-  renewReceipts,
-  updateListVersions,
-} from './queries.js';
+import { insertReceipts, renewReceipts } from './queries.js';
 import type {
   EntryResult,
   OutboxBatch,
@@ -54,7 +51,7 @@ async function applyTeamEntries(
     entries.filter(entry => !replayedIds.has(entry.id)),
   );
   insertReceipts(write, omitAppliedCompletions(results, entries));
-  updateListVersions(write, [...write.changedConsumerIds]);
+  updateListVersions(write);
   if (entries.every(isConsumerScoped)) {
     publishToAffectedConsumers(write);
   } else {
@@ -86,6 +83,7 @@ export async function applyBatch(
       caller,
       installationId: batch.installation_id,
       changedConsumerIds: new Set(),
+      changedItemIds: new Set(),
     };
     teamVersions[teamId] = write.syncVersion;
     const results = await applyTeamEntries(

@@ -8,6 +8,8 @@ export interface OutboxWrite extends TeamWrite {
   installationId: string;
   /** The people whose phones must receive this write. */
   changedConsumerIds: Set<string>;
+  /** Everyone who has one of these items for a day must receive it too. */
+  changedItemIds: Set<string>;
 }
 
 export function assertAccountCaller(

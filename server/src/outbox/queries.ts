@@ -32,18 +32,3 @@ export function insertReceipts(
     [write.teamId, JSON.stringify(results), write.installationId, write.now],
   );
 }
-
-export function updateListVersions(
-  write: TeamWrite,
-  consumerIds: string[],
-): void {
-  if (consumerIds.length === 0) {
-    return;
-  }
-  write.database.sendStatement(
-    prepareStatement(
-      'UPDATE consumers SET list_version = $3, sync_version = $3 WHERE team_id = $1 AND id = ANY($2)',
-    ),
-    [write.teamId, consumerIds, write.syncVersion],
-  );
-}

@@ -4,9 +4,10 @@ import { assertMediaUsable } from '../../media/access.js';
 import { listTaskReferences } from '../../media/references.js';
 import type { Row } from '../../sync/rows.js';
 import { assertDerivedId, assertRandomId } from '../derivedIds.js';
+import { markListsChanged } from '../listVersions.js';
 import { assertConsumerAccess, type OutboxWrite } from '../outboxWrite.js';
 import type { EntryOf, EntryStatus } from '../schemas.js';
-import { endAssignment, markListsChanged } from './assignments.js';
+import { endAssignment } from './assignments.js';
 import { findRow, saveRow } from './rows.js';
 
 function assertTaskEditable({ caller }: OutboxWrite, task: Row<'tasks'>): void {
