@@ -58,7 +58,7 @@ export function groupIntoBuckets(
   return bucketsByName;
 }
 
-/** As columns, a person's rows take under half the bytes. */
+/** A person's rows are stored as columns, which name each field once. */
 export function serializeBucket(
   collectionName: string,
   bucket: Bucket,
