@@ -43,9 +43,10 @@ test('completions older than a week are left out', async () => {
   expect(await owner.readLiveRows('completions')).toEqual([]);
 });
 
-test('a page ends at the end of a version', async () => {
+/** Returns the owner of a team that has `batchCount` versions of 900 completions each. */
+async function createTeamWithBatches(batchCount) {
   const { owner, item } = await createPairedTeam();
-  for (let batchIndex = 0; batchIndex < 13; batchIndex += 1) {
+  for (let batchIndex = 0; batchIndex < batchCount; batchIndex += 1) {
     const dates = Array.from(
       { length: 900 },
       (_, index) => new Date(Date.UTC(2028, 0, batchIndex * 900 + index)),
@@ -58,6 +59,22 @@ test('a page ends at the end of a version', async () => {
       ),
     );
   }
+  return owner;
+}
+
+test('a page includes a remainder of fewer than 2,500 rows', async () => {
+  const owner = await createTeamWithBatches(13);
+
+  const page = await owner.readPage();
+
+  expect([page.rows.completions.length, page.has_more]).toEqual([
+    11_700,
+    false,
+  ]);
+});
+
+test('a page ends at the end of a version', async () => {
+  const owner = await createTeamWithBatches(15);
 
   const firstPage = await owner.readPage();
   const secondPage = await owner.readPage({ since: firstPage.cursor });
@@ -67,7 +84,7 @@ test('a page ends at the end of a version', async () => {
     true,
   ]);
   expect([secondPage.rows.completions.length, secondPage.has_more]).toEqual([
-    900,
+    2_700,
     false,
   ]);
 });

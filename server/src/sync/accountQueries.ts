@@ -95,7 +95,7 @@ const SELECT_BLOCK_ENDS = `${WITH_PAGE}
     SELECT sync_version FROM (
       SELECT sync_version, row_number() OVER (ORDER BY sync_version) FROM (${SELECT_ROW_VERSIONS}) AS versions
     ) AS numbered
-    WHERE row_number % ${BLOCK_ROW_COUNT} = 0 ORDER BY sync_version LIMIT ${MAX_BLOCKS_PER_PAGE}
+    WHERE row_number % ${BLOCK_ROW_COUNT} = 0 ORDER BY sync_version LIMIT ${MAX_BLOCKS_PER_PAGE + 1}
   ) AS end_versions
   FROM page`;
 
@@ -140,10 +140,11 @@ export async function selectTeamPage(
   const { end_versions } = getSingleRow(
     await pool.query<{ end_versions: number[] }>(SELECT_BLOCK_ENDS, values),
   );
-  const endVersions = [...end_versions, team.sync_version].slice(
-    0,
-    MAX_BLOCKS_PER_PAGE,
-  );
+  // A remainder of less than one block joins the last block, which saves a request.
+  const endVersions =
+    end_versions.length > MAX_BLOCKS_PER_PAGE
+      ? end_versions.slice(0, MAX_BLOCKS_PER_PAGE)
+      : [...end_versions.slice(0, MAX_BLOCKS_PER_PAGE - 1), team.sync_version];
   const results = await Promise.all(
     endVersions.map((endVersion, index) =>
       pool.query(
