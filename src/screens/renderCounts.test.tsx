@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { buildCrewRows, TOM } from '../../test/crewRows';
 import { buildCompletion, buildListItem } from '../../test/factories';
 import {
@@ -63,6 +64,7 @@ describe('Talking Pictures', () => {
   test("the frame of a card's check mark renders no text", async () => {
     const texts = await listRenderedTexts(() => pressButton('Done'));
 
+    expect(screen.getByLabelText('Done: Brush teeth')).toBeOnTheScreen();
     expect(texts).toEqual([]);
   });
 });
